@@ -1,0 +1,25 @@
+import { sql } from 'drizzle-orm';
+import { customType, foreignKey, uuid, type AnyPgColumn, type ForeignKeyBuilder } from 'drizzle-orm/pg-core';
+
+/** A `timestamptz` column that TypeScript reads and writes as an ISO 8601 string in UTC. */
+export const instant = customType<{ data: string; driverData: string }>({
+  dataType: () => 'timestamp(3) with time zone',
+  fromDriver: (value) => new Date(value).toISOString(),
+});
+
+export const CURRENT_TIME = sql`now()`;
+
+/** The columns of every tenant table. The table declares `(tenantId, id)` as its primary key. */
+export const tenantRecordColumns = {
+  tenantId: uuid().notNull(),
+  id: uuid().notNull().defaultRandom(),
+};
+
+/** Builds a composite foreign key, so that PostgreSQL refuses a reference to another tenant's record. */
+export function buildTenantForeignKey(
+  name: string,
+  columns: [tenantId: AnyPgColumn, recordId: AnyPgColumn],
+  target: { tenantId: AnyPgColumn; id: AnyPgColumn },
+): ForeignKeyBuilder {
+  return foreignKey({ name, columns, foreignColumns: [target.tenantId, target.id] });
+}

@@ -1,0 +1,40 @@
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  foreignKey,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { buildTenantForeignKey, instant, tenantRecordColumns } from './columns.js';
+import { tenants } from './tenants.js';
+import { groups } from './users.js';
+
+export const subscriberStatus = pgEnum('subscriber_status', ['active', 'suspended', 'cancelled']);
+
+export const subscribers = pgTable(
+  'subscribers',
+  {
+    ...tenantRecordColumns,
+    accountNo: text().notNull(),
+    name: text().notNull(),
+    /** E.164 for a valid number, otherwise the provider's text; empty without a number. */
+    phone: text().notNull().default(''),
+    email: text(),
+    address: text().notNull().default(''),
+    plan: text().notNull().default(''),
+    status: subscriberStatus().notNull().default('active'),
+    groupId: uuid(),
+    balanceCents: bigint({ mode: 'number' }).notNull().default(0),
+    lastPaymentAt: instant(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.tenantId, table.id] }),
+    foreignKey({ columns: [table.tenantId], foreignColumns: [tenants.id] }),
+    buildTenantForeignKey('subscribers_group_fk', [table.tenantId, table.groupId], groups),
+    uniqueIndex('subscribers_account_no_key').on(table.tenantId, sql`lower(${table.accountNo})`),
+  ],
+);

@@ -1,0 +1,34 @@
+import { sql } from 'drizzle-orm';
+import { index, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { buildTenantForeignKey, CURRENT_TIME, instant, tenantRecordColumns } from './columns.js';
+import { subscribers } from './subscribers.js';
+import { tasks } from './tasks.js';
+import { users } from './users.js';
+
+export const ticketStatus = pgEnum('ticket_status', ['open', 'pending', 'resolved', 'closed']);
+export const ticketPriority = pgEnum('ticket_priority', ['low', 'normal', 'high']);
+
+export const tickets = pgTable(
+  'tickets',
+  {
+    ...tenantRecordColumns,
+    subscriberId: uuid().notNull(),
+    taskId: uuid(),
+    subject: text().notNull(),
+    status: ticketStatus().notNull().default('open'),
+    priority: ticketPriority().notNull().default('normal'),
+    createdBy: uuid().notNull(),
+    createdAt: instant().notNull(),
+    receivedAt: instant().notNull().default(CURRENT_TIME),
+  },
+  (table) => [
+    primaryKey({ columns: [table.tenantId, table.id] }),
+    buildTenantForeignKey('tickets_subscriber_fk', [table.tenantId, table.subscriberId], subscribers),
+    buildTenantForeignKey('tickets_task_fk', [table.tenantId, table.taskId], tasks),
+    buildTenantForeignKey('tickets_created_by_fk', [table.tenantId, table.createdBy], users),
+    index('tickets_subscriber_index').on(table.tenantId, table.subscriberId),
+    index('tickets_task_index')
+      .on(table.tenantId, table.taskId)
+      .where(sql`${table.taskId} is not null`),
+  ],
+);

@@ -1,0 +1,49 @@
+import { randomUUID } from 'node:crypto';
+import compression from 'compression';
+import express, { type Express, type RequestHandler } from 'express';
+import helmet from 'helmet';
+import type { Logger, SerializedRequest, SerializedResponse } from 'pino';
+import { pinoHttp } from 'pino-http';
+import type { ServerContext } from '../context.js';
+import { JSON_BODY_LIMIT_BYTES } from '../limits.js';
+import { routes } from '../routes.js';
+import { handleError, handleUnknownRoute } from './error-handler.js';
+
+/** Logs no header and no query string: they hold tokens and subscriber data. */
+function createRequestLogger(logger: Logger): RequestHandler {
+  return pinoHttp({
+    logger,
+    genReqId: () => randomUUID(),
+    serializers: {
+      req: ({ id, method, url }: SerializedRequest) => ({ id, method, path: url.split('?')[0] }),
+      res: ({ statusCode }: SerializedResponse) => ({ statusCode }),
+    },
+  });
+}
+
+const preventCaching: RequestHandler = (_request, response, next) => {
+  response.set('Cache-Control', 'no-store');
+  next();
+};
+
+export function createApp(context: ServerContext, middleware: RequestHandler[] = []): Express {
+  const app = express();
+  app.set('etag', false);
+  app.use(createRequestLogger(context.logger), helmet(), preventCaching, ...middleware, compression());
+
+  // Every body is parsed as JSON: a body ignored for its Content-Type would be a write that loses its input.
+  const parseJsonBody = express.json({ limit: JSON_BODY_LIMIT_BYTES, type: () => true });
+  for (const route of routes) {
+    const { method, path, body } = route.declaration;
+    const expressPath = path.replaceAll(/\{(\w+)\}/g, ':$1');
+    app[method](
+      expressPath,
+      body ? [parseJsonBody] : [],
+      (request: express.Request, response: express.Response) =>
+        route.handleRequest(request, response, context),
+    );
+  }
+
+  app.use(handleUnknownRoute, handleError);
+  return app;
+}

@@ -1,0 +1,11 @@
+/** The input limits. The app receives them with the tenant and checks them offline. */
+export const LIMITS = {
+  noteLength: 10_000,
+  fieldValueLength: 2_000,
+  subjectLength: 200,
+  searchLength: 100,
+  pageSize: 100,
+  devicesPerTask: 50,
+} as const;
+
+export const JSON_BODY_LIMIT_BYTES = 1_000_000;

@@ -1,0 +1,72 @@
+import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import type { Executor } from '../../database/connection.js';
+import { CURRENT_TIME } from '../../database/schema/columns.js';
+import { sessions, tenants, userGroups, users } from '../../database/schema/index.js';
+
+type UserRow = typeof users.$inferSelect;
+
+/** The signed-in user of a request. Every tenant id that a repository receives comes from here. */
+export interface Actor {
+  session: { tokenHash: string; expiresAt: string };
+  user: Pick<UserRow, 'id' | 'tenantId' | 'name' | 'email' | 'role'>;
+  tenant: typeof tenants.$inferSelect;
+}
+
+export async function findActor(database: Executor, tokenHash: string): Promise<Actor | undefined> {
+  const [actor] = await database
+    .select({
+      session: { tokenHash: sessions.tokenHash, expiresAt: sessions.expiresAt },
+      user: {
+        id: users.id,
+        tenantId: users.tenantId,
+        name: users.name,
+        email: users.email,
+        role: users.role,
+      },
+      tenant: tenants,
+    })
+    .from(sessions)
+    .innerJoin(users, and(eq(users.tenantId, sessions.tenantId), eq(users.id, sessions.userId)))
+    .innerJoin(tenants, eq(tenants.id, sessions.tenantId))
+    .where(
+      and(eq(sessions.tokenHash, tokenHash), gt(sessions.expiresAt, CURRENT_TIME), eq(users.isActive, true)),
+    );
+  return actor;
+}
+
+export async function findActiveUserByEmail(database: Executor, email: string): Promise<UserRow | undefined> {
+  const [user] = await database
+    .select()
+    .from(users)
+    .where(and(sql`lower(${users.email}) = lower(${email})`, eq(users.isActive, true)));
+  return user;
+}
+
+export async function listGroupIds(database: Executor, tenantId: string, userId: string): Promise<string[]> {
+  const rows = await database
+    .select({ groupId: userGroups.groupId })
+    .from(userGroups)
+    .where(and(eq(userGroups.tenantId, tenantId), eq(userGroups.userId, userId)));
+  return rows.map((row) => row.groupId);
+}
+
+/** Inserts the session and removes the user's expired ones. */
+export async function insertSession(
+  database: Executor,
+  session: typeof sessions.$inferInsert,
+): Promise<void> {
+  await database
+    .delete(sessions)
+    .where(
+      and(
+        eq(sessions.tenantId, session.tenantId),
+        eq(sessions.userId, session.userId),
+        lt(sessions.expiresAt, CURRENT_TIME),
+      ),
+    );
+  await database.insert(sessions).values(session);
+}
+
+export async function deleteSession(database: Executor, tokenHash: string): Promise<void> {
+  await database.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
+}

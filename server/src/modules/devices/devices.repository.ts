@@ -1,0 +1,75 @@
+import { and, eq, inArray, or, sql } from 'drizzle-orm';
+import type { Executor } from '../../database/connection.js';
+import { devices, deviceStateChanges } from '../../database/schema/index.js';
+import type { Device } from './devices.schemas.js';
+
+const IDENTIFIER_PRECEDENCE = ['serial', 'ponSerial', 'macAddress'] as const;
+
+/** Lists the exact matches, ignoring case: by serial first, then PON serial, then MAC address. */
+export async function listDevicesByIdentifiers(
+  database: Executor,
+  tenantId: string,
+  identifiers: string[],
+): Promise<Device[]> {
+  const keys = identifiers.map((identifier) => identifier.toLowerCase());
+  const rows = await database
+    .select()
+    .from(devices)
+    .where(
+      and(
+        eq(devices.tenantId, tenantId),
+        or(...IDENTIFIER_PRECEDENCE.map((field) => inArray(sql`lower(${devices[field]})`, keys))),
+      ),
+    )
+    .orderBy(devices.serial);
+  const rankedRows = IDENTIFIER_PRECEDENCE.flatMap((field) =>
+    keys.flatMap((key) => rows.filter((row) => row[field]?.toLowerCase() === key)),
+  );
+  return [...new Set(rankedRows)];
+}
+
+/** Locks the devices in id order, so that two transactions with the same devices cannot deadlock. */
+export function lockDevices(database: Executor, tenantId: string, ids: string[]): Promise<Device[]> {
+  return database
+    .select()
+    .from(devices)
+    .where(and(eq(devices.tenantId, tenantId), inArray(devices.id, ids)))
+    .orderBy(devices.id)
+    .for('no key update');
+}
+
+export interface DeviceStateChange {
+  toState: Device['state'];
+  /** The subscriber that receives or gives up the devices. */
+  subscriberId: string;
+  taskId: string;
+  userId: string;
+  occurredAt: string;
+}
+
+/** Updates the devices, which the caller has locked, and appends to their history. */
+export async function changeDeviceStates(
+  database: Executor,
+  tenantId: string,
+  lockedDevices: Device[],
+  change: DeviceStateChange,
+): Promise<void> {
+  if (lockedDevices.length === 0) return;
+  await database
+    .update(devices)
+    .set({ state: change.toState, subscriberId: change.toState === 'installed' ? change.subscriberId : null })
+    .where(
+      and(
+        eq(devices.tenantId, tenantId),
+        inArray(
+          devices.id,
+          lockedDevices.map((device) => device.id),
+        ),
+      ),
+    );
+  await database
+    .insert(deviceStateChanges)
+    .values(
+      lockedDevices.map((device) => ({ ...change, tenantId, deviceId: device.id, fromState: device.state })),
+    );
+}

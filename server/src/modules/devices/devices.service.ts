@@ -1,0 +1,29 @@
+import { ProblemError } from '../../http/problems.js';
+import type { UserScope } from '../../http/route.js';
+import { listDevicesByIdentifiers } from './devices.repository.js';
+import type { Device } from './devices.schemas.js';
+
+export async function resolveDeviceId(
+  { database, actor }: UserScope,
+  identifiers: string[],
+): Promise<string> {
+  const [device] = await listDevicesByIdentifiers(database, actor.tenant.id, identifiers);
+  if (device) return device.id;
+  throw new ProblemError('device_not_found', `No device has the identifier "${identifiers[0]}".`, {
+    serial: identifiers[0],
+  });
+}
+
+/** Returns the device with `id` from `devices`, or throws unless it exists and is in stock. */
+export function getStockDevice(devices: Device[], id: string): Device {
+  const device = devices.find((candidate) => candidate.id === id);
+  if (!device) throw new ProblemError('device_not_found', `Device ${id} does not exist.`);
+  if (device.state !== 'stock') {
+    throw new ProblemError(
+      'device_not_in_stock',
+      `Device ${id} has state "${device.state}"; expected "stock".`,
+      { serial: device.serial },
+    );
+  }
+  return device;
+}

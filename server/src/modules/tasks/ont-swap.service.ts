@@ -1,0 +1,85 @@
+import { ProblemError, ValidationError } from '../../http/problems.js';
+import type { WriteScope } from '../../http/write-route.js';
+import { changeDeviceStates, lockDevices } from '../devices/devices.repository.js';
+import type { Device } from '../devices/devices.schemas.js';
+import { getStockDevice, resolveDeviceId } from '../devices/devices.service.js';
+import { addNote } from '../notes/notes.service.js';
+import { lockWritableTask } from './task-access.js';
+import { insertOntSwap, insertTaskDevices } from './tasks.repository.js';
+import type { SwapOntRequest, Task } from './tasks.schemas.js';
+
+/** Returns the ONT to take out, or throws if the subscriber's ONTs are no longer what the user saw. */
+function getOldOnt(task: Task, lockedDevices: Device[], oldDeviceId: string | null): Device | undefined {
+  if (oldDeviceId === null) {
+    const currentOnt = task.subscriberDevices.find((device) => device.kind === 'ONT');
+    if (!currentOnt) return undefined;
+    throw new ProblemError(
+      'current_ont_changed',
+      `oldDeviceId is null, but subscriber ${task.subscriberId} has ONT ${currentOnt.id}.`,
+      {
+        serial: currentOnt.serial,
+      },
+    );
+  }
+
+  const oldOnt = lockedDevices.find((device) => device.id === oldDeviceId);
+  if (oldOnt?.kind === 'ONT' && oldOnt.subscriberId === task.subscriberId) return oldOnt;
+  throw new ProblemError(
+    'current_ont_changed',
+    `Device ${oldDeviceId} is not an ONT of subscriber ${task.subscriberId}.`,
+    {
+      serial: oldOnt?.serial,
+    },
+  );
+}
+
+function getNewOnt(lockedDevices: Device[], id: string): Device {
+  const device = getStockDevice(lockedDevices, id);
+  if (device.kind === 'ONT') return device;
+  throw new ProblemError('device_not_ont', `Device ${id} has kind "${device.kind}"; expected "ONT".`, {
+    serial: device.serial,
+  });
+}
+
+/** Returns the old ONT and installs the new one. The task keeps its status. */
+export async function swapOnt(scope: WriteScope, taskId: string, request: SwapOntRequest): Promise<void> {
+  const { database, actor, actionTime } = scope;
+  const { id, oldDeviceId, note } = request;
+  const task = await lockWritableTask(scope, taskId);
+  if (task.type !== 'ont_swap') {
+    throw new ValidationError([
+      { field: 'id', message: `Task ${taskId} has type "${task.type}"; expected "ont_swap"` },
+    ]);
+  }
+
+  const { tenantId, subscriberId } = task;
+  const newDeviceId =
+    request.newDeviceId ?? (await resolveDeviceId(scope, request.newDeviceIdentifiers ?? []));
+  const lockedDevices = await lockDevices(
+    database,
+    tenantId,
+    oldDeviceId ? [oldDeviceId, newDeviceId] : [newDeviceId],
+  );
+  const oldOnt = getOldOnt(task, lockedDevices, oldDeviceId);
+  const newOnt = getNewOnt(lockedDevices, newDeviceId);
+
+  const userId = actor.user.id;
+  if (
+    !(await insertOntSwap(database, {
+      tenantId,
+      id,
+      taskId,
+      oldDeviceId,
+      newDeviceId,
+      userId,
+      swappedAt: actionTime,
+    }))
+  ) {
+    throw new ProblemError('duplicate_record', `ONT swap ${id} already exists.`);
+  }
+  const change = { subscriberId, taskId, userId, occurredAt: actionTime };
+  if (oldOnt) await changeDeviceStates(database, tenantId, [oldOnt], { ...change, toState: 'returned' });
+  await changeDeviceStates(database, tenantId, [newOnt], { ...change, toState: 'installed' });
+  await insertTaskDevices(database, tenantId, taskId, [newDeviceId]);
+  if (note) await addNote(scope, { parentType: 'task', parentId: taskId }, note);
+}

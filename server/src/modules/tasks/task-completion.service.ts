@@ -1,0 +1,96 @@
+import { ProblemError, ValidationError } from '../../http/problems.js';
+import type { WriteScope } from '../../http/write-route.js';
+import { LIMITS } from '../../limits.js';
+import { changeDeviceStates, lockDevices } from '../devices/devices.repository.js';
+import { getStockDevice, resolveDeviceId } from '../devices/devices.service.js';
+import { addNote } from '../notes/notes.service.js';
+import { assertRequiredFieldsPresent } from '../task-templates/field-validation.js';
+import { lockWritableTask } from './task-access.js';
+import { mergeFieldChanges } from './task-fields.js';
+import { insertTaskDevices, updateTaskRow } from './tasks.repository.js';
+import type { CompleteTaskRequest, Task } from './tasks.schemas.js';
+
+async function resolveDeviceIds(
+  scope: WriteScope,
+  task: Task,
+  request: CompleteTaskRequest,
+): Promise<string[]> {
+  const { deviceIds = [], deviceIdentifiers = [] } = request;
+  const deviceCount = deviceIds.length + deviceIdentifiers.length;
+  const maxDeviceCount = task.template.acceptsDevices ? LIMITS.devicesPerTask : 0;
+  if (deviceCount > maxDeviceCount) {
+    throw new ValidationError([
+      {
+        field: 'deviceIds',
+        message: `A task of type "${task.type}" takes at most ${maxDeviceCount} devices`,
+      },
+    ]);
+  }
+
+  const uniqueIds = new Set(deviceIds);
+  for (const identifiers of deviceIdentifiers) uniqueIds.add(await resolveDeviceId(scope, identifiers));
+  return [...uniqueIds];
+}
+
+function assertWorkRecorded(
+  task: Task,
+  userId: string,
+  submitted: { hasNote: boolean; hasDevice: boolean },
+): void {
+  if (submitted.hasNote || task.notes.some((note) => note.authorId === userId && note.isAddedAfterStart))
+    return;
+
+  if (task.type === 'assign_hardware' && !submitted.hasDevice) {
+    throw new ProblemError('device_or_note_required', `Task ${task.id} needs deviceIds or a non-blank note.`);
+  }
+  if (task.type === 'ont_swap' && task.swaps.length === 0) {
+    throw new ProblemError('swap_or_note_required', `Task ${task.id} needs an ONT swap or a non-blank note.`);
+  }
+}
+
+async function installDevices(
+  { database, actor, actionTime }: WriteScope,
+  task: Task,
+  deviceIds: string[],
+): Promise<void> {
+  if (deviceIds.length === 0) return;
+  const lockedDevices = await lockDevices(database, task.tenantId, deviceIds);
+  const stockDevices = deviceIds.map((id) => getStockDevice(lockedDevices, id));
+  await changeDeviceStates(database, task.tenantId, stockDevices, {
+    toState: 'installed',
+    subscriberId: task.subscriberId,
+    taskId: task.id,
+    userId: actor.user.id,
+    occurredAt: actionTime,
+  });
+  await insertTaskDevices(database, task.tenantId, task.id, deviceIds);
+}
+
+/** Saves the fields, installs the devices, adds the note and completes the task. */
+export async function completeTask(
+  scope: WriteScope,
+  id: string,
+  request: CompleteTaskRequest,
+): Promise<void> {
+  const { database, actor, actionTime } = scope;
+  const task = await lockWritableTask(scope, id);
+  if (!task.startedAt)
+    throw new ProblemError('task_not_started', `Task ${id} has status "open"; expected "in_progress".`);
+
+  const fields = mergeFieldChanges(task, request);
+  assertRequiredFieldsPresent(task.template.fields, fields);
+  const deviceIds = await resolveDeviceIds(scope, task, request);
+  const note = request.note?.body ? request.note : undefined;
+  assertWorkRecorded(task, actor.user.id, { hasNote: note !== undefined, hasDevice: deviceIds.length > 0 });
+
+  await installDevices(scope, task, deviceIds);
+  if (note) await addNote(scope, { parentType: 'task', parentId: id }, note);
+  await updateTaskRow(database, task.tenantId, id, {
+    status: 'completed',
+    fields,
+    // Network latency shifts each action time by a different amount, which must not reverse their order.
+    completedAt: actionTime > task.startedAt ? actionTime : task.startedAt,
+    completedBy: actor.user.id,
+    completionNoteId: note?.id,
+  });
+}

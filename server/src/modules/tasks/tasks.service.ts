@@ -1,0 +1,85 @@
+import { DateTime } from 'luxon';
+import { z } from 'zod';
+import { buildPage, decodeCursor, type Page } from '../../http/pagination.js';
+import { NotFoundError } from '../../http/problems.js';
+import type { UserScope } from '../../http/route.js';
+import type { WriteScope } from '../../http/write-route.js';
+import { markOrderInProgress } from '../orders/orders.repository.js';
+import { lockWritableTask } from './task-access.js';
+import { mergeFieldChanges } from './task-fields.js';
+import {
+  findTask,
+  listTasks,
+  listTaskSummaries,
+  updateTaskRow,
+  type TaskWindow,
+} from './tasks.repository.js';
+import type { Task, TaskSummary, UpdateTaskRequest } from './tasks.schemas.js';
+
+/** Today and the seven days after it. */
+const OFFLINE_DAY_COUNT = 8;
+
+const taskSortKeySchema = z.tuple([z.iso.datetime(), z.uuid()]);
+
+/** Builds the window of `dayCount` days in the tenant's time zone, from `date` or today. */
+function buildTaskWindow({ actor }: UserScope, date: string | undefined, dayCount: number): TaskWindow {
+  const zone = actor.tenant.timezone;
+  const today = DateTime.now().setZone(zone).startOf('day');
+  const firstDay = date ? DateTime.fromISO(date, { zone }) : today;
+  return {
+    assigneeId: actor.user.id,
+    start: firstDay.toJSDate().toISOString(),
+    end: firstDay.plus({ days: dayCount }).startOf('day').toJSDate().toISOString(),
+    includesOverdue: firstDay.hasSame(today, 'day'),
+  };
+}
+
+export async function getTaskPage(
+  scope: UserScope,
+  query: { date?: string; limit: number; cursor?: string },
+): Promise<Page<TaskSummary>> {
+  const rows = await listTaskSummaries(
+    scope.database,
+    scope.actor.tenant.id,
+    buildTaskWindow(scope, query.date, 1),
+    {
+      after: decodeCursor(taskSortKeySchema, query.cursor),
+      limit: query.limit + 1,
+    },
+  );
+  return buildPage(rows, query.limit, (task) => [task.dueAt, task.id]);
+}
+
+export function listOfflineTasks(scope: UserScope, extraTaskIds: string[]): Promise<Task[]> {
+  return listTasks(
+    scope.database,
+    scope.actor.tenant.id,
+    buildTaskWindow(scope, undefined, OFFLINE_DAY_COUNT),
+    extraTaskIds,
+  );
+}
+
+export async function getTask({ database, actor }: UserScope, id: string): Promise<Task> {
+  const task = await findTask(database, actor.tenant.id, id);
+  if (!task) throw new NotFoundError('Task', id);
+  return task;
+}
+
+/** Starts the task. Starting a task in progress succeeds unchanged, since the user's goal already holds. */
+export async function startTask(scope: WriteScope, id: string): Promise<void> {
+  const { database, actor, actionTime } = scope;
+  const task = await lockWritableTask(scope, id);
+  if (task.status === 'in_progress') return;
+
+  await updateTaskRow(database, task.tenantId, id, {
+    status: 'in_progress',
+    startedAt: actionTime,
+    startedBy: actor.user.id,
+  });
+  if (task.orderId) await markOrderInProgress(database, task.tenantId, task.orderId, actionTime);
+}
+
+export async function updateTask(scope: WriteScope, id: string, request: UpdateTaskRequest): Promise<void> {
+  const task = await lockWritableTask(scope, id);
+  await updateTaskRow(scope.database, task.tenantId, id, { fields: mergeFieldChanges(task, request) });
+}

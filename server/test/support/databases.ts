@@ -1,0 +1,32 @@
+import { randomUUID } from 'node:crypto';
+import pg from 'pg';
+
+function buildDatabaseUrl(databaseName) {
+  if (!process.env.DATABASE_URL) {
+    throw new Error('DATABASE_URL is not set; expected a PostgreSQL URL whose role has CREATEDB.');
+  }
+  const url = new URL(process.env.DATABASE_URL);
+  url.pathname = `/${databaseName}`;
+  return url.href;
+}
+
+async function runMaintenanceStatement(statement) {
+  const client = new pg.Client({ connectionString: buildDatabaseUrl('postgres') });
+  await client.connect();
+  try {
+    await client.query(statement);
+  } finally {
+    await client.end();
+  }
+}
+
+/** Creates a temporary database as a copy of `templateName`. */
+export async function createTemporaryDatabase(templateName = 'template0') {
+  const name = `demarc_test_${randomUUID().replaceAll('-', '')}`;
+  await runMaintenanceStatement(`create database ${name} template ${templateName} encoding 'UTF8'`);
+  return {
+    name,
+    url: buildDatabaseUrl(name),
+    drop: () => runMaintenanceStatement(`drop database ${name} with (force)`),
+  };
+}
