@@ -1,0 +1,80 @@
+const DARK_COLORS = {
+  background: '#0A0A0C',
+  surface: '#141418',
+  surfaceRaised: '#1F1F26',
+  border: '#26262E',
+  borderStrong: '#6A6A76',
+  text: '#F4F4F6',
+  textSecondary: '#C9C9D1',
+  textMuted: '#9A9AA6',
+  accent: '#CDF24B',
+  accentText: '#CDF24B',
+  onAccent: '#0A0A0C',
+  success: '#5EEAD4',
+  successSurface: '#17302F',
+  warning: '#FBBF24',
+  warningSurface: '#332B17',
+  danger: '#FF8574',
+  dangerSurface: '#37201F',
+  info: '#9EC5FF',
+  infoSurface: '#222B3A',
+};
+
+export type Colors = typeof DARK_COLORS;
+
+const LIGHT_COLORS: Colors = {
+  background: '#F4F4F6',
+  surface: '#FFFFFF',
+  surfaceRaised: '#EAEAEE',
+  border: '#E1E1E7',
+  borderStrong: '#8A8A96',
+  text: '#0A0A0C',
+  textSecondary: '#3A3A44',
+  textMuted: '#5E5E6A',
+  accent: '#CDF24B',
+  accentText: '#476000',
+  onAccent: '#0A0A0C',
+  success: '#066B5C',
+  successSurface: '#DDF3EE',
+  warning: '#7A5000',
+  warningSurface: '#FCEFCB',
+  danger: '#B02A19',
+  dangerSurface: '#FCE6E2',
+  info: '#1F58AC',
+  infoSurface: '#E2ECFB',
+};
+
+export interface Theme {
+  scheme: 'light' | 'dark';
+  colors: Colors;
+}
+
+export const THEMES: Record<Theme['scheme'], Theme> = {
+  light: { scheme: 'light', colors: LIGHT_COLORS },
+  dark: { scheme: 'dark', colors: DARK_COLORS },
+};
+
+/** Each family is one weight. Never add `fontWeight`: Android then falls back to the system font. */
+export const FONTS = {
+  display: 'BricolageGrotesque_700Bold',
+  regular: 'Geist_400Regular',
+  medium: 'Geist_500Medium',
+  semibold: 'Geist_600SemiBold',
+  mono: 'GeistMono_500Medium',
+} as const;
+
+export const TYPOGRAPHY = {
+  tabTitle: { fontFamily: FONTS.display, fontSize: 28, lineHeight: 34, letterSpacing: -0.6 },
+  title: { fontFamily: FONTS.display, fontSize: 22, lineHeight: 27, letterSpacing: -0.4 },
+  rowTitle: { fontFamily: FONTS.semibold, fontSize: 16, lineHeight: 22 },
+  input: { fontFamily: FONTS.regular, fontSize: 16, lineHeight: 22 },
+  body: { fontFamily: FONTS.regular, fontSize: 15, lineHeight: 21 },
+  label: { fontFamily: FONTS.semibold, fontSize: 14, lineHeight: 19 },
+  metadata: { fontFamily: FONTS.regular, fontSize: 13, lineHeight: 18 },
+  caption: { fontFamily: FONTS.semibold, fontSize: 12, lineHeight: 16 },
+  serial: { fontFamily: FONTS.mono, fontSize: 15, lineHeight: 21 },
+} as const;
+
+export const SPACING = { small: 8, medium: 12, page: 16 } as const;
+export const RADII = { input: 16, card: 22, heroCard: 26, sheet: 38, round: 999 } as const;
+export const SIZES = { touchTarget: 48, primaryButton: 54, tabBar: 66 } as const;
