@@ -1,5 +1,6 @@
 import type { Route } from './http/route.js';
 import { accountRoutes } from './modules/accounts/accounts.routes.js';
+import { deviceRoutes } from './modules/devices/devices.routes.js';
 import { healthRoutes } from './modules/health/health.routes.js';
 import { createIdempotencyKeyRoutes } from './modules/idempotency-keys/idempotency-keys.routes.js';
 import { noteRoutes } from './modules/notes/notes.routes.js';
@@ -12,6 +13,7 @@ const resourceRoutes: Route[] = [
   ...syncRoutes,
   ...taskRoutes,
   ...noteRoutes,
+  ...deviceRoutes,
 ];
 
 export const routes: Route[] = [...resourceRoutes, ...createIdempotencyKeyRoutes(resourceRoutes)];

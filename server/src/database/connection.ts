@@ -10,7 +10,12 @@ export type Database = NodePgDatabase<typeof schema> & { $client: pg.Pool };
 export type Executor = PgDatabase<NodePgQueryResultHKT, typeof schema>;
 
 export function connectDatabase(databaseUrl: string, logger: Logger): Database {
-  const pool = new pg.Pool({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 });
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: 10_000,
+    // JIT compilation starts on a high cost estimate and takes far longer than any of these queries.
+    options: '-c jit=off',
+  });
   // Without a listener, an error on an idle connection ends the process.
   pool.on('error', (error) => logger.warn({ reason: error.message }, 'Idle PostgreSQL connection failed'));
   return drizzle(pool, { schema, casing: 'snake_case' });

@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { customType, foreignKey, uuid, type AnyPgColumn, type ForeignKeyBuilder } from 'drizzle-orm/pg-core';
 
 /** A `timestamptz` column that TypeScript reads and writes as an ISO 8601 string in UTC. */
@@ -6,6 +6,14 @@ export const instant = customType<{ data: string; driverData: string }>({
   dataType: () => 'timestamp(3) with time zone',
   fromDriver: (value) => new Date(value).toISOString(),
 });
+
+/** A 64-bit transaction id, which TypeScript reads and writes as a decimal string. */
+export const transactionId = customType<{ data: string }>({ dataType: () => 'xid8' });
+
+/** Builds a lower-case key in code point order, in which the values with one prefix are one index range. */
+export function buildSearchKey(value: SQLWrapper): SQL {
+  return sql`(lower(${value}) collate "C")`;
+}
 
 export const CURRENT_TIME = sql`now()`;
 

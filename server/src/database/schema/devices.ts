@@ -10,7 +10,14 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { buildTenantForeignKey, CURRENT_TIME, instant, tenantRecordColumns } from './columns.js';
+import {
+  buildSearchKey,
+  buildTenantForeignKey,
+  CURRENT_TIME,
+  instant,
+  tenantRecordColumns,
+  transactionId,
+} from './columns.js';
 import { subscribers } from './subscribers.js';
 import { tenants } from './tenants.js';
 
@@ -29,6 +36,12 @@ export const devices = pgTable(
     kind: deviceKind().notNull(),
     state: deviceState().notNull().default('stock'),
     subscriberId: uuid(),
+    /** The subscriber's `accountNo`, for the search index. Triggers maintain it. */
+    subscriberAccountNo: text(),
+    /** The transaction that last changed the row, for the stock sync. A trigger maintains it. */
+    changeTransactionId: transactionId()
+      .notNull()
+      .default(sql`pg_current_xact_id()`),
     createdAt: instant().notNull().default(CURRENT_TIME),
   },
   (table) => [
@@ -39,6 +52,37 @@ export const devices = pgTable(
     index('devices_subscriber_index')
       .on(table.tenantId, table.subscriberId)
       .where(sql`${table.subscriberId} is not null`),
+    index('devices_pon_serial_index')
+      .on(table.tenantId, sql`lower(${table.ponSerial})`)
+      .where(sql`${table.ponSerial} is not null`),
+    index('devices_mac_address_index')
+      .on(table.tenantId, sql`lower(${table.macAddress})`)
+      .where(sql`${table.macAddress} is not null`),
+    index('devices_change_index').on(table.tenantId, table.state, table.changeTransactionId, table.id),
+    // device-search.repository.ts repeats the expressions of these three indexes.
+    index('devices_serial_search_index').on(
+      table.tenantId,
+      sql`length(${table.serial})`,
+      sql`(${table.kind} = 'ONT')`,
+      sql`(${table.state} = 'stock')`,
+      buildSearchKey(table.serial),
+    ),
+    index('devices_model_search_index').on(
+      table.tenantId,
+      buildSearchKey(table.model),
+      sql`(${table.kind} = 'ONT')`,
+      sql`(${table.state} = 'stock')`,
+      buildSearchKey(table.serial),
+    ),
+    index('devices_account_no_search_index')
+      .on(
+        table.tenantId,
+        sql`length(${table.subscriberAccountNo})`,
+        sql`(${table.kind} = 'ONT')`,
+        buildSearchKey(table.serial),
+        buildSearchKey(table.subscriberAccountNo),
+      )
+      .where(sql`${table.subscriberAccountNo} is not null`),
     check(
       'devices_subscriber_check',
       sql`(${table.state} = 'installed') = (${table.subscriberId} is not null)`,

@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import {
   bigint,
   foreignKey,
+  index,
   pgEnum,
   pgTable,
   primaryKey,
@@ -9,7 +10,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { buildTenantForeignKey, instant, tenantRecordColumns } from './columns.js';
+import { buildSearchKey, buildTenantForeignKey, instant, tenantRecordColumns } from './columns.js';
 import { tenants } from './tenants.js';
 import { groups } from './users.js';
 
@@ -36,5 +37,10 @@ export const subscribers = pgTable(
     foreignKey({ columns: [table.tenantId], foreignColumns: [tenants.id] }),
     buildTenantForeignKey('subscribers_group_fk', [table.tenantId, table.groupId], groups),
     uniqueIndex('subscribers_account_no_key').on(table.tenantId, sql`lower(${table.accountNo})`),
+    index('subscribers_account_no_length_index').on(
+      table.tenantId,
+      sql`length(${table.accountNo})`,
+      buildSearchKey(table.accountNo),
+    ),
   ],
 );

@@ -1,7 +1,7 @@
-import { and, eq, inArray, or, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, inArray, or, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.js';
 import { devices, deviceStateChanges } from '../../database/schema/index.js';
-import type { Device } from './devices.schemas.js';
+import type { Device, DeviceMatch } from './devices.schemas.js';
 
 const IDENTIFIER_PRECEDENCE = ['serial', 'ponSerial', 'macAddress'] as const;
 
@@ -10,10 +10,10 @@ export async function listDevicesByIdentifiers(
   database: Executor,
   tenantId: string,
   identifiers: string[],
-): Promise<Device[]> {
+): Promise<DeviceMatch[]> {
   const keys = identifiers.map((identifier) => identifier.toLowerCase());
   const rows = await database
-    .select()
+    .select({ ...getTableColumns(devices), accountNo: devices.subscriberAccountNo })
     .from(devices)
     .where(
       and(
@@ -26,6 +26,27 @@ export async function listDevicesByIdentifiers(
     keys.flatMap((key) => rows.filter((row) => row[field]?.toLowerCase() === key)),
   );
   return [...new Set(rankedRows)];
+}
+
+export function listDevicesByState(
+  database: Executor,
+  tenantId: string,
+  state: Device['state'],
+  page: { afterSerial: string; limit: number },
+): Promise<Device[]> {
+  const serialKey = sql`lower(${devices.serial})`;
+  return database
+    .select()
+    .from(devices)
+    .where(
+      and(
+        eq(devices.tenantId, tenantId),
+        eq(devices.state, state),
+        gt(serialKey, sql`lower(${page.afterSerial})`),
+      ),
+    )
+    .orderBy(serialKey)
+    .limit(page.limit);
 }
 
 /** Locks the devices in id order, so that two transactions with the same devices cannot deadlock. */

@@ -4,6 +4,7 @@ import { buildTextSchema, idSchema } from '../../http/schemas.js';
 import { LIMITS } from '../../limits.js';
 
 const MAX_IDENTIFIERS_PER_LABEL = 20;
+const DEFAULT_SEARCH_RESULT_COUNT = 20;
 
 export const deviceSchema = z
   .object({
@@ -18,6 +19,34 @@ export const deviceSchema = z
   })
   .meta({ id: 'Device' });
 export type Device = z.infer<typeof deviceSchema>;
+
+export const deviceMatchSchema = z
+  .object({
+    ...deviceSchema.shape,
+    accountNo: z.string().nullable().describe('The account number of the subscriber who has the device.'),
+  })
+  .meta({ id: 'DeviceMatch' });
+export type DeviceMatch = z.infer<typeof deviceMatchSchema>;
+
+export const deviceSearchQuerySchema = z.object({
+  q: buildTextSchema(LIMITS.searchLength)
+    .trim()
+    .min(1)
+    .describe('A prefix of a serial, model or account number.'),
+  state: z.literal('stock').optional(),
+  limit: z.coerce.number().int().min(1).max(LIMITS.pageSize).default(DEFAULT_SEARCH_RESULT_COUNT),
+});
+export type DeviceSearchQuery = z.infer<typeof deviceSearchQuerySchema>;
+
+export const stockSyncPageSchema = z
+  .object({
+    items: z.array(deviceSchema).describe('The client stores those in stock and removes the others.'),
+    cursor: z.string().describe('The `cursor` of the next request, also when `hasMore` is false.'),
+    hasMore: z.boolean(),
+    isReset: z.boolean().describe('True on the first page of a snapshot, which replaces the cached stock.'),
+  })
+  .meta({ id: 'StockSyncPage' });
+export type StockSyncPage = z.infer<typeof stockSyncPageSchema>;
 
 export const deviceIdentifiersSchema = z
   .array(buildTextSchema(LIMITS.searchLength).min(1))

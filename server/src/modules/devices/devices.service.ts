@@ -1,7 +1,21 @@
+import { buildPage, decodeCursor, type Page } from '../../http/pagination.js';
 import { ProblemError } from '../../http/problems.js';
 import type { UserScope } from '../../http/route.js';
-import { listDevicesByIdentifiers } from './devices.repository.js';
+import { buildTextSchema } from '../../http/schemas.js';
+import { LIMITS } from '../../limits.js';
+import { listDevicesByIdentifiers, listDevicesByState } from './devices.repository.js';
 import type { Device } from './devices.schemas.js';
+
+export async function getDevicePage(
+  { database, actor }: UserScope,
+  query: { state: Device['state']; limit: number; cursor?: string },
+): Promise<Page<Device>> {
+  const rows = await listDevicesByState(database, actor.tenant.id, query.state, {
+    afterSerial: decodeCursor(buildTextSchema(LIMITS.searchLength), query.cursor) ?? '',
+    limit: query.limit + 1,
+  });
+  return buildPage(rows, query.limit, (device) => device.serial);
+}
 
 export async function resolveDeviceId(
   { database, actor }: UserScope,
