@@ -18,6 +18,15 @@ const DARK_COLORS = {
   dangerSurface: '#37201F',
   info: '#9EC5FF',
   infoSurface: '#222B3A',
+  /** A translucent tint for controls and rules on the accent. */
+  onAccentSurface: 'rgba(10, 10, 12, 0.1)',
+  toastSurface: '#2C2C35',
+  /** Text on the surfaces that are dark in both schemes: toasts and inverse buttons. */
+  onInverse: '#F4F4F6',
+  badge: '#FBBF24',
+  gloss: '#FFFFFF',
+  scrim: 'rgba(0, 0, 0, 0.66)',
+  shadow: 'rgba(0, 0, 0, 0.5)',
 };
 
 export type Colors = typeof DARK_COLORS;
@@ -42,6 +51,30 @@ const LIGHT_COLORS: Colors = {
   dangerSurface: '#FCE6E2',
   info: '#1F58AC',
   infoSurface: '#E2ECFB',
+  onAccentSurface: 'rgba(10, 10, 12, 0.1)',
+  toastSurface: '#0A0A0C',
+  onInverse: '#F4F4F6',
+  badge: '#FBBF24',
+  gloss: '#FFFFFF',
+  scrim: 'rgba(0, 0, 0, 0.6)',
+  shadow: 'rgba(10, 10, 12, 0.12)',
+};
+
+export const AVATAR_COLORS = ['#FFB38A', '#A5B4FC', '#7FE7C4', '#F9A8D4', '#FAD974'] as const;
+
+export interface ColorPair {
+  foreground: keyof Colors;
+  background: keyof Colors;
+}
+
+export type Tone = 'neutral' | 'info' | 'success' | 'warning' | 'danger';
+
+export const TONE_COLORS: Record<Tone, ColorPair> = {
+  neutral: { foreground: 'textSecondary', background: 'surfaceRaised' },
+  info: { foreground: 'info', background: 'infoSurface' },
+  success: { foreground: 'success', background: 'successSurface' },
+  warning: { foreground: 'warning', background: 'warningSurface' },
+  danger: { foreground: 'danger', background: 'dangerSurface' },
 };
 
 export interface Theme {
@@ -64,17 +97,38 @@ export const FONTS = {
 } as const;
 
 export const TYPOGRAPHY = {
+  wordmark: { fontFamily: FONTS.display, fontSize: 40, lineHeight: 48, letterSpacing: -1 },
   tabTitle: { fontFamily: FONTS.display, fontSize: 28, lineHeight: 34, letterSpacing: -0.6 },
   title: { fontFamily: FONTS.display, fontSize: 22, lineHeight: 27, letterSpacing: -0.4 },
   rowTitle: { fontFamily: FONTS.semibold, fontSize: 16, lineHeight: 22 },
   input: { fontFamily: FONTS.regular, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: FONTS.regular, fontSize: 15, lineHeight: 21 },
+  compactButton: { fontFamily: FONTS.semibold, fontSize: 15, lineHeight: 21 },
+  notice: { fontFamily: FONTS.medium, fontSize: 14, lineHeight: 19 },
   label: { fontFamily: FONTS.semibold, fontSize: 14, lineHeight: 19 },
   metadata: { fontFamily: FONTS.regular, fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: FONTS.semibold, fontSize: 12, lineHeight: 16 },
+  overline: {
+    fontFamily: FONTS.semibold,
+    fontSize: 12,
+    lineHeight: 16,
+    letterSpacing: 0.6,
+    textTransform: 'uppercase',
+  },
   serial: { fontFamily: FONTS.mono, fontSize: 15, lineHeight: 21 },
+  serialTitle: { fontFamily: FONTS.mono, fontSize: 22, lineHeight: 28 },
 } as const;
 
-export const SPACING = { small: 8, medium: 12, page: 16 } as const;
+export const SPACING = { tiny: 4, small: 8, medium: 12, card: 14, page: 16 } as const;
 export const RADII = { input: 16, card: 22, heroCard: 26, sheet: 38, round: 999 } as const;
-export const SIZES = { touchTarget: 48, primaryButton: 54, tabBar: 66 } as const;
+export const SIZES = {
+  touchTarget: 48,
+  input: 52,
+  multilineInput: 92,
+  primaryButton: 54,
+  tabBar: 66,
+  badge: 42,
+  largeBadge: 56,
+} as const;
+export const DURATIONS_MS = { press: 150, transition: 250 } as const;
+export const DISABLED_OPACITY = 0.45;

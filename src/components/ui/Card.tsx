@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { RADII } from '@/constants/theme';
+import { RADII, SPACING } from '@/constants/theme';
 import { createStylesHook } from '@/hooks/useTheme';
 
 export function Card({ style, ...props }: ViewProps): ReactElement {
@@ -10,7 +10,7 @@ export function Card({ style, ...props }: ViewProps): ReactElement {
 
 const useStyles = createStylesHook(({ colors }) => ({
   card: {
-    padding: 14,
+    padding: SPACING.card,
     borderRadius: RADII.card,
     borderWidth: 1,
     borderColor: colors.border,

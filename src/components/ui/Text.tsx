@@ -3,7 +3,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import { TYPOGRAPHY, type Colors } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
-interface TextProps extends NativeTextProps {
+export interface TextProps extends NativeTextProps {
   variant?: keyof typeof TYPOGRAPHY;
   color?: keyof Colors;
 }

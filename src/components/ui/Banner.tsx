@@ -1,0 +1,67 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { RADII, SIZES, SPACING, TONE_COLORS, type Tone } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+import { Icon } from './Icon';
+import { PressableSurface } from './PressableSurface';
+import { Text } from './Text';
+
+interface BannerProps extends Pick<ViewProps, 'testID'> {
+  tone: Tone;
+  icon: LucideIcon;
+  message: string;
+  /** Turns the banner into a card, with the message below the title. */
+  title?: string;
+  /** Makes the whole banner a button. Do not combine it with controls in `children`. */
+  onPress?: () => void;
+  /** Actions, shown below the message. */
+  children?: ReactNode;
+}
+
+export function Banner({ tone, icon, message, title, onPress, children, testID }: BannerProps): ReactElement {
+  const { colors } = useTheme();
+  const { foreground, background } = TONE_COLORS[tone];
+  const style = [styles.banner, title ? styles.card : null, { backgroundColor: colors[background] }];
+  const content = (
+    <>
+      <View style={styles.heading}>
+        <Icon icon={icon} size={18} color={foreground} />
+        <Text variant={title ? 'rowTitle' : 'notice'} color={foreground} style={styles.headingText}>
+          {title ?? message}
+        </Text>
+        {onPress && <Icon icon={ChevronRight} size={18} color={foreground} />}
+      </View>
+      {title ? <Text>{message}</Text> : null}
+      {children}
+    </>
+  );
+
+  if (onPress) {
+    return (
+      <PressableSurface testID={testID} onPress={() => onPress()} style={[style, styles.pressable]}>
+        {content}
+      </PressableSurface>
+    );
+  }
+  return (
+    <View testID={testID} role={tone === 'danger' ? 'alert' : undefined} aria-live="polite" style={style}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    justifyContent: 'center',
+    gap: 10,
+    paddingVertical: 10,
+    paddingHorizontal: SPACING.card,
+    borderRadius: RADII.input,
+  },
+  card: { paddingVertical: SPACING.card, borderRadius: RADII.card },
+  pressable: { minHeight: SIZES.touchTarget },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  headingText: { flex: 1 },
+});

@@ -1,0 +1,84 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { use, type ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, type ViewProps } from 'react-native';
+import { RADII, SIZES, SPACING, TONE_COLORS, type ColorPair } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+import { IsInButtonRowContext } from './ButtonRow';
+import { Icon } from './Icon';
+import { PressableSurface } from './PressableSurface';
+import { Text } from './Text';
+
+const VARIANTS = {
+  primary: { foreground: 'onAccent', background: 'accent', flexGrow: 8 },
+  secondary: { foreground: 'text', background: 'surfaceRaised', flexGrow: 1 },
+  danger: { ...TONE_COLORS.danger, flexGrow: 1 },
+  inverse: { foreground: 'onInverse', background: 'onAccent', flexGrow: 8 },
+} satisfies Record<string, ColorPair & { flexGrow: number }>;
+
+interface ButtonProps extends Pick<ViewProps, 'aria-label' | 'style' | 'testID'> {
+  label: string;
+  onPress: () => void;
+  /** `inverse` is for hero cards. */
+  variant?: keyof typeof VARIANTS;
+  size?: 'regular' | 'compact';
+  icon?: LucideIcon;
+  /** Shows a spinner instead of the icon and ignores presses. */
+  loading?: boolean;
+  disabled?: boolean;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  size = 'regular',
+  icon,
+  loading = false,
+  disabled = false,
+  style,
+  ...props
+}: ButtonProps): ReactElement {
+  const { colors } = useTheme();
+  const isInRow = use(IsInButtonRowContext);
+  const { foreground, background, flexGrow } = VARIANTS[variant];
+  const isCompact = size === 'compact';
+
+  return (
+    <PressableSurface
+      aria-label={label}
+      aria-busy={loading}
+      {...props}
+      disabled={disabled || loading}
+      dimmed={disabled}
+      onPress={() => onPress()}
+      style={[
+        styles.button,
+        styles[size],
+        { backgroundColor: colors[background] },
+        isInRow && { flexGrow },
+        style,
+      ]}
+    >
+      {loading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
+      {!loading && icon && <Icon icon={icon} size={isCompact ? 18 : 20} color={foreground} />}
+      <Text variant={isCompact ? 'compactButton' : 'rowTitle'} color={foreground} style={styles.label}>
+        {label}
+      </Text>
+    </PressableSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.small,
+    paddingVertical: SPACING.small,
+    borderRadius: RADII.round,
+  },
+  regular: { minHeight: SIZES.primaryButton, paddingHorizontal: SPACING.page },
+  compact: { minHeight: SIZES.touchTarget, paddingHorizontal: SPACING.card },
+  label: { flexShrink: 1, textAlign: 'center' },
+});

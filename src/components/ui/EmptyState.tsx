@@ -1,0 +1,44 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { RADII, SPACING, type Tone } from '@/constants/theme';
+import { createStylesHook } from '@/hooks/useTheme';
+import { Button } from './Button';
+import { IconBadge } from './IconBadge';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  icon: LucideIcon;
+  title: string;
+  message?: string;
+  tone?: Tone;
+  action?: { label: string; icon?: LucideIcon; onPress: () => void };
+}
+
+export function EmptyState({ icon, title, message, tone, action }: EmptyStateProps): ReactElement {
+  const styles = useStyles();
+  const { height } = useWindowDimensions();
+  return (
+    <View style={[styles.container, { paddingTop: height * 0.1 }]}>
+      <View style={styles.ring}>
+        <IconBadge icon={icon} tone={tone} size={76} />
+      </View>
+      <Text variant="title" role="heading" style={styles.text}>
+        {title}
+      </Text>
+      {message ? (
+        <Text color="textSecondary" style={styles.text}>
+          {message}
+        </Text>
+      ) : null}
+      {action && <Button {...action} variant="secondary" size="compact" style={styles.action} />}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  container: { alignItems: 'center', gap: SPACING.small, padding: SPACING.page },
+  ring: { padding: 9, borderRadius: RADII.round, borderWidth: 1, borderColor: colors.border },
+  text: { maxWidth: 280, textAlign: 'center' },
+  action: { marginTop: SPACING.small, paddingHorizontal: 20 },
+}));

@@ -1,0 +1,38 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { SPACING } from '@/constants/theme';
+import { FieldLabel } from './FieldLabel';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+interface FieldProps extends Pick<ViewProps, 'style'> {
+  label: string;
+  required?: boolean;
+  error?: string;
+  children: ReactNode;
+}
+
+/** Puts a label above any control and its error below. */
+export function Field({ label, required, error, style, children }: FieldProps): ReactElement {
+  return (
+    <View style={[styles.field, style]}>
+      <FieldLabel label={label} required={required} />
+      {children}
+      {error ? (
+        <View role="alert" aria-live="polite" style={styles.error}>
+          <Icon icon={CircleAlert} size={16} color="danger" />
+          <Text variant="notice" color="danger" style={styles.errorText}>
+            {error}
+          </Text>
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  error: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: SPACING.tiny },
+  errorText: { flex: 1 },
+});

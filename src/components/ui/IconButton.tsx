@@ -1,0 +1,65 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import type { ViewProps } from 'react-native';
+import { RADII, SIZES, SPACING, type Colors } from '@/constants/theme';
+import { createStylesHook } from '@/hooks/useTheme';
+import { Icon } from './Icon';
+import { PressableSurface } from './PressableSurface';
+
+const ICON_COLORS = {
+  surface: 'text',
+  primary: 'onAccent',
+  secondary: 'text',
+  onAccent: 'onAccent',
+  plain: 'text',
+} satisfies Record<string, keyof Colors>;
+
+interface IconButtonProps extends Pick<ViewProps, 'style' | 'testID'> {
+  icon: LucideIcon;
+  /** Read by screen readers; not shown. */
+  label: string;
+  onPress: () => void;
+  /** `surface` is for headers, `onAccent` for hero cards, `plain` for rows and fields. */
+  variant?: keyof typeof ICON_COLORS;
+  disabled?: boolean;
+}
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  variant = 'surface',
+  disabled,
+  style,
+  testID,
+}: IconButtonProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <PressableSurface
+      aria-label={label}
+      testID={testID}
+      disabled={disabled}
+      dimmed={disabled}
+      onPress={() => onPress()}
+      style={[styles.button, styles[variant], style]}
+    >
+      <Icon icon={icon} color={ICON_COLORS[variant]} />
+    </PressableSurface>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  button: {
+    width: SIZES.touchTarget,
+    height: SIZES.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.round,
+  },
+  surface: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  primary: { backgroundColor: colors.accent },
+  secondary: { backgroundColor: colors.surfaceRaised },
+  onAccent: { backgroundColor: colors.onAccentSurface },
+  // The target overlaps the container's padding so that the icon lines up with the content edge.
+  plain: { marginRight: -SPACING.medium, marginVertical: -SPACING.tiny },
+}));

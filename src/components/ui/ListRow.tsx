@@ -1,0 +1,77 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { SIZES, SPACING } from '@/constants/theme';
+import { Icon } from './Icon';
+import { PressableSurface } from './PressableSurface';
+import { SplitRow } from './SplitRow';
+import { Text } from './Text';
+
+interface ListRowProps extends Pick<ViewProps, 'aria-label' | 'style' | 'testID'> {
+  leading?: ReactNode;
+  /** A string takes the row's text style; an element is rendered as given. So is `subtitle`. */
+  title: ReactNode;
+  titleVariant?: 'rowTitle' | 'serial';
+  subtitle?: ReactNode;
+  /** Must not be a control when the row has `onPress`. */
+  trailing?: ReactNode;
+  chevron?: boolean;
+  onPress?: () => void;
+  disabled?: boolean;
+}
+
+export function ListRow({
+  leading,
+  title,
+  titleVariant = 'rowTitle',
+  subtitle,
+  trailing,
+  chevron = false,
+  onPress,
+  disabled,
+  style,
+  ...props
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {leading}
+      <SplitRow trailing={trailing}>
+        <View style={styles.text}>
+          {typeof title === 'string' ? <Text variant={titleVariant}>{title}</Text> : title}
+          {typeof subtitle === 'string' ? (
+            <Text variant="metadata" color="textMuted">
+              {subtitle}
+            </Text>
+          ) : (
+            subtitle
+          )}
+        </View>
+      </SplitRow>
+      {chevron && <Icon icon={ChevronRight} size={18} color="textMuted" />}
+    </>
+  );
+
+  if (!onPress) {
+    return (
+      <View {...props} style={[styles.row, style]}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <PressableSurface {...props} disabled={disabled} onPress={() => onPress()} style={[styles.row, style]}>
+      {content}
+    </PressableSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: SIZES.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.medium,
+    paddingVertical: 11,
+  },
+  text: { gap: 1 },
+});

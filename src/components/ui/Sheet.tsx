@@ -1,0 +1,92 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACING } from '@/constants/theme';
+import { createStylesHook } from '@/hooks/useTheme';
+import { SheetPanel } from './SheetPanel';
+import { Text } from './Text';
+
+const CONTENT_MARGIN = 18;
+
+interface SheetProps {
+  visible: boolean;
+  /** Called by the scrim, the drag gesture and Android's back button. */
+  onClose: () => void;
+  title: string;
+  message?: string;
+  /** Shown above the title. */
+  badge?: ReactNode;
+  /** Stays visible while the content scrolls. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+/** iOS presents one modal per parent: render a sheet that opens over another among that one's children. */
+export function Sheet({
+  visible,
+  onClose,
+  title,
+  message,
+  badge,
+  footer,
+  children,
+}: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Modal
+      visible={visible}
+      aria-label={title}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+    >
+      {/* On Android a Modal is a separate window, outside the app's gesture root. */}
+      <GestureHandlerRootView style={styles.root}>
+        <Pressable
+          role="button"
+          aria-label={t('common.close')}
+          onPress={() => onClose()}
+          style={styles.scrim}
+        />
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.container, { marginBottom: insets.bottom, paddingTop: insets.top + SPACING.page }]}
+        >
+          <SheetPanel visible={visible} onClose={onClose}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              contentContainerStyle={styles.content}
+            >
+              {badge}
+              <View style={styles.heading}>
+                <Text variant="title" role="heading">
+                  {title}
+                </Text>
+                {message ? <Text color="textSecondary">{message}</Text> : null}
+              </View>
+              {children}
+            </ScrollView>
+            {footer ? <View style={styles.content}>{footer}</View> : null}
+          </SheetPanel>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  root: { flex: 1 },
+  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  content: { gap: SPACING.medium, paddingHorizontal: CONTENT_MARGIN },
+  heading: { gap: 6 },
+}));

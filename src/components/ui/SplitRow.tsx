@@ -1,0 +1,34 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SPACING } from '@/constants/theme';
+
+const MIN_CONTENT_WIDTH = 112;
+
+interface SplitRowProps {
+  children: ReactNode;
+  trailing?: ReactNode;
+}
+
+/** Fills the rest of a row. `trailing` moves below the text when a narrow screen or large text leaves no room. */
+export function SplitRow({ children, trailing }: SplitRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View style={styles.row}>
+      <View style={[styles.content, { flexBasis: MIN_CONTENT_WIDTH * fontScale }]}>{children}</View>
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.small,
+    rowGap: SPACING.tiny,
+  },
+  content: { flexGrow: 1, flexShrink: 1 },
+  trailing: { maxWidth: '100%' },
+});

@@ -1,0 +1,93 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { SPACING } from '@/constants/theme';
+import { useBottomInset } from '@/hooks/useBottomInset';
+import { createStylesHook } from '@/hooks/useTheme';
+import { IconButton } from './IconButton';
+import { Screen } from './Screen';
+import { SplitRow } from './SplitRow';
+import { Text } from './Text';
+
+interface StackScreenProps {
+  title: string;
+  subtitle?: string;
+  onBack: () => void;
+  backVariant?: 'back' | 'close';
+  trailing?: ReactNode;
+  /** Pinned at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** Has no page margins; `ScreenScrollView` adds them. */
+  children: ReactNode;
+}
+
+export function StackScreen({
+  title,
+  subtitle,
+  onBack,
+  backVariant = 'back',
+  trailing,
+  footer,
+  children,
+}: StackScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const bottomInset = useBottomInset();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const footerLayout = footer ? { footerHeight, bottomPadding: SPACING.page } : {};
+
+  return (
+    <Screen {...footerLayout}>
+      <View style={styles.header}>
+        <IconButton
+          icon={backVariant === 'close' ? X : ChevronLeft}
+          label={t(`common.${backVariant}`)}
+          onPress={onBack}
+        />
+        <SplitRow trailing={trailing}>
+          <Text variant="title" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="metadata" color="textMuted" numberOfLines={2}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </SplitRow>
+      </View>
+      <View style={styles.body}>{children}</View>
+      {footer ? (
+        <KeyboardStickyView
+          // The keyboard covers the home bar, so the footer's inset for it slides behind the keyboard.
+          offset={{ opened: bottomInset - SPACING.medium }}
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          style={[styles.footer, { paddingBottom: bottomInset }]}
+        >
+          {footer}
+        </KeyboardStickyView>
+      ) : null}
+    </Screen>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.medium,
+    paddingVertical: SPACING.medium,
+    paddingHorizontal: SPACING.page,
+  },
+  body: { flex: 1 },
+  footer: {
+    gap: SPACING.small,
+    paddingTop: SPACING.medium,
+    paddingHorizontal: SPACING.page,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.background,
+  },
+}));

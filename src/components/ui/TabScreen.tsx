@@ -1,0 +1,45 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '@/constants/theme';
+import { useTabBarClearance } from '@/hooks/useTabBarClearance';
+import { Screen } from './Screen';
+import { SplitRow } from './SplitRow';
+import { Text } from './Text';
+
+interface TabScreenProps {
+  title: string;
+  /** The small line above the title. */
+  kicker?: string;
+  trailing?: ReactNode;
+  /** Has no page margins. A list pads its end with `useTabBarClearance`; `ScreenScrollView` does both itself. */
+  children: ReactNode;
+}
+
+export function TabScreen({ title, kicker, trailing, children }: TabScreenProps): ReactElement {
+  return (
+    <Screen bottomPadding={useTabBarClearance()}>
+      <View style={styles.header}>
+        <SplitRow trailing={trailing}>
+          {kicker ? (
+            <Text variant="metadata" color="textMuted" numberOfLines={1}>
+              {kicker}
+            </Text>
+          ) : null}
+          <Text variant="tabTitle" role="heading" maxFontSizeMultiplier={1.5}>
+            {title}
+          </Text>
+        </SplitRow>
+      </View>
+      {children}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    paddingVertical: SPACING.medium,
+    paddingLeft: SPACING.page + SPACING.tiny,
+    paddingRight: SPACING.page,
+  },
+});

@@ -1,0 +1,20 @@
+import { AccessibilityInfo } from 'react-native';
+import { toast } from 'sonner-native';
+import { ToastCard, type ToastCardProps } from './ToastCard';
+
+const DURATION_MS = 4_000;
+const DURATION_WITH_ACTION_MS = 10_000;
+
+export function showToast({ message, icon, action }: ToastCardProps): void {
+  const dismissingAction = action && {
+    label: action.label,
+    onPress: () => {
+      toast.dismiss(toastId);
+      action.onPress();
+    },
+  };
+  const toastId = toast.custom(<ToastCard message={message} icon={icon} action={dismissingAction} />, {
+    duration: action ? DURATION_WITH_ACTION_MS : DURATION_MS,
+  });
+  AccessibilityInfo.announceForAccessibility(message);
+}

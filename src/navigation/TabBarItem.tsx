@@ -1,0 +1,85 @@
+import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { PressableSurface } from '@/components/ui/PressableSurface';
+import { Text } from '@/components/ui/Text';
+import { FONTS, RADII, SIZES, SPACING } from '@/constants/theme';
+import { createStylesHook, useTheme } from '@/hooks/useTheme';
+
+/** The bar has a fixed height, so labels scale only this far; iOS enlarges them on a long press. */
+const MAX_LABEL_SCALE = 1.2;
+
+interface TabBarItemProps {
+  options: BottomTabNavigationOptions;
+  isFocused: boolean;
+  onPress: () => void;
+}
+
+export function TabBarItem({ options, isFocused, onPress }: TabBarItemProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { title, tabBarIcon, tabBarBadge: badge } = options;
+  const color = isFocused ? 'onAccent' : 'textMuted';
+
+  return (
+    <PressableSurface
+      role="tab"
+      aria-label={badge ? t('common.tabWithBadge', { title, badge }) : title}
+      aria-selected={isFocused}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={title}
+      onPress={onPress}
+      style={[styles.tab, isFocused && styles.focusedTab]}
+    >
+      <View>
+        {tabBarIcon?.({ focused: isFocused, color: colors[color], size: 22 })}
+        {badge ? (
+          <View testID="queue-badge" style={styles.badge}>
+            <Text variant="caption" color="onAccent" numberOfLines={1} maxFontSizeMultiplier={1}>
+              {badge}
+            </Text>
+          </View>
+        ) : null}
+      </View>
+      <Text
+        variant="caption"
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        style={!isFocused && styles.unfocusedLabel}
+      >
+        {title}
+      </Text>
+    </PressableSurface>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: SIZES.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 1,
+    paddingHorizontal: SPACING.tiny,
+    borderRadius: RADII.round,
+  },
+  focusedTab: { backgroundColor: colors.accent },
+  unfocusedLabel: { fontFamily: FONTS.medium },
+  badge: {
+    position: 'absolute',
+    top: -6,
+    right: -14,
+    minWidth: 20,
+    height: 20,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 5,
+    borderRadius: RADII.round,
+    backgroundColor: colors.badge,
+  },
+}));
