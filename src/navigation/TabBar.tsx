@@ -48,7 +48,7 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, scheme }) => ({
   container: {
     position: 'absolute',
     left: 0,
@@ -68,7 +68,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: RADII.round,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.surface,
+    backgroundColor: scheme === 'dark' ? colors.surfaceRaised : colors.surface,
     boxShadow: `0 6px 20px ${colors.shadow}`,
   },
 }));

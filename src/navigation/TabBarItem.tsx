@@ -33,16 +33,7 @@ export function TabBarItem({ options, isFocused, onPress }: TabBarItemProps): Re
       onPress={onPress}
       style={[styles.tab, isFocused && styles.focusedTab]}
     >
-      <View>
-        {tabBarIcon?.({ focused: isFocused, color: colors[color], size: 22 })}
-        {badge ? (
-          <View testID="queue-badge" style={styles.badge}>
-            <Text variant="caption" color="onAccent" numberOfLines={1} maxFontSizeMultiplier={1}>
-              {badge}
-            </Text>
-          </View>
-        ) : null}
-      </View>
+      {tabBarIcon?.({ focused: isFocused, color: colors[color], size: 22 })}
       <Text
         variant="caption"
         color={color}
@@ -53,6 +44,13 @@ export function TabBarItem({ options, isFocused, onPress }: TabBarItemProps): Re
       >
         {title}
       </Text>
+      {badge ? (
+        <View testID="queue-badge" style={styles.badge}>
+          <Text variant="caption" color="onAccent" numberOfLines={1} maxFontSizeMultiplier={1}>
+            {badge}
+          </Text>
+        </View>
+      ) : null}
     </PressableSurface>
   );
 }
@@ -72,8 +70,9 @@ const useStyles = createStylesHook(({ colors }) => ({
   unfocusedLabel: { fontFamily: FONTS.medium },
   badge: {
     position: 'absolute',
-    top: -6,
-    right: -14,
+    top: 0,
+    left: '50%',
+    marginLeft: 3,
     minWidth: 20,
     height: 20,
     alignItems: 'center',

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { use, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type ViewProps } from 'react-native';
 import { RADII, SIZES, SPACING, TONE_COLORS, type ColorPair } from '@/constants/theme';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { useTheme } from '@/hooks/useTheme';
 import { IsInButtonRowContext } from './ButtonRow';
 import { Icon } from './Icon';
@@ -14,6 +15,8 @@ const VARIANTS = {
   danger: { ...TONE_COLORS.danger, flexGrow: 1 },
   inverse: { foreground: 'onInverse', background: 'onAccent', flexGrow: 8 },
 } satisfies Record<string, ColorPair & { flexGrow: number }>;
+
+const DISABLED_COLORS: ColorPair = { foreground: 'borderStrong', background: 'surfaceRaised' };
 
 interface ButtonProps extends Pick<ViewProps, 'aria-label' | 'style' | 'testID'> {
   label: string;
@@ -40,8 +43,12 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const isInRow = use(IsInButtonRowContext);
-  const { foreground, background, flexGrow } = VARIANTS[variant];
+  const isNarrowScreen = useIsNarrowScreen();
+  const { flexGrow } = VARIANTS[variant];
+  const { foreground, background } = disabled ? DISABLED_COLORS : VARIANTS[variant];
   const isCompact = size === 'compact';
+  // Without their icons, three compact buttons still fit one line on a narrow screen.
+  const isIconHidden = loading || (isCompact && isInRow && isNarrowScreen);
 
   return (
     <PressableSurface
@@ -49,7 +56,6 @@ export function Button({
       aria-busy={loading}
       {...props}
       disabled={disabled || loading}
-      dimmed={disabled}
       onPress={() => onPress()}
       style={[
         styles.button,
@@ -60,7 +66,7 @@ export function Button({
       ]}
     >
       {loading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {!loading && icon && <Icon icon={icon} size={isCompact ? 18 : 20} color={foreground} />}
+      {!isIconHidden && icon && <Icon icon={icon} size={isCompact ? 18 : 20} color={foreground} />}
       <Text variant={isCompact ? 'compactButton' : 'rowTitle'} color={foreground} style={styles.label}>
         {label}
       </Text>

@@ -31,7 +31,7 @@ export function InputBox({
       style={[
         styles.box,
         style,
-        isFocused && styles.focusedBox,
+        isFocused && !props.readOnly && styles.focusedBox,
         invalid && styles.invalidBox,
         props.readOnly && styles.readOnlyBox,
       ]}
@@ -80,7 +80,6 @@ const useStyles = createStylesHook(({ colors }) => ({
   readOnlyBox: {
     borderColor: colors.surfaceRaised,
     backgroundColor: colors.surfaceRaised,
-    boxShadow: 'none',
   },
   input: {
     flex: 1,

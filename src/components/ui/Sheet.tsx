@@ -85,7 +85,13 @@ export function Sheet({
 
 const useStyles = createStylesHook(({ colors }) => ({
   root: { flex: 1 },
-  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  scrim: {
+    position: 'absolute',
+    inset: 0,
+    backgroundColor: colors.scrim,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
   container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   content: { gap: SPACING.medium, paddingHorizontal: CONTENT_MARGIN },
   heading: { gap: 6 },

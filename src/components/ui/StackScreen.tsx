@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { SPACING } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/useBottomInset';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { createStylesHook } from '@/hooks/useTheme';
 import { IconButton } from './IconButton';
 import { Screen } from './Screen';
@@ -36,19 +37,26 @@ export function StackScreen({
   const { t } = useTranslation();
   const styles = useStyles();
   const bottomInset = useBottomInset();
+  const isNarrowScreen = useIsNarrowScreen();
   const [footerHeight, setFooterHeight] = useState(0);
   const footerLayout = footer ? { footerHeight, bottomPadding: SPACING.page } : {};
 
   return (
     <Screen {...footerLayout}>
-      <View style={styles.header}>
+      <View style={[styles.header, isNarrowScreen && styles.narrowHeader]}>
         <IconButton
           icon={backVariant === 'close' ? X : ChevronLeft}
           label={t(`common.${backVariant}`)}
           onPress={onBack}
         />
         <SplitRow trailing={trailing}>
-          <Text variant="title" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+          <Text
+            variant="title"
+            role="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.5}
+            style={isNarrowScreen && trailing ? styles.narrowTitle : null}
+          >
             {title}
           </Text>
           {subtitle ? (
@@ -81,6 +89,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingVertical: SPACING.medium,
     paddingHorizontal: SPACING.page,
   },
+  narrowHeader: { gap: SPACING.small },
+  narrowTitle: { fontSize: 17, lineHeight: 22 },
   body: { flex: 1 },
   footer: {
     gap: SPACING.small,
