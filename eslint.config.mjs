@@ -29,7 +29,7 @@ function restrictLayerImports(layer, layerIndex) {
         message: 'Import by path: Metro bundles the whole index.',
       },
       ...(REACT_FREE_LAYERS.includes(layer)
-        ? [{ regex: '^react$', message: `src/${layer} must not use React.` }]
+        ? [{ regex: '^react$', allowTypeImports: true, message: `src/${layer} must not use React.` }]
         : []),
     ],
   );

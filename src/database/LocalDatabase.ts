@@ -1,0 +1,50 @@
+import { Mutex } from 'async-mutex';
+import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+import { Emitter } from '@/utils/Emitter';
+import { migrateDatabase } from './migrateDatabase';
+import { runTransaction, type SqliteConnection, type SqliteValue } from './SqliteConnection';
+
+/** The handle that query functions take. It is valid only inside the `read` or `write` that supplied it. */
+export type Sql = SqliteRemoteDatabase;
+
+/** What a write changed, so that only the queries on that topic run again. */
+export type ChangeTopic = 'records' | 'drafts' | 'stock';
+
+/** The SQLite database of one account. A mutex keeps other statements out of an open transaction. */
+export class LocalDatabase {
+  readonly changes = new Emitter<ChangeTopic>();
+  private readonly mutex = new Mutex();
+  private readonly sql: Sql;
+
+  private constructor(private readonly connection: SqliteConnection) {
+    this.sql = drizzle(
+      async (statement, parameters: SqliteValue[]) => ({
+        rows: await connection.query(statement, parameters),
+      }),
+      { casing: 'snake_case' },
+    );
+  }
+
+  static async open(connection: SqliteConnection): Promise<LocalDatabase> {
+    await connection.execute('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
+    await migrateDatabase(connection);
+    return new LocalDatabase(connection);
+  }
+
+  read<Result>(query: (sql: Sql) => Promise<Result>): Promise<Result> {
+    return this.mutex.runExclusive(() => query(this.sql));
+  }
+
+  /** Runs `update` in one transaction, then notifies the subscribers of `topic`. */
+  async write<Result>(topic: ChangeTopic, update: (sql: Sql) => Promise<Result>): Promise<Result> {
+    const result = await this.mutex.runExclusive(() =>
+      runTransaction(this.connection, () => update(this.sql)),
+    );
+    this.changes.emit(topic);
+    return result;
+  }
+
+  close(): Promise<void> {
+    return this.mutex.runExclusive(() => this.connection.close());
+  }
+}

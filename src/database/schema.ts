@@ -1,0 +1,69 @@
+import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import type { Device, Problem } from '@/types/api';
+import type { FormName } from '@/types/drafts';
+import type { RecordType } from '@/types/records';
+
+/** Records as the server confirmed them. Unsent changes are applied on read and never stored here. */
+export const records = sqliteTable(
+  'records',
+  {
+    type: text().$type<RecordType>().notNull(),
+    id: text().notNull(),
+    data: text({ mode: 'json' }).notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.type, table.id] })],
+);
+
+const processColumns = {
+  id: text().notNull(),
+  kind: text().notNull(),
+  recordType: text().$type<RecordType>().notNull(),
+  recordId: text().notNull(),
+  payload: text({ mode: 'json' }).notNull(),
+  payloadVersion: integer().notNull(),
+  idempotencyKey: text().notNull(),
+  attempts: integer().notNull().default(0),
+  inconclusiveCount: integer().notNull().default(0),
+  lastError: text({ mode: 'json' }).$type<Problem>(),
+  errorClass: text({ enum: ['connectivity', 'validation', 'conflict'] }),
+  createdAt: text().notNull(),
+};
+
+/** A process that succeeds is deleted. AUTOINCREMENT keeps a sequence number from being reused. */
+export const queuedProcesses = sqliteTable('queued_processes', {
+  sequenceNumber: integer().primaryKey({ autoIncrement: true }),
+  state: text({ enum: ['pending', 'running', 'failed'] }).notNull(),
+  ...processColumns,
+});
+
+export const unconfirmedChanges = sqliteTable('unconfirmed_changes', {
+  sequenceNumber: integer().primaryKey(),
+  ...processColumns,
+});
+
+export const formDrafts = sqliteTable(
+  'form_drafts',
+  {
+    recordId: text().notNull(),
+    formName: text().$type<FormName>().notNull(),
+    /** 0 for new input. */
+    editedSequenceNumber: integer().notNull(),
+    data: text({ mode: 'json' }).notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.recordId, table.formName, table.editedSequenceNumber] })],
+);
+
+export const stockDevices = sqliteTable(
+  'stock_devices',
+  {
+    id: text().primaryKey(),
+    serialKey: text().notNull(),
+    data: text({ mode: 'json' }).$type<Device>().notNull(),
+  },
+  (table) => [index('stock_devices_serial_index').on(table.serialKey)],
+);
+
+export const syncState = sqliteTable('sync_state', {
+  key: text().primaryKey(),
+  value: text({ mode: 'json' }).notNull(),
+});

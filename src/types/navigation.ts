@@ -1,0 +1,28 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type HomeTabParams = {
+  Tasks: undefined;
+  More: undefined;
+};
+
+/** `editedSequenceNumber` opens a screen on the input of that failed process, which its submit replaces. */
+export type RootStackParams = {
+  Home: NavigatorScreenParams<HomeTabParams> | undefined;
+  TaskDetail: { taskId: string; editedSequenceNumber?: number };
+  OntSwap: { taskId: string; editedSequenceNumber?: number };
+  OfflineQueue: undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<
+  RootStackParams,
+  Name
+>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation types `useNavigation` through it.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging needs an interface.
+    interface RootParamList extends RootStackParams {}
+  }
+}
