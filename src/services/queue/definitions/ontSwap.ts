@@ -1,0 +1,65 @@
+import { findDraft, saveDraft } from '@/database/draftQueries';
+import { i18n } from '@/locales/i18n';
+import type { ProcessDefinition } from '@/services/queue/ProcessDefinition';
+import type { Device, Task } from '@/types/api';
+import type { DeviceSelection } from '@/types/drafts';
+import { buildInstalledDevice, getSelectionSerial, isResolvedDevice } from '@/utils/devices/deviceSelection';
+import { describeNote, joinNoteBodies, type NoteInput } from './noteInput';
+import { addTaskDevices, addTaskNote, storeTask } from './taskRecord';
+
+export interface OntSwapPayload {
+  id: string;
+  oldDevice: Device | null;
+  newDevice: DeviceSelection;
+  note?: NoteInput;
+}
+
+export const ontSwap: ProcessDefinition<OntSwapPayload, 'task', Task> = {
+  recordType: 'task',
+  payloadVersion: 1,
+  sendRequest: (client, { recordId, payload: { id, oldDevice, newDevice, note }, header }) =>
+    client.POST('/tasks/{id}/ont-swap', {
+      params: { path: { id: recordId }, header },
+      body: {
+        id,
+        oldDeviceId: oldDevice?.id ?? null,
+        ...(isResolvedDevice(newDevice)
+          ? { newDeviceId: newDevice.id }
+          : { newDeviceIdentifiers: newDevice.identifiers }),
+        note,
+      },
+    }),
+  storeResponse: storeTask,
+  isApplied: (task, { id }) => task.swaps.some((swap) => swap.id === id),
+  applyOptimistically(task, payload, action) {
+    const newDevice: Device = { ...buildInstalledDevice(payload.newDevice, task.subscriberId), kind: 'ONT' };
+    const oldDevice: Device | null = payload.oldDevice && {
+      ...payload.oldDevice,
+      state: 'returned',
+      subscriberId: null,
+    };
+    const swappedTask: Task = {
+      ...task,
+      subscriberDevices: task.subscriberDevices.filter((device) => device.id !== oldDevice?.id),
+      swaps: [...task.swaps, { id: payload.id, oldDevice, newDevice, swappedAt: action.createdAt }],
+    };
+    return addTaskNote(addTaskDevices(swappedTask, [newDevice]), payload.note, action);
+  },
+  describeInput: ({ oldDevice, newDevice, note }) => ({
+    title: i18n.t('processes.title.ontSwap'),
+    inputLines: [
+      ...(oldDevice ? [i18n.t('processes.input.oldOnt', { serial: oldDevice.serial })] : []),
+      i18n.t('processes.input.newOnt', { serial: getSelectionSerial(newDevice) }),
+      ...describeNote(note?.body),
+    ],
+  }),
+  async restoreDraft(sql, recordId, { oldDevice, newDevice, note }) {
+    const key = { recordId, formName: 'ontSwap' } as const;
+    const draft = await findDraft(sql, key);
+    await saveDraft(sql, key, {
+      oldDevice,
+      newDevice: draft?.newDevice ?? newDevice,
+      note: joinNoteBodies(note?.body, draft?.note),
+    });
+  },
+};

@@ -1,0 +1,62 @@
+import type { Sql } from '@/database/LocalDatabase';
+import { listUnsentChanges } from '@/database/queueQueries';
+import { findRecord, listRecords } from '@/database/recordQueries';
+import type { User } from '@/types/api';
+import type { UnsentChange } from '@/types/queue';
+import type { Records, RecordType } from '@/types/records';
+import { findDefinition } from './processDefinitions';
+import { isBlocking } from './queueRules';
+
+/** What a screen shows of a record. */
+export interface RecordView<Data> {
+  /** The confirmed record with its waiting processes applied; with a `blockingChange`, the confirmed record. */
+  record: Data;
+  unsentChanges: UnsentChange[];
+  blockingChange: UnsentChange | undefined;
+}
+
+function applyChange<Type extends RecordType>(
+  record: Records[Type],
+  change: UnsentChange,
+  user: User,
+): Records[Type] {
+  const definition = findDefinition(change);
+  // A sync can deliver the result of a process whose response was lost.
+  if (!definition || definition.isApplied(record, change.payload)) return record;
+  return definition.applyOptimistically(record, change.payload, {
+    user,
+    createdAt: change.createdAt,
+  }) as Records[Type];
+}
+
+function buildRecordView<Type extends RecordType>(
+  confirmed: Records[Type],
+  changes: UnsentChange[],
+  user: User,
+): RecordView<Records[Type]> {
+  const unsentChanges = changes.filter((change) => change.recordId === confirmed.id);
+  const blockingChange = unsentChanges.find(isBlocking);
+  const record = blockingChange
+    ? confirmed
+    : unsentChanges.reduce((current, change) => applyChange<Type>(current, change, user), confirmed);
+  return { record, unsentChanges, blockingChange };
+}
+
+export async function findRecordView<Type extends RecordType>(
+  sql: Sql,
+  user: User,
+  type: Type,
+  id: string,
+): Promise<RecordView<Records[Type]> | null> {
+  const confirmed = await findRecord(sql, type, id);
+  return confirmed ? buildRecordView<Type>(confirmed, await listUnsentChanges(sql), user) : null;
+}
+
+export async function listRecordViews<Type extends RecordType>(
+  sql: Sql,
+  user: User,
+  type: Type,
+): Promise<RecordView<Records[Type]>[]> {
+  const changes = await listUnsentChanges(sql);
+  return (await listRecords(sql, type)).map((confirmed) => buildRecordView<Type>(confirmed, changes, user));
+}

@@ -1,0 +1,39 @@
+import { Mutex } from 'async-mutex';
+import type { LocalDatabase, Sql } from '@/database/LocalDatabase';
+
+/** Orders sends and stored reads, so that a stored record never returns to an older version. */
+export class SendGuard {
+  private readonly sendMutex = new Mutex();
+  private readonly readMutex = new Mutex();
+  private startedSendCount = 0;
+
+  constructor(private readonly database: LocalDatabase) {}
+
+  /** Runs one send at a time. `send` includes storing its outcome. */
+  runSend<Result>(send: () => Promise<Result>): Promise<Result> {
+    return this.sendMutex.runExclusive(() => {
+      this.startedSendCount += 1;
+      return send();
+    });
+  }
+
+  /** Fetches and stores, one read at a time. A response that overlapped a send is discarded and fetched again. */
+  runRead<Data>(
+    fetchData: () => Promise<Data>,
+    storeData: (sql: Sql, data: Data) => Promise<void>,
+  ): Promise<Data> {
+    return this.readMutex.runExclusive(async () => {
+      for (;;) {
+        while (this.sendMutex.isLocked()) await this.sendMutex.waitForUnlock();
+        const sendCountBeforeFetch = this.startedSendCount;
+        const data = await fetchData();
+        const isStored = await this.database.write('records', async (sql) => {
+          if (this.startedSendCount !== sendCountBeforeFetch) return false;
+          await storeData(sql, data);
+          return true;
+        });
+        if (isStored) return data;
+      }
+    });
+  }
+}

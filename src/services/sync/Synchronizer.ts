@@ -1,0 +1,69 @@
+import type { LocalDatabase, Sql } from '@/database/LocalDatabase';
+import { evictRecords, listRetainedRecordIds, saveRecords } from '@/database/recordQueries';
+import { saveSyncState } from '@/database/syncStateQueries';
+import type { ApiCall, ApiClient } from '@/services/api/ApiClient';
+import type { Profile, Schemas } from '@/types/api';
+import type { Records, RecordType } from '@/types/records';
+import { coalesceRuns } from '@/utils/coalesceRuns';
+import type { Observable } from '@/utils/Observable';
+import type { SendGuard } from './SendGuard';
+import { syncStock } from './syncStock';
+
+/** The server's limit on `taskIds`. */
+const MAX_EXTRA_TASK_COUNT = 100;
+
+interface Dependencies {
+  api: ApiClient;
+  database: LocalDatabase;
+  sendGuard: SendGuard;
+  profile: Observable<Profile>;
+}
+
+/** Copies the server's records into SQLite. */
+export class Synchronizer {
+  private readonly openRecordIds: string[] = [];
+
+  constructor(private readonly dependencies: Dependencies) {}
+
+  /** Fetches the user's offline data and evicts the records that left it. */
+  readonly syncRecords = coalesceRuns(async () => {
+    const { sendGuard, profile } = this.dependencies;
+    const { user, tenant } = await sendGuard.runRead(
+      () => this.fetchSnapshot(),
+      (sql, snapshot) => this.storeSnapshot(sql, snapshot),
+    );
+    if (JSON.stringify({ user, tenant }) !== JSON.stringify(profile.getValue()))
+      profile.setValue({ user, tenant });
+  });
+
+  readonly syncStock = coalesceRuns(() => syncStock(this.dependencies.api, this.dependencies.database));
+
+  /** Fetches one record and stores it. */
+  fetchRecord<Type extends RecordType>(type: Type, call: ApiCall<Records[Type]>): Promise<Records[Type]> {
+    const { api, sendGuard } = this.dependencies;
+    return sendGuard.runRead(
+      () => api.request(call),
+      (sql, record) => saveRecords(sql, type, [record]),
+    );
+  }
+
+  /** Keeps a record stored and current while a screen shows it. Returns the function that releases it. */
+  retainRecord(id: string): () => void {
+    this.openRecordIds.push(id);
+    return () => this.openRecordIds.splice(this.openRecordIds.indexOf(id), 1);
+  }
+
+  private async fetchSnapshot(): Promise<Schemas['SyncSnapshot']> {
+    const { api, database } = this.dependencies;
+    const retainedIds = await database.read((sql) => listRetainedRecordIds(sql, 'task', this.openRecordIds));
+    const taskIds = retainedIds.slice(0, MAX_EXTRA_TASK_COUNT).join(',') || undefined;
+    return api.request((client) => client.GET('/sync', { params: { query: { taskIds } } }));
+  }
+
+  private async storeSnapshot(sql: Sql, { user, tenant, tasks }: Schemas['SyncSnapshot']): Promise<void> {
+    await evictRecords(sql, { type: 'task', retainedIds: this.openRecordIds });
+    await saveRecords(sql, 'task', tasks);
+    await saveSyncState(sql, 'profile', { user, tenant });
+    await saveSyncState(sql, 'lastSyncedAt', new Date().toISOString());
+  }
+}
