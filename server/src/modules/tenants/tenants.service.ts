@@ -9,16 +9,14 @@ export function createTenant(database: Executor, values: typeof tenants.$inferIn
   return database.transaction(async (transaction) => {
     const [tenant] = await transaction.insert(tenants).values(values).returning();
     if (!tenant) throw new Error('INSERT INTO tenants returned no row.');
-    await transaction
-      .insert(taskTemplates)
-      .values(
-        taskType.enumValues.map((type) => ({
-          tenantId: tenant.id,
-          type,
-          version: 1,
-          fields: DEFAULT_TEMPLATE_FIELDS[type],
-        })),
-      );
+    await transaction.insert(taskTemplates).values(
+      taskType.enumValues.map((type) => ({
+        tenantId: tenant.id,
+        type,
+        version: 1,
+        fields: DEFAULT_TEMPLATE_FIELDS[type],
+      })),
+    );
     return tenant;
   });
 }

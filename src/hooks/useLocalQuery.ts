@@ -1,0 +1,21 @@
+import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
+import type { ChangeTopic, Sql } from '@/database/LocalDatabase';
+import { useAccount } from './useAccount';
+
+/**
+ * Reads from SQLite, and again after each write to `topic`. `key` must hold every input of `query`.
+ * A query that reads from the server uses `useQuery` with a key that starts with `'remote'`.
+ */
+export function useLocalQuery<Data>(
+  topic: ChangeTopic,
+  key: QueryKey,
+  query: (sql: Sql) => Promise<Data>,
+): UseQueryResult<Data> {
+  const { database } = useAccount();
+  return useQuery({
+    queryKey: ['local', topic, ...key],
+    queryFn: () => database.read(query),
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+}

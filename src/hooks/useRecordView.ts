@@ -1,0 +1,41 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import type { ApiCall } from '@/services/api/ApiClient';
+import { findRecordView, type RecordView } from '@/services/queue/recordViews';
+import type { Records, RecordType } from '@/types/records';
+import { useAccount, useProfile } from './useAccount';
+import { useLocalQuery } from './useLocalQuery';
+
+export interface RecordViewResult<Data> {
+  /** Undefined until the record has been read from SQLite or fetched. */
+  view: RecordView<Data> | undefined;
+  /** Why there is no `view`; null while it is loading. */
+  error: Error | null;
+  refetch(): Promise<unknown>;
+}
+
+/** Shows the stored record at once, fetches its current state with `call`, and retains it while mounted. */
+export function useRecordView<Type extends RecordType>(
+  type: Type,
+  id: string,
+  call: ApiCall<Records[Type]>,
+): RecordViewResult<Records[Type]> {
+  const { synchronizer } = useAccount();
+  const { user } = useProfile();
+  useEffect(() => synchronizer.retainRecord(id), [synchronizer, id]);
+
+  const localQuery = useLocalQuery('records', ['view', type, id], (sql) =>
+    findRecordView(sql, user, type, id),
+  );
+  const remoteQuery = useQuery({
+    queryKey: ['remote', type, id],
+    queryFn: () => synchronizer.fetchRecord(type, call),
+    gcTime: 0,
+  });
+
+  return {
+    view: localQuery.data ?? undefined,
+    error: localQuery.error ?? (localQuery.data === null ? remoteQuery.error : null),
+    refetch: () => Promise.all([localQuery.refetch(), remoteQuery.refetch()]),
+  };
+}
