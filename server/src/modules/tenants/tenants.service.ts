@@ -1,8 +1,8 @@
 import type { Executor } from '../../database/connection.js';
 import { taskTemplates, taskType, tenants } from '../../database/schema/index.js';
+import { NotFoundError, ValidationError } from '../../http/problems.js';
 import { DEFAULT_TEMPLATE_FIELDS } from '../task-templates/default-templates.js';
-
-export type TenantRow = typeof tenants.$inferSelect;
+import { listTenantsByIdOrName, type TenantRow } from './tenants.repository.js';
 
 /** Creates a tenant with the default template of each task type. */
 export function createTenant(database: Executor, values: typeof tenants.$inferInsert): Promise<TenantRow> {
@@ -19,4 +19,16 @@ export function createTenant(database: Executor, values: typeof tenants.$inferIn
     );
     return tenant;
   });
+}
+
+export async function getTenantByIdOrName(database: Executor, idOrName: string): Promise<TenantRow> {
+  const matches = await listTenantsByIdOrName(database, idOrName);
+  if (!matches[0]) throw new NotFoundError('Tenant', `"${idOrName}"`);
+  if (matches.length > 1) {
+    const ids = matches.map((tenant) => tenant.id).join(', ');
+    throw new ValidationError([
+      { field: 'tenant', message: `Several tenants are named "${idOrName}"; expected one of the ids ${ids}` },
+    ]);
+  }
+  return matches[0];
 }

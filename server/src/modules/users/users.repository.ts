@@ -1,0 +1,78 @@
+import { and, eq, sql } from 'drizzle-orm';
+import type { Executor } from '../../database/connection.js';
+import { groups, sessions, userGroups, users } from '../../database/schema/index.js';
+
+export type UserSummary = Pick<
+  typeof users.$inferSelect,
+  'id' | 'tenantId' | 'email' | 'name' | 'role' | 'isActive'
+> & { groups: string[] };
+
+/** Lists the tenant's users, or only the one with `email`. */
+export function listUsers(database: Executor, tenantId: string, email?: string): Promise<UserSummary[]> {
+  return database
+    .select({
+      id: users.id,
+      tenantId: users.tenantId,
+      email: users.email,
+      name: users.name,
+      role: users.role,
+      isActive: users.isActive,
+      groups: sql<string[]>`array_remove(array_agg(${groups.name} order by ${groups.name}), null)`,
+    })
+    .from(users)
+    .leftJoin(userGroups, and(eq(userGroups.tenantId, users.tenantId), eq(userGroups.userId, users.id)))
+    .leftJoin(groups, and(eq(groups.tenantId, userGroups.tenantId), eq(groups.id, userGroups.groupId)))
+    .where(
+      and(
+        eq(users.tenantId, tenantId),
+        email === undefined ? undefined : sql`lower(${users.email}) = lower(${email})`,
+      ),
+    )
+    .groupBy(users.tenantId, users.id)
+    .orderBy(users.email);
+}
+
+/** Returns the new id, or undefined if a user of any tenant has the email. */
+export async function insertUser(
+  database: Executor,
+  user: typeof users.$inferInsert,
+): Promise<string | undefined> {
+  const [row] = await database.insert(users).values(user).onConflictDoNothing().returning({ id: users.id });
+  return row?.id;
+}
+
+export async function updateUserRow(
+  database: Executor,
+  tenantId: string,
+  id: string,
+  values: Partial<typeof users.$inferInsert>,
+): Promise<void> {
+  await database
+    .update(users)
+    .set(values)
+    .where(and(eq(users.tenantId, tenantId), eq(users.id, id)));
+}
+
+export async function replaceUserGroups(
+  database: Executor,
+  tenantId: string,
+  userId: string,
+  groupIds: string[],
+): Promise<void> {
+  await database
+    .delete(userGroups)
+    .where(and(eq(userGroups.tenantId, tenantId), eq(userGroups.userId, userId)));
+  if (groupIds.length === 0) return;
+  await database
+    .insert(userGroups)
+    .values(groupIds.map((groupId) => ({ tenantId, userId, groupId })))
+    .onConflictDoNothing();
+}
+
+export async function deleteUserSessions(
+  database: Executor,
+  tenantId: string,
+  userId: string,
+): Promise<void> {
+  await database.delete(sessions).where(and(eq(sessions.tenantId, tenantId), eq(sessions.userId, userId)));
+}

@@ -1,0 +1,71 @@
+import type { Executor } from '../../database/connection.js';
+import { NotFoundError, ProblemError } from '../../http/problems.js';
+import { hashPassword } from '../accounts/credentials.js';
+import { findOrCreateGroups } from '../groups/groups.service.js';
+import {
+  deleteUserSessions,
+  insertUser,
+  listUsers,
+  replaceUserGroups,
+  updateUserRow,
+  type UserSummary,
+} from './users.repository.js';
+import type { NewUser, UserChanges } from './users.schemas.js';
+
+export async function getUserByEmail(
+  database: Executor,
+  tenantId: string,
+  email: string,
+): Promise<UserSummary> {
+  const [user] = await listUsers(database, tenantId, email);
+  if (!user) throw new NotFoundError('User', `"${email}"`);
+  return user;
+}
+
+async function setUserGroups(
+  database: Executor,
+  tenantId: string,
+  userId: string,
+  groupNames: string[],
+): Promise<void> {
+  const groupIds = await findOrCreateGroups(database, tenantId, groupNames);
+  await replaceUserGroups(database, tenantId, userId, [...groupIds.values()]);
+}
+
+export async function createUser(
+  database: Executor,
+  tenantId: string,
+  { password, groups = [], ...values }: NewUser,
+): Promise<UserSummary> {
+  const passwordHash = await hashPassword(password);
+  return database.transaction(async (transaction) => {
+    const id = await insertUser(transaction, { ...values, tenantId, passwordHash });
+    if (!id)
+      throw new ProblemError('duplicate_record', `A user with email "${values.email}" already exists.`);
+    await setUserGroups(transaction, tenantId, id, groups);
+    return getUserByEmail(transaction, tenantId, values.email);
+  });
+}
+
+/** Applies `changes`. A new password or a deactivation ends the user's sessions. */
+export async function updateUser(
+  database: Executor,
+  tenantId: string,
+  email: string,
+  changes: UserChanges,
+): Promise<UserSummary> {
+  const { password, groups, role, isActive } = changes;
+  const passwordHash = password === undefined ? undefined : await hashPassword(password);
+  return database.transaction(async (transaction) => {
+    const { id, name } = await getUserByEmail(transaction, tenantId, email);
+    await updateUserRow(transaction, tenantId, id, {
+      name: changes.name ?? name,
+      role,
+      isActive,
+      passwordHash,
+    });
+    if (groups) await setUserGroups(transaction, tenantId, id, groups);
+    if (passwordHash || isActive === false) await deleteUserSessions(transaction, tenantId, id);
+    return getUserByEmail(transaction, tenantId, email);
+  });
+}
