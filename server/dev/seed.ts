@@ -1,0 +1,41 @@
+import { z } from 'zod';
+import type { Executor } from '../src/database/connection.js';
+import { findOrCreateGroups } from '../src/modules/groups/groups.service.js';
+import { tenantInputSchema } from '../src/modules/tenants/tenants.schemas.js';
+import { createTenant } from '../src/modules/tenants/tenants.service.js';
+import { newUserSchema } from '../src/modules/users/users.schemas.js';
+import { createUser } from '../src/modules/users/users.service.js';
+import { readSeedFile } from './seed-data.js';
+import { seedDevices, seedOrders, seedSubscribers } from './seed-provider-records.js';
+import { seedTasks } from './seed-tasks.js';
+import { seedTickets } from './seed-tickets.js';
+
+/** In dependency order. */
+const RESOURCE_SEEDERS = [seedSubscribers, seedDevices, seedOrders, seedTasks, seedTickets];
+
+export const SEED_ACCOUNTS = z
+  .object({
+    password: z.string(),
+    tenants: z.array(
+      tenantInputSchema.extend({
+        directory: z.string(),
+        groups: z.array(z.string()),
+        users: z.array(newUserSchema.omit({ password: true })),
+      }),
+    ),
+  })
+  .parse(readSeedFile('tenants.json'));
+
+/** Loads dev/seed/ in one transaction, dated from today. */
+export function seedDatabase(database: Executor): Promise<void> {
+  return database.transaction(async (transaction) => {
+    for (const { directory, groups, users, ...settings } of SEED_ACCOUNTS.tenants) {
+      const tenant = await createTenant(transaction, settings);
+      await findOrCreateGroups(transaction, tenant.id, groups);
+      for (const user of users)
+        await createUser(transaction, tenant.id, { ...user, password: SEED_ACCOUNTS.password });
+      for (const seedResource of RESOURCE_SEEDERS)
+        await seedResource({ database: transaction, tenant, directory });
+    }
+  });
+}
