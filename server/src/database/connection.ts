@@ -16,7 +16,9 @@ export function connectDatabase(databaseUrl: string, logger: Logger): Database {
     // JIT compilation starts on a high cost estimate and takes far longer than any of these queries.
     options: '-c jit=off',
   });
-  // Without a listener, an error on an idle connection ends the process.
+  // An 'error' event without a listener ends the process. The pool emits it for an idle connection; a
+  // connection in a transaction emits it itself, and also rejects the query, which is logged there.
   pool.on('error', (error) => logger.warn({ reason: error.message }, 'Idle PostgreSQL connection failed'));
+  pool.on('connect', (client) => client.on('error', () => {}));
   return drizzle(pool, { schema, casing: 'snake_case' });
 }

@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { randomUUID } from 'node:crypto';
 import compression from 'compression';
 import express, { type Express, type RequestHandler } from 'express';
@@ -26,13 +27,23 @@ const preventCaching: RequestHandler = (_request, response, next) => {
   next();
 };
 
+/** The parser would replace each invalid byte with U+FFFD, and the altered text would be stored. */
+function assertUtf8Body(_request: unknown, _response: unknown, body: Buffer): void {
+  if (!isUtf8(body)) throw new Error('The request body is not valid UTF-8.');
+}
+
 export function createApp(context: ServerContext, middleware: RequestHandler[] = []): Express {
   const app = express();
   app.set('etag', false);
+  app.set('trust proxy', context.settings.TRUSTED_PROXIES);
   app.use(createRequestLogger(context.logger), helmet(), preventCaching, ...middleware, compression());
 
   // Every body is parsed as JSON: a body ignored for its Content-Type would be a write that loses its input.
-  const parseJsonBody = express.json({ limit: JSON_BODY_LIMIT_BYTES, type: () => true });
+  const parseJsonBody = express.json({
+    limit: JSON_BODY_LIMIT_BYTES,
+    type: () => true,
+    verify: assertUtf8Body,
+  });
   for (const route of routes) {
     const { method, path, body } = route.declaration;
     const expressPath = path.replaceAll(/\{(\w+)\}/g, ':$1');

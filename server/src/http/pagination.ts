@@ -18,7 +18,7 @@ export function decodeCursor<SortKey>(
   try {
     return schema.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
   } catch {
-    throw new ValidationError([{ field: 'cursor', message: 'Expected the nextCursor of a previous page' }]);
+    throw new ValidationError([{ field: 'cursor', message: 'Expected the cursor of a previous response' }]);
   }
 }
 

@@ -8,6 +8,9 @@ const MAX_REPORTED_ERROR_COUNT = 20;
 export const idInputSchema = z.uuid().toLowerCase();
 export const idParamsSchema = z.object({ id: idInputSchema });
 
+/** A time in UTC, in a request or a cursor. ISO 8601 has a year 0, which PostgreSQL refuses. */
+export const instantInputSchema = z.iso.datetime().refine((time) => time >= '0001', 'Expected a year from 1');
+
 /** Response values come from typed columns, so their formats are declared and not checked again. */
 export const idSchema = z.string().meta({ format: 'uuid' });
 export const instantSchema = z.string().meta({ format: 'date-time' });
@@ -34,6 +37,13 @@ export function buildPageSchema<Item extends z.ZodType>(
   return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
 }
 
+function listFieldErrors(issue: z.core.$ZodIssue, inputName: string): { field: string; message: string }[] {
+  if (issue.code === 'unrecognized_keys') {
+    return issue.keys.map((key) => ({ field: [...issue.path, key].join('.'), message: 'Unknown property' }));
+  }
+  return [{ field: issue.path.join('.') || inputName, message: issue.message }];
+}
+
 /** Parses `input`, or throws a 422 that names each invalid field. `inputName` labels an error at the root. */
 export function parseInput<Schema extends z.ZodType>(
   schema: Schema,
@@ -44,7 +54,7 @@ export function parseInput<Schema extends z.ZodType>(
   if (result.success) return result.data;
   throw new ValidationError(
     result.error.issues
-      .slice(0, MAX_REPORTED_ERROR_COUNT)
-      .map((issue) => ({ field: issue.path.join('.') || inputName, message: issue.message })),
+      .flatMap((issue) => listFieldErrors(issue, inputName))
+      .slice(0, MAX_REPORTED_ERROR_COUNT),
   );
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 
-function buildDatabaseUrl(databaseName) {
+function buildDatabaseUrl(databaseName: string) {
   if (!process.env.DATABASE_URL) {
     throw new Error('DATABASE_URL is not set; expected a PostgreSQL URL whose role has CREATEDB.');
   }
@@ -10,7 +10,7 @@ function buildDatabaseUrl(databaseName) {
   return url.href;
 }
 
-async function runMaintenanceStatement(statement) {
+async function runMaintenanceStatement(statement: string) {
   const client = new pg.Client({ connectionString: buildDatabaseUrl('postgres') });
   await client.connect();
   try {

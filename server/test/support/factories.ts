@@ -8,6 +8,7 @@ import {
   taskTemplates,
   users,
 } from '../../src/database/schema/index.js';
+import { hashPassword } from '../../src/modules/accounts/credentials.js';
 import * as tenantService from '../../src/modules/tenants/tenants.service.js';
 import { database } from './test-server.js';
 
@@ -86,4 +87,22 @@ export async function createTask(assignee, values = {}) {
     completedAt: status === 'completed' ? now : null,
     ...values,
   });
+}
+
+export const TEST_PASSWORD = 'correct horse battery';
+
+export async function createUserWithPassword(tenant, values = {}) {
+  return createUser(tenant, { passwordHash: await hashPassword(TEST_PASSWORD), ...values });
+}
+
+/** Creates a device that is installed at the subscriber of `task`. */
+export function createInstalledDevice(task, values = {}) {
+  return createDevice(
+    { id: task.tenantId },
+    { state: 'installed', subscriberId: task.subscriberId, ...values },
+  );
+}
+
+export function buildNote(body = 'Gate code is 4412.') {
+  return { id: randomUUID(), body };
 }

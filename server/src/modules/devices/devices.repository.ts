@@ -1,6 +1,6 @@
 import { and, eq, getTableColumns, gt, inArray, or, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.js';
-import { devices, deviceStateChanges } from '../../database/schema/index.js';
+import { devices, deviceStateChanges, subscribers } from '../../database/schema/index.js';
 import type { Device, DeviceMatch } from './devices.schemas.js';
 
 const IDENTIFIER_PRECEDENCE = ['serial', 'ponSerial', 'macAddress'] as const;
@@ -57,6 +57,26 @@ export function lockDevices(database: Executor, tenantId: string, ids: string[])
     .where(and(eq(devices.tenantId, tenantId), inArray(devices.id, ids)))
     .orderBy(devices.id)
     .for('no key update');
+}
+
+/** Locks the subscriber, since a missing ONT has no row to lock, then reads one of the subscriber's ONTs. */
+export async function lockSubscriberAndFindOnt(
+  database: Executor,
+  tenantId: string,
+  subscriberId: string,
+): Promise<Device | undefined> {
+  await database
+    .select({ id: subscribers.id })
+    .from(subscribers)
+    .where(and(eq(subscribers.tenantId, tenantId), eq(subscribers.id, subscriberId)))
+    .for('no key update');
+  return database.query.devices.findFirst({
+    where: and(
+      eq(devices.tenantId, tenantId),
+      eq(devices.subscriberId, subscriberId),
+      eq(devices.kind, 'ONT'),
+    ),
+  });
 }
 
 export interface DeviceStateChange {

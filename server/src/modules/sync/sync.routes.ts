@@ -10,7 +10,7 @@ import { listOfflineTasks } from '../tasks/tasks.service.js';
 const syncQuerySchema = z.object({
   taskIds: z
     .string()
-    .transform((value) => value.split(','))
+    .transform((value) => (value ? value.split(',') : []))
     .pipe(z.array(idInputSchema).max(LIMITS.pageSize))
     .optional()
     .describe('Comma-separated ids of further tasks to include, such as reassigned or cancelled ones.'),

@@ -1,6 +1,6 @@
 import { ProblemError, ValidationError } from '../../http/problems.js';
 import type { WriteScope } from '../../http/write-route.js';
-import { changeDeviceStates, lockDevices } from '../devices/devices.repository.js';
+import { changeDeviceStates, lockDevices, lockSubscriberAndFindOnt } from '../devices/devices.repository.js';
 import type { Device } from '../devices/devices.schemas.js';
 import { getStockDevice, resolveDeviceId } from '../devices/devices.service.js';
 import { addNote } from '../notes/notes.service.js';
@@ -8,20 +8,21 @@ import { lockWritableTask } from './task-access.js';
 import { insertOntSwap, insertTaskDevices } from './tasks.repository.js';
 import type { SwapOntRequest, Task } from './tasks.schemas.js';
 
-/** Returns the ONT to take out, or throws if the subscriber's ONTs are no longer what the user saw. */
-function getOldOnt(task: Task, lockedDevices: Device[], oldDeviceId: string | null): Device | undefined {
-  if (oldDeviceId === null) {
-    const currentOnt = task.subscriberDevices.find((device) => device.kind === 'ONT');
-    if (!currentOnt) return undefined;
-    throw new ProblemError(
-      'current_ont_changed',
-      `oldDeviceId is null, but subscriber ${task.subscriberId} has ONT ${currentOnt.id}.`,
-      {
-        serial: currentOnt.serial,
-      },
-    );
-  }
+async function assertSubscriberHasNoOnt(
+  { database }: WriteScope,
+  { tenantId, subscriberId }: Task,
+): Promise<void> {
+  const currentOnt = await lockSubscriberAndFindOnt(database, tenantId, subscriberId);
+  if (!currentOnt) return;
+  throw new ProblemError(
+    'current_ont_changed',
+    `oldDeviceId is null, but subscriber ${subscriberId} has ONT ${currentOnt.id}.`,
+    { serial: currentOnt.serial },
+  );
+}
 
+/** Returns the ONT to take out, or throws if the subscriber no longer has it. */
+function getOldOnt(task: Task, lockedDevices: Device[], oldDeviceId: string): Device {
   const oldOnt = lockedDevices.find((device) => device.id === oldDeviceId);
   if (oldOnt?.kind === 'ONT' && oldOnt.subscriberId === task.subscriberId) return oldOnt;
   throw new ProblemError(
@@ -55,26 +56,18 @@ export async function swapOnt(scope: WriteScope, taskId: string, request: SwapOn
   const { tenantId, subscriberId } = task;
   const newDeviceId =
     request.newDeviceId ?? (await resolveDeviceId(scope, request.newDeviceIdentifiers ?? []));
+  if (!oldDeviceId) await assertSubscriberHasNoOnt(scope, task);
   const lockedDevices = await lockDevices(
     database,
     tenantId,
     oldDeviceId ? [oldDeviceId, newDeviceId] : [newDeviceId],
   );
-  const oldOnt = getOldOnt(task, lockedDevices, oldDeviceId);
+  const oldOnt = oldDeviceId && getOldOnt(task, lockedDevices, oldDeviceId);
   const newOnt = getNewOnt(lockedDevices, newDeviceId);
 
   const userId = actor.user.id;
-  if (
-    !(await insertOntSwap(database, {
-      tenantId,
-      id,
-      taskId,
-      oldDeviceId,
-      newDeviceId,
-      userId,
-      swappedAt: actionTime,
-    }))
-  ) {
+  const swap = { tenantId, id, taskId, oldDeviceId, newDeviceId, userId, swappedAt: actionTime };
+  if (!(await insertOntSwap(database, swap))) {
     throw new ProblemError('duplicate_record', `ONT swap ${id} already exists.`);
   }
   const change = { subscriberId, taskId, userId, occurredAt: actionTime };

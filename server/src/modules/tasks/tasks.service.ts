@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { buildPage, decodeCursor, type Page } from '../../http/pagination.js';
 import { NotFoundError } from '../../http/problems.js';
 import type { UserScope } from '../../http/route.js';
+import { instantInputSchema } from '../../http/schemas.js';
 import type { WriteScope } from '../../http/write-route.js';
 import { markOrderInProgress } from '../orders/orders.repository.js';
 import { lockWritableTask } from './task-access.js';
@@ -19,7 +20,7 @@ import type { Task, TaskSummary, UpdateTaskRequest } from './tasks.schemas.js';
 /** Today and the seven days after it. */
 const OFFLINE_DAY_COUNT = 8;
 
-const taskSortKeySchema = z.tuple([z.iso.datetime(), z.uuid()]);
+const taskSortKeySchema = z.tuple([instantInputSchema, z.uuid()]);
 
 /** Builds the window of `dayCount` days in the tenant's time zone, from `date` or today. */
 function buildTaskWindow({ actor }: UserScope, date: string | undefined, dayCount: number): TaskWindow {

@@ -1,0 +1,39 @@
+import { expect, it } from 'vitest';
+import { generateDataset } from '../benchmark/support/dataset.js';
+import { explainStatement } from '../benchmark/support/query-plan.js';
+import { buildDeviceSearchStatement } from '../src/modules/devices/device-search.repository.js';
+import { database } from './support/test-server.js';
+
+const { tenantId } = await generateDataset(database, 0.1);
+
+function explainSearch(query) {
+  return explainStatement(database, buildDeviceSearchStatement(tenantId, { limit: 20, ...query }));
+}
+
+it.each([
+  { q: 'H' },
+  { q: 'HG8' },
+  { q: 'H', state: 'stock' },
+  { q: 'HG8', state: 'stock' },
+  { q: '1' },
+  { q: '1001' },
+  { q: 'QQ' },
+])('reads a bounded number of pages of 50,000 devices, with no sequential scan, for %j', async (query) => {
+  const plan = await explainSearch(query);
+
+  expect(plan.nodeTypes).not.toContain('Seq Scan');
+  expect(plan.pageAccessCount).toBeLessThan(1_500);
+});
+
+it('uses only the indexes that are in rank order or select by key', async () => {
+  const plan = await explainSearch({ q: 'H' });
+
+  expect([...new Set(plan.indexNames)].sort()).toEqual([
+    'devices_account_no_search_index',
+    'devices_model_search_index',
+    'devices_serial_search_index',
+    'devices_subscriber_index',
+    'devices_tenant_id_id_pk',
+    'subscribers_account_no_length_index',
+  ]);
+});
