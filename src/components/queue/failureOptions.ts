@@ -1,0 +1,25 @@
+import type { ChangeSummary } from '@/hooks/queue/changeSummaries';
+import { i18n } from '@/locales/i18n';
+import { canResend } from '@/services/queue/queueRules';
+import { canSendToOffice } from '@/services/queue/unsentWork';
+import { requiresEditing, type Remedy } from '@/utils/queue/describeProblem';
+import { getKindPresentation } from './processKinds';
+
+/** True if a form can edit the failed process, and different input could make it succeed. */
+export function canEdit({ change, problem }: ChangeSummary): boolean {
+  const hasEditor = getKindPresentation(change).openEditor !== null;
+  return hasEditor && canResend(change) && problem !== null && requiresEditing(problem.remedy);
+}
+
+/** Never suggests an action that the process does not offer. */
+function chooseRemedy(summary: ChangeSummary, remedy: Remedy): Remedy | 'noAttemptsLeft' {
+  if (canSendToOffice(summary.change)) return 'sendToOffice';
+  if (!canResend(summary.change)) return 'noAttemptsLeft';
+  return requiresEditing(remedy) && !canEdit(summary) ? 'retry' : remedy;
+}
+
+/** Says why the process failed and what to do next. */
+export function formatFailureMessage(summary: ChangeSummary): string {
+  const { reason = i18n.t('queue.reason.other'), remedy = 'retry' } = summary.problem ?? {};
+  return `${reason} ${i18n.t(`queue.remedy.${chooseRemedy(summary, remedy)}`)}`;
+}

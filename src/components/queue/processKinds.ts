@@ -1,0 +1,42 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Check from 'lucide-react-native/icons/check';
+import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
+import Flag from 'lucide-react-native/icons/flag';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Play from 'lucide-react-native/icons/play';
+import Router from 'lucide-react-native/icons/router';
+import { findDefinition, type ProcessKind } from '@/services/queue/processDefinitions';
+import type { UnsentChange } from '@/types/queue';
+import type { RootNavigation } from '@/utils/queue/recordTypes';
+
+interface KindPresentation {
+  icon: LucideIcon;
+  /** Opens the form on the input of a failed process. Null if no form can edit the kind. */
+  openEditor: ((navigation: RootNavigation, process: UnsentChange) => void) | null;
+}
+
+function openTaskForm(navigation: RootNavigation, { recordId, sequenceNumber }: UnsentChange): void {
+  navigation.navigate('TaskDetail', { taskId: recordId, editedSequenceNumber: sequenceNumber });
+}
+
+function openSwapForm(navigation: RootNavigation, { recordId, sequenceNumber }: UnsentChange): void {
+  navigation.navigate('OntSwap', { taskId: recordId, editedSequenceNumber: sequenceNumber });
+}
+
+const PROCESS_KINDS: Record<ProcessKind, KindPresentation> = {
+  assign_hardware: { icon: Router, openEditor: openTaskForm },
+  ont_swap: { icon: ArrowLeftRight, openEditor: openSwapForm },
+  task_complete: { icon: Check, openEditor: openTaskForm },
+  task_escalation: { icon: Flag, openEditor: null },
+  task_note: { icon: NotebookPen, openEditor: null },
+  task_start: { icon: Play, openEditor: null },
+  task_update: { icon: Pencil, openEditor: openTaskForm },
+};
+
+const UNSUPPORTED_KIND: KindPresentation = { icon: CircleArrowUp, openEditor: null };
+
+export function getKindPresentation(change: UnsentChange): KindPresentation {
+  return findDefinition(change) ? PROCESS_KINDS[change.kind as ProcessKind] : UNSUPPORTED_KIND;
+}

@@ -1,0 +1,27 @@
+import type { TemplateField } from '@/types/api';
+import type { Records, RecordType } from '@/types/records';
+import type { NavigationProp } from '@react-navigation/native';
+
+export type RootNavigation = Pick<NavigationProp<ReactNavigation.RootParamList>, 'navigate'>;
+
+interface RecordPresentation<Data> {
+  getName(record: Data): string;
+  /** The fields that a problem document can name. */
+  listFields(record: Data): TemplateField[];
+  openRecord(navigation: RootNavigation, recordId: string): void;
+}
+
+const RECORD_TYPES: { [Type in RecordType]: RecordPresentation<Records[Type]> } = {
+  task: {
+    getName: (task) => task.subscriber.name,
+    listFields: (task) => task.template.fields,
+    openRecord: (navigation, taskId) => navigation.navigate('TaskDetail', { taskId }),
+  },
+};
+
+/** Returns undefined for a `type` that another app version stored. */
+export function findRecordPresentation<Type extends RecordType>(
+  type: Type,
+): RecordPresentation<Records[Type]> | undefined {
+  return RECORD_TYPES[type];
+}
