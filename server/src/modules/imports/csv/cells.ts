@@ -5,6 +5,8 @@ import type { DateParser } from './date-cells.js';
 export type CellParser = (text: string, parseDate: DateParser) => string | number;
 
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?e[+-]\d+$/i;
+const FORMATTED_NUMBER = /^(\d+\.0|\d{1,3}(,\d{3})+)$/;
+const SQL_NULL = /^(NULL|\\N)$/;
 const SPREADSHEET_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|#+)$/;
 /** Exports write `="00042"` so that a spreadsheet keeps the leading zeros. */
 const TEXT_FORMULA = /^="([^"]*)"$/;
@@ -21,9 +23,9 @@ export function normalizeName(text: string): string {
 
 /** Returns the text of a cell, or throws if it shows damage from an export. */
 export function cleanCell(cell: string): string {
-  const text = cell.trim().replace(TEXT_FORMULA, '$1').normalize('NFC');
+  const text = cell.trim().replace(SQL_NULL, '').replace(TEXT_FORMULA, '$1').normalize('NFC');
   if (text.includes('\uFFFD')) {
-    throw new CellError('A character cannot be decoded; save the file as UTF-8, or pass --encoding');
+    throw new CellError('A character cannot be decoded; save the file as UTF-8, or pass its encoding, such as --encoding windows-1252');
   }
   if (SPREADSHEET_ERROR.test(text)) throw new CellError('Expected a value, not a spreadsheet error');
   if (/^"[^"]*[\r\n]/.test(text)) {
@@ -49,15 +51,18 @@ export function parseMultilineText(text: string): string {
   return text.replace(/\r\n?/g, '\n');
 }
 
+/** Refuses an identifier that was exported as a number, since it would not match the stored one. */
 export function parseIdentifier(text: string): string {
-  if (!SCIENTIFIC_NOTATION.test(text)) return text;
-  throw new CellError(
-    'A spreadsheet rounded this value to scientific notation; format the column as text and export it again from the source',
-  );
+  const remedy = 'format the column as text and export it again from the source';
+  if (SCIENTIFIC_NOTATION.test(text)) {
+    throw new CellError(`A spreadsheet rounded this value to scientific notation; ${remedy}`);
+  }
+  if (FORMATTED_NUMBER.test(text)) throw new CellError(`This value was formatted as a number; ${remedy}`);
+  return text.normalize('NFKC');
 }
 
 export function parseCents(text: string): number {
-  const number = parseIdentifier(text).normalize('NFKC');
+  const number = text.normalize('NFKC');
   const magnitude = NEGATIVE_NUMBER.exec(number)?.slice(1).join('');
   const digits = WHOLE_NUMBER.exec(magnitude ?? number.replace(/^\+/, ''))?.[1]?.replace(/\D/g, '');
   if (!digits) throw new CellError('Expected a whole number of cents, such as 7900 for 79.00');

@@ -71,22 +71,33 @@ async function writeBatch(
   }
 }
 
-async function writeBatches(
-  scope: ImportScope,
-  run: ImportRun,
-  batches: AsyncIterable<ParsedRow[]>,
-): Promise<void> {
+/** Calls `write` for one item at a time, and reads the next item meanwhile. */
+async function writeWithReadAhead<Item>(items: AsyncIterable<Item>, write: (item: Item) => Promise<void>): Promise<void> {
+  let pendingWrite = Promise.resolve();
+  try {
+    for await (const item of items) {
+      await pendingWrite;
+      pendingWrite = write(item);
+      // The next `await` rethrows the error; until then it must not count as an unhandled rejection.
+      pendingWrite.catch(() => {});
+    }
+  } finally {
+    await pendingWrite;
+  }
+}
+
+async function writeBatches(scope: ImportScope, run: ImportRun, batches: AsyncIterable<ParsedRow[]>): Promise<void> {
   const { counts } = run.report;
   let isAnalyzed = false;
-  for await (const batch of batches) {
+  await writeWithReadAhead(batches, async (batch) => {
     await writeBatch(scope, run, batch);
     // With statistics that predate the tenant's rows, PostgreSQL can choose an index that scans all of them.
     if (!isAnalyzed && counts.created >= BATCH_SIZE) {
       await analyzeTable(scope.database, run.format.table);
       isAnalyzed = true;
     }
-  }
-  if (isAnalyzed && run.errors.length === 0) await analyzeTable(scope.database, run.format.table);
+  });
+  if (counts.created > 0 && run.errors.length === 0) await analyzeTable(scope.database, run.format.table);
 }
 
 function assertNoErrors(errors: RowMessage[]): void {

@@ -6,6 +6,7 @@ import type { MappedColumn } from './csv-header.js';
 import type { DateParser } from './date-cells.js';
 
 const MAX_QUOTED_LENGTH = 60;
+const TOTAL_LABEL = /^(grand |sub)?totals?:?$/;
 
 export interface ParsedRow {
   rowNumber: number;
@@ -77,6 +78,7 @@ export function createRowParser(
     if (error) return error.issues.map((issue) => buildFieldMessage(row, issue.path[0], issue.message));
 
     const key = String(record[format.keyField]).toLowerCase();
+    if (TOTAL_LABEL.test(key)) return [buildFieldMessage(row, format.keyField, 'Expected a record; remove the row of totals')];
     const firstRowNumber = rowNumbersByKey.get(key);
     if (firstRowNumber)
       return [buildFieldMessage(row, format.keyField, `Duplicate of row ${firstRowNumber}`)];
