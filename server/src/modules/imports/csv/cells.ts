@@ -25,7 +25,9 @@ export function normalizeName(text: string): string {
 export function cleanCell(cell: string): string {
   const text = cell.trim().replace(SQL_NULL, '').replace(TEXT_FORMULA, '$1').normalize('NFC');
   if (text.includes('\uFFFD')) {
-    throw new CellError('A character cannot be decoded; save the file as UTF-8, or pass its encoding, such as --encoding windows-1252');
+    throw new CellError(
+      'A character cannot be decoded; save the file as UTF-8, or pass its encoding, such as --encoding windows-1252',
+    );
   }
   if (SPREADSHEET_ERROR.test(text)) throw new CellError('Expected a value, not a spreadsheet error');
   if (/^"[^"]*[\r\n]/.test(text)) {

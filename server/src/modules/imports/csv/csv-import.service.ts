@@ -72,7 +72,10 @@ async function writeBatch(
 }
 
 /** Calls `write` for one item at a time, and reads the next item meanwhile. */
-async function writeWithReadAhead<Item>(items: AsyncIterable<Item>, write: (item: Item) => Promise<void>): Promise<void> {
+async function writeWithReadAhead<Item>(
+  items: AsyncIterable<Item>,
+  write: (item: Item) => Promise<void>,
+): Promise<void> {
   let pendingWrite = Promise.resolve();
   try {
     for await (const item of items) {
@@ -86,7 +89,11 @@ async function writeWithReadAhead<Item>(items: AsyncIterable<Item>, write: (item
   }
 }
 
-async function writeBatches(scope: ImportScope, run: ImportRun, batches: AsyncIterable<ParsedRow[]>): Promise<void> {
+async function writeBatches(
+  scope: ImportScope,
+  run: ImportRun,
+  batches: AsyncIterable<ParsedRow[]>,
+): Promise<void> {
   const { counts } = run.report;
   let isAnalyzed = false;
   await writeWithReadAhead(batches, async (batch) => {

@@ -78,7 +78,8 @@ export function createRowParser(
     if (error) return error.issues.map((issue) => buildFieldMessage(row, issue.path[0], issue.message));
 
     const key = String(record[format.keyField]).toLowerCase();
-    if (TOTAL_LABEL.test(key)) return [buildFieldMessage(row, format.keyField, 'Expected a record; remove the row of totals')];
+    if (TOTAL_LABEL.test(key))
+      return [buildFieldMessage(row, format.keyField, 'Expected a record; remove the row of totals')];
     const firstRowNumber = rowNumbersByKey.get(key);
     if (firstRowNumber)
       return [buildFieldMessage(row, format.keyField, `Duplicate of row ${firstRowNumber}`)];
