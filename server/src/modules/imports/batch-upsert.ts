@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { v7 as generateUuidV7 } from 'uuid';
 import type { Executor } from '../../database/connection.js';
 import type { TenantRow } from '../tenants/tenants.repository.js';
 import {
@@ -45,6 +46,11 @@ export function rejectMissingField(field: string): Rejection {
 
 export function skipRecord(field: string, message: string): Rejection {
   return { outcome: 'skipped', field, message };
+}
+
+/** Time-ordered ids append to an index, where random ids rewrite pages all over it. */
+export function generateRowId(): string {
+  return generateUuidV7();
 }
 
 export function compareRows<Row>(row: Row, storedRow: Row | undefined): RowChange<Row> {

@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { devices, deviceStateChanges } from '../../database/schema/index.js';
 import {
   compareRows,
+  generateRowId,
   mergeNullable,
   rejectMissingField,
   rejectRecord,
@@ -89,7 +89,7 @@ async function loadDevicePlanner(scope: ImportScope, records: DeviceRecord[]) {
     }
 
     const row = {
-      id: stored?.id ?? randomUUID(),
+      id: stored?.id ?? generateRowId(),
       serial: stored?.serial ?? record.serial,
       model,
       kind,

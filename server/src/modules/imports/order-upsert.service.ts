@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { orders, type OrderHistoryEntry } from '../../database/schema/index.js';
 import {
   compareRows,
+  generateRowId,
   rejectMissingField,
   skipRecord,
   upsertBatch,
@@ -83,7 +83,7 @@ async function loadOrderPlanner(scope: ImportScope, records: OrderRecord[]) {
       );
     }
 
-    const id = stored?.id ?? randomUUID();
+    const id = stored?.id ?? generateRowId();
     return compareRows(
       { id, number: stored?.number ?? record.number, subscriberId, type, status, history },
       stored,

@@ -1,9 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
 import { subscribers } from '../../database/schema/index.js';
 import { findOrCreateGroups } from '../groups/groups.service.js';
 import {
   compareRows,
+  generateRowId,
   mergeNullable,
   rejectMissingField,
   upsertBatch,
@@ -54,7 +54,7 @@ async function loadSubscriberPlanner({ database, tenant }: ImportScope, records:
     if (!name) return rejectMissingField('name');
 
     const row = {
-      id: stored?.id ?? randomUUID(),
+      id: stored?.id ?? generateRowId(),
       accountNo: stored?.accountNo ?? record.accountNo,
       name,
       phone:

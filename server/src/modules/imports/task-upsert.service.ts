@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { orders, tasks, users } from '../../database/schema/index.js';
 import {
   compareRows,
+  generateRowId,
   mergeNullable,
   rejectMissingField,
   rejectRecord,
@@ -99,7 +99,7 @@ function buildTaskRow(
   }
 
   return {
-    id: stored?.id ?? randomUUID(),
+    id: stored?.id ?? generateRowId(),
     externalId: record.externalId,
     type,
     templateId,

@@ -13,7 +13,6 @@ const MAX_ROW_BYTES = 1_000_000;
 const SAMPLE_BYTES = 128 * 1024;
 const MAX_HEADER_ROW_NUMBER = 50;
 const DELIMITERS = [',', ';', '\t', '|'];
-const UNICODE_ENCODINGS = ['UTF-16LE', 'UTF-16BE', 'UTF-8'];
 
 const PARSER_OPTIONS: Options = {
   record_delimiter: ['\r\n', '\n', '\r'],
@@ -38,8 +37,10 @@ export interface CsvFile {
 
 /** chardet's ranking of single-byte encodings is unreliable on lists of names, so only Unicode is detected. */
 function detectEncoding(sample: Buffer): string {
-  const candidates = analyse(sample).map((match): string => match.name);
-  return UNICODE_ENCODINGS.find((encoding) => candidates.includes(encoding)) ?? 'windows-1252';
+  const match = analyse(sample).find(
+    ({ name, confidence }) => name === 'UTF-8' || (name.startsWith('UTF-16') && confidence === 100),
+  );
+  return match?.name ?? 'windows-1252';
 }
 
 /** Finds the row and delimiter that `scoreHeader` rates highest. csv-parse's `delimiter_auto` throws on non-ASCII text. */
