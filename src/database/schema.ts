@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import type { Device, Problem } from '@/types/api';
 import type { FormName } from '@/types/drafts';
@@ -53,14 +54,35 @@ export const formDrafts = sqliteTable(
   (table) => [primaryKey({ columns: [table.recordId, table.formName, table.editedSequenceNumber] })],
 );
 
+/** Each key is its field in lower case. The search indexes are in rank order, so a scan stops at its limit. */
 export const stockDevices = sqliteTable(
   'stock_devices',
   {
     id: text().primaryKey(),
+    /** 0 for an ONT, otherwise 1. */
+    kindRank: integer().notNull(),
     serialKey: text().notNull(),
+    modelKey: text().notNull(),
+    ponSerialKey: text(),
+    macAddressKey: text(),
     data: text({ mode: 'json' }).$type<Device>().notNull(),
   },
-  (table) => [index('stock_devices_serial_index').on(table.serialKey)],
+  (table) => [
+    index('stock_devices_serial_index').on(table.serialKey),
+    index('stock_devices_pon_serial_index').on(table.ponSerialKey),
+    index('stock_devices_mac_address_index').on(table.macAddressKey),
+    index('stock_devices_serial_search_index').on(
+      table.kindRank,
+      sql`length(${table.serialKey})`,
+      table.serialKey,
+    ),
+    index('stock_devices_model_search_index').on(
+      table.kindRank,
+      sql`length(${table.modelKey})`,
+      table.serialKey,
+      table.modelKey,
+    ),
+  ],
 );
 
 export const syncState = sqliteTable('sync_state', {

@@ -11,7 +11,8 @@ export function CameraViewfinder({ isTorchOn, onScan, onError }: ViewfinderProps
       style={StyleSheet.absoluteFill}
       enableTorch={isTorchOn}
       barcodeScannerSettings={LABEL_SYMBOLOGIES}
-      onBarcodeScanned={({ data }) => onScan(data)}
+      // On Android `data` is ML Kit's display value, which omits the `WIFI:` prefix and control characters.
+      onBarcodeScanned={({ raw, data }) => onScan(raw ?? data)}
       onMountError={onError}
     />
   );

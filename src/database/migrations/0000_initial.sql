@@ -32,11 +32,19 @@ CREATE TABLE `records` (
 --> statement-breakpoint
 CREATE TABLE `stock_devices` (
 	`id` text PRIMARY KEY NOT NULL,
+	`kind_rank` integer NOT NULL,
 	`serial_key` text NOT NULL,
+	`model_key` text NOT NULL,
+	`pon_serial_key` text,
+	`mac_address_key` text,
 	`data` text NOT NULL
 );
 --> statement-breakpoint
 CREATE INDEX `stock_devices_serial_index` ON `stock_devices` (`serial_key`);--> statement-breakpoint
+CREATE INDEX `stock_devices_pon_serial_index` ON `stock_devices` (`pon_serial_key`);--> statement-breakpoint
+CREATE INDEX `stock_devices_mac_address_index` ON `stock_devices` (`mac_address_key`);--> statement-breakpoint
+CREATE INDEX `stock_devices_serial_search_index` ON `stock_devices` (`kind_rank`,length("serial_key"),`serial_key`);--> statement-breakpoint
+CREATE INDEX `stock_devices_model_search_index` ON `stock_devices` (`kind_rank`,length("model_key"),`serial_key`,`model_key`);--> statement-breakpoint
 CREATE TABLE `sync_state` (
 	`key` text PRIMARY KEY NOT NULL,
 	`value` text NOT NULL

@@ -1,0 +1,148 @@
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import Flashlight from 'lucide-react-native/icons/flashlight';
+import Info from 'lucide-react-native/icons/info';
+import Keyboard from 'lucide-react-native/icons/keyboard';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { RADII, SPACING, THEMES } from '@/constants/theme';
+import { useCameraAccess, type CameraAccess } from '@/hooks/devices/useCameraAccess';
+import { useLabelReader } from '@/hooks/devices/useLabelReader';
+import { useServices } from '@/hooks/useServices';
+import { createStylesHook } from '@/hooks/useTheme';
+import type { DeviceTarget } from '@/utils/devices/deviceAvailability';
+import { hasWifiPayload } from '@/utils/devices/parseLabel';
+import { LabelResultList } from './LabelResultList';
+
+const VIEWFINDER_HEIGHT_RATIO = 0.44;
+
+interface LabelScannerProps {
+  target: DeviceTarget;
+  onTypeSerial: () => void;
+  onClose: () => void;
+}
+
+function CameraUnavailable({
+  camera,
+  onTypeSerial,
+  onClose,
+}: Omit<LabelScannerProps, 'target'> & { camera: CameraAccess }): ReactElement {
+  const { t } = useTranslation();
+  const cause = camera.status === 'denied' ? 'denied' : 'failed';
+  return (
+    <StackScreen
+      title={t('devices.scanner.title')}
+      backVariant="close"
+      onBack={onClose}
+      footer={
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            label={t(`devices.scanner.${cause}.action`)}
+            onPress={cause === 'denied' ? camera.openSettings : camera.requestAccess}
+          />
+          <Button icon={Keyboard} label={t('devices.scanner.typeSerial')} onPress={onTypeSerial} />
+        </ButtonRow>
+      }
+    >
+      <ScreenScrollView>
+        <EmptyState
+          icon={CameraOff}
+          title={t(`devices.scanner.${cause}.title`)}
+          message={t(`devices.scanner.${cause}.message`)}
+        />
+      </ScreenScrollView>
+    </StackScreen>
+  );
+}
+
+/** Stays open for several labels, and lists the result of each. */
+export function LabelScanner({ target, onTypeSerial, onClose }: LabelScannerProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { height } = useWindowDimensions();
+  const { Viewfinder } = useServices().barcodeScanner;
+  const camera = useCameraAccess();
+  const { results, isLookingUp, readLabel } = useLabelReader(target);
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  const [skippedCode, setSkippedCode] = useState<'wifi' | 'unreadable' | null>(null);
+  const scannedPayloads = useRef(new Set<string>());
+
+  function handleScan(payload: string): void {
+    if (hasWifiPayload(payload)) return setSkippedCode('wifi');
+    if (scannedPayloads.current.has(payload)) return;
+    scannedPayloads.current.add(payload);
+    setSkippedCode(readLabel(payload) ? null : 'unreadable');
+  }
+
+  if (camera.status === 'denied' || camera.status === 'failed')
+    return <CameraUnavailable camera={camera} onTypeSerial={onTypeSerial} onClose={onClose} />;
+
+  return (
+    <StackScreen
+      title={t('devices.scanner.title')}
+      subtitle={t('devices.scanner.hint')}
+      backVariant="close"
+      onBack={onClose}
+      trailing={
+        <IconButton
+          icon={Flashlight}
+          variant={isTorchOn ? 'primary' : 'surface'}
+          label={t(isTorchOn ? 'devices.scanner.torchOff' : 'devices.scanner.torchOn')}
+          onPress={() => setIsTorchOn(!isTorchOn)}
+        />
+      }
+      footer={
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            icon={Keyboard}
+            label={t('devices.scanner.typeSerial')}
+            onPress={onTypeSerial}
+          />
+          <Button label={t('devices.done')} loading={isLookingUp} onPress={onClose} />
+        </ButtonRow>
+      }
+    >
+      <View style={[styles.viewfinder, { height: height * VIEWFINDER_HEIGHT_RATIO }]}>
+        {camera.status === 'granted' && (
+          <Viewfinder isTorchOn={isTorchOn} onScan={handleScan} onError={camera.reportFailure} />
+        )}
+        <View style={styles.aimFrame} />
+      </View>
+      <ScreenScrollView>
+        <LabelResultList results={results} target={target} />
+        {skippedCode && <Banner tone="info" icon={Info} message={t(`devices.label.${skippedCode}`)} />}
+      </ScreenScrollView>
+    </StackScreen>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  viewfinder: {
+    marginHorizontal: SPACING.page,
+    marginBottom: SPACING.medium,
+    overflow: 'hidden',
+    borderRadius: RADII.heroCard,
+    // The accent frame needs a dark ground until the camera starts.
+    backgroundColor: THEMES.dark.colors.surfaceRaised,
+  },
+  aimFrame: {
+    position: 'absolute',
+    top: '31%',
+    bottom: '31%',
+    left: '10%',
+    right: '10%',
+    borderRadius: RADII.card,
+    borderWidth: 3,
+    borderColor: colors.accent,
+    pointerEvents: 'none',
+  },
+}));
