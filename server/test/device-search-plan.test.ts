@@ -1,7 +1,9 @@
+import { sql } from 'drizzle-orm';
 import { expect, it } from 'vitest';
 import { generateDataset } from '../benchmark/support/dataset.js';
 import { explainStatement } from '../benchmark/support/query-plan.js';
 import { buildDeviceSearchStatement } from '../src/modules/devices/device-search.repository.js';
+import { createTenant } from './support/factories.js';
 import { database } from './support/test-server.js';
 
 const { tenantId } = await generateDataset(database, 0.1);
@@ -36,4 +38,18 @@ it('uses only the indexes that are in rank order or select by key', async () => 
     'devices_tenant_id_id_pk',
     'subscribers_account_no_length_index',
   ]);
+});
+
+it('reads a bounded number of pages for a tenant that the statistics do not cover yet', async () => {
+  const newTenant = await createTenant();
+  await database.execute(sql`
+    insert into devices (tenant_id, serial, model, kind)
+    select ${newTenant.id}, 'HWTC' || number, 'HG8245H', 'ONT' from generate_series(1, 4000) as number`);
+
+  const plan = await explainStatement(
+    database,
+    buildDeviceSearchStatement(newTenant.id, { q: 'H', limit: 20 }),
+  );
+
+  expect(plan.pageAccessCount).toBeLessThan(1_500);
 });

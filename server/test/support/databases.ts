@@ -20,6 +20,14 @@ async function runMaintenanceStatement(statement: string) {
   }
 }
 
+/** `with (force)` fails for a role that is not a superuser while autovacuum runs in the database. */
+async function dropDatabase(name: string) {
+  await runMaintenanceStatement(
+    `select pg_terminate_backend(pid) from pg_stat_activity where datname = '${name}' and usename = current_user`,
+  );
+  await runMaintenanceStatement(`drop database ${name}`);
+}
+
 /** Creates a temporary database as a copy of `templateName`. */
 export async function createTemporaryDatabase(templateName = 'template0') {
   const name = `demarc_test_${randomUUID().replaceAll('-', '')}`;
@@ -27,6 +35,6 @@ export async function createTemporaryDatabase(templateName = 'template0') {
   return {
     name,
     url: buildDatabaseUrl(name),
-    drop: () => runMaintenanceStatement(`drop database ${name} with (force)`),
+    drop: () => dropDatabase(name),
   };
 }

@@ -6,7 +6,7 @@ import type { DeviceMatch, DeviceSearchQuery } from './devices.schemas.js';
 // A short prefix matches most of a tenant's devices, too many to sort. Each field therefore reads only its
 // own best `limit` devices, with index scans that are already in rank order, and the three lists are merged.
 
-type Search = DeviceSearchQuery & { tenantId: string };
+type Search = DeviceSearchQuery & { tenantId: SQL };
 
 /** Up to this many matching subscribers, sorting their devices is faster than filtering in serial order. */
 const MAX_SORTED_SUBSCRIBER_COUNT = 250;
@@ -110,7 +110,9 @@ function selectAccountNoMatches(search: Search): SQL {
 }
 
 export function buildDeviceSearchStatement(tenantId: string, query: DeviceSearchQuery): SQL {
-  const search = { ...query, tenantId };
+  // The subquery hides the id from the planner, which expects no rows for a tenant that its statistics lack,
+  // and then takes any index that starts with tenant_id.
+  const search = { ...query, tenantId: sql`(select ${tenantId}::uuid)` };
   const matchLists = [selectSerialMatches(search), selectModelMatches(search)];
   // A device in stock has no subscriber.
   if (query.state !== 'stock') matchLists.push(selectAccountNoMatches(search));
@@ -126,7 +128,7 @@ export function buildDeviceSearchStatement(tenantId: string, query: DeviceSearch
     cross join lateral (
       select id, serial, pon_serial as "ponSerial", mac_address as "macAddress", model, kind, state,
         subscriber_id as "subscriberId", subscriber_account_no as "accountNo"
-      from devices where tenant_id = ${tenantId} and id = best_matches.id limit 1
+      from devices where tenant_id = ${search.tenantId} and id = best_matches.id limit 1
     ) as device
     order by ${RANK_ORDER}`;
 }
