@@ -1,24 +1,31 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { AppearanceGate } from '@/components/account/AppearanceGate';
 import { AccountProvider } from '@/contexts/AccountProvider';
-import { useObservable } from '@/hooks/useObservable';
-import { useServices } from '@/hooks/useServices';
+import { useSessionExpiry } from '@/hooks/account/useSessionExpiry';
+import { useSessionState } from '@/hooks/account/useSessionState';
+import { RestoreFailedScreen } from '@/screens/account/RestoreFailedScreen';
 import { SignInScreen } from '@/screens/account/SignInScreen';
 import { RootNavigator } from './RootNavigator';
 
 /** Shows Sign-in, or the app of the signed-in user. */
 export function SessionSwitch(): ReactElement | null {
-  const { sessionManager } = useServices();
-  const session = useObservable(sessionManager.state);
+  const session = useSessionState();
+  useSessionExpiry();
 
-  useEffect(() => {
-    void sessionManager.restoreSession();
-  }, [sessionManager]);
-
-  if (session.status === 'restoring') return null;
-  if (session.status !== 'signed_in') return <SignInScreen />;
-  return (
-    <AccountProvider key={session.account.storageKey} account={session.account}>
-      <RootNavigator />
-    </AccountProvider>
-  );
+  switch (session.status) {
+    case 'restoring':
+      return null;
+    case 'restore_failed':
+      return <RestoreFailedScreen />;
+    case 'signed_out':
+      return <SignInScreen expiredEmail={session.expiredEmail} />;
+    case 'signed_in':
+      return (
+        <AccountProvider key={session.account.storageKey} account={session.account}>
+          <AppearanceGate>
+            <RootNavigator />
+          </AppearanceGate>
+        </AccountProvider>
+      );
+  }
 }

@@ -13,6 +13,8 @@ interface ScreenScrollViewProps extends ScrollViewProps {
   /** Enables pull to refresh. */
   onRefresh?: () => void;
   refreshing?: boolean;
+  /** The distance that the caret keeps from the keyboard; by default it clears the footer. */
+  bottomOffset?: number;
 }
 
 export function ScreenScrollView({

@@ -3,6 +3,7 @@ import { useProfile } from '@/hooks/useAccount';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
 import { listRecordViews, type RecordView } from '@/services/queue/recordViews';
 import type { Task } from '@/types/api';
+import { compareDueTimes } from '@/utils/tasks/compareDueTimes';
 
 /** Lists the stored tasks that are assigned to the user and not cancelled, by due time. */
 export function useOwnTasks(): UseQueryResult<RecordView<Task>[]> {
@@ -11,6 +12,6 @@ export function useOwnTasks(): UseQueryResult<RecordView<Task>[]> {
     const views = await listRecordViews(sql, user, 'task');
     return views
       .filter(({ record }) => record.assigneeId === user.id && !record.cancelledAt)
-      .sort((left, right) => Date.parse(left.record.dueAt) - Date.parse(right.record.dueAt));
+      .sort((left, right) => compareDueTimes(left.record, right.record));
   });
 }

@@ -1,5 +1,64 @@
+import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { EmailField } from '@/components/account/EmailField';
+import { PasswordField } from '@/components/account/PasswordField';
+import { SignInFailureBanner } from '@/components/account/SignInFailureBanner';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Logo } from '@/components/ui/Logo';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/theme';
+import { useHideSplashScreen } from '@/hooks/account/useHideSplashScreen';
+import { useSignInForm } from '@/hooks/account/useSignInForm';
 
-export function SignInScreen(): ReactElement | null {
-  return null;
+/** Keeps the password field, an error and the button above the keyboard. */
+const KEYBOARD_CLEARANCE = 150;
+
+export function SignInScreen({ expiredEmail }: { expiredEmail: string | undefined }): ReactElement {
+  const { t } = useTranslation();
+  const { height } = useWindowDimensions();
+  const { control, failure, isSubmitting, setFocus, submit } = useSignInForm(expiredEmail);
+  useHideSplashScreen();
+
+  return (
+    <Screen>
+      <ScreenScrollView bottomOffset={KEYBOARD_CLEARANCE}>
+        <View style={[styles.brand, { paddingTop: height * 0.08 }]}>
+          <Logo />
+          <Text variant="wordmark" role="heading" maxFontSizeMultiplier={1.5} style={styles.wordmark}>
+            {t('account.appName')}
+          </Text>
+          <Text variant="input" color="textSecondary" style={styles.tagline}>
+            {t('account.signIn.tagline')}
+          </Text>
+        </View>
+        {expiredEmail ? (
+          <Banner
+            tone="info"
+            icon={Clock}
+            title={t('account.signIn.expiredTitle')}
+            message={t('account.signIn.expiredMessage')}
+          />
+        ) : null}
+        <EmailField control={control} onSubmit={() => setFocus('password')} />
+        <PasswordField
+          control={control}
+          invalid={failure?.reason === 'invalid_credentials'}
+          onSubmit={submit}
+        />
+        {failure && <SignInFailureBanner failure={failure} />}
+        <Button label={t('account.signIn.submit')} loading={isSubmitting} onPress={submit} />
+      </ScreenScrollView>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  brand: { gap: SPACING.tiny, paddingHorizontal: SPACING.tiny, paddingBottom: 20 },
+  wordmark: { marginTop: SPACING.medium },
+  tagline: { maxWidth: 290 },
+});

@@ -11,5 +11,8 @@ export async function openDirections(address: string): Promise<void> {
 }
 
 export async function callNumber(phone: string): Promise<void> {
-  await Linking.openURL(`tel:${phone.replace(/[^\d+]/g, '')}`);
+  // Only the first number is dialled: `phone` may go on with an extension or a remark.
+  const [number] = /\+?\d[\d\s().-]*/.exec(phone) ?? [];
+  if (!number) throw new Error('`phone` contains no digits.');
+  await Linking.openURL(`tel:${number.replace(/[^\d+]/g, '')}`);
 }

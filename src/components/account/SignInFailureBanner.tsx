@@ -1,0 +1,34 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/ui/Banner';
+import type { SignInFailure } from '@/hooks/account/useSignInForm';
+
+export function SignInFailureBanner({ failure }: { failure: SignInFailure }): ReactElement {
+  const { t } = useTranslation();
+  switch (failure.reason) {
+    case 'offline':
+      return (
+        <Banner
+          tone="warning"
+          icon={CloudOff}
+          title={t('account.signIn.offlineTitle')}
+          message={t('account.signIn.offlineMessage')}
+        />
+      );
+    case 'rate_limited':
+      return (
+        <Banner
+          tone="danger"
+          icon={Hourglass}
+          message={t('account.signIn.rateLimited', { count: failure.retryAfterMinutes })}
+        />
+      );
+    case 'invalid_credentials':
+      return <Banner tone="danger" icon={CircleAlert} message={t('account.signIn.invalidCredentials')} />;
+    case 'unknown':
+      return <Banner tone="danger" icon={CircleAlert} message={t('account.signIn.failed')} />;
+  }
+}

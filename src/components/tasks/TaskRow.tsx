@@ -1,0 +1,97 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Clock from 'lucide-react-native/icons/clock';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { WaitingMark } from '@/components/queue/WaitingMark';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { IconBadge } from '@/components/ui/IconBadge';
+import { PressableSurface } from '@/components/ui/PressableSurface';
+import { Text } from '@/components/ui/Text';
+import { SPACING, type Colors } from '@/constants/theme';
+import type { TenantClock } from '@/hooks/useTenantClock';
+import type { TaskSummary } from '@/types/api';
+import type { UnsentChange } from '@/types/queue';
+import { formatDueTime } from '@/utils/tasks/formatDueTime';
+import { isOverdue } from '@/utils/tasks/taskListRules';
+import { getDisplayStatus, STATUS_TONES, TYPE_ICONS } from './taskAppearance';
+import { TaskStatusPill } from './TaskStatusPill';
+
+interface TaskRowProps {
+  task: TaskSummary;
+  unsentChanges?: UnsentChange[];
+  clock: TenantClock;
+  onPress: () => void;
+}
+
+export function TaskRow({ task, unsentChanges = [], clock, onPress }: TaskRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { name, address } = task.subscriber;
+  return (
+    <PressableSurface onPress={() => onPress()}>
+      <Card style={styles.card}>
+        <IconBadge icon={TYPE_ICONS[task.type]} tone={STATUS_TONES[getDisplayStatus(task)]} />
+        <View style={styles.content}>
+          <View style={styles.line}>
+            <Text variant="metadata" color="textMuted">
+              {t(`tasks.type.${task.type}`)}
+            </Text>
+            <TaskStatusPill task={task} />
+          </View>
+          <Text variant="rowTitle" numberOfLines={2}>
+            {name}
+          </Text>
+          <View style={styles.line}>
+            {address ? <Detail icon={MapPin} text={address} color="textMuted" /> : null}
+            <Detail
+              icon={Clock}
+              text={formatDueTime(task, clock)}
+              color={isOverdue(task, clock.now) ? 'danger' : 'textMuted'}
+            />
+          </View>
+          {unsentChanges.length > 0 && (
+            <View style={styles.mark}>
+              <WaitingMark changes={unsentChanges} />
+            </View>
+          )}
+        </View>
+      </Card>
+    </PressableSurface>
+  );
+}
+
+function Detail({
+  icon,
+  text,
+  color,
+}: {
+  icon: LucideIcon;
+  text: string;
+  color: keyof Colors;
+}): ReactElement {
+  return (
+    <View style={styles.detail}>
+      <Icon icon={icon} size={14} color={color} />
+      <Text variant="metadata" color={color} numberOfLines={2} style={styles.detailText}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', gap: SPACING.medium, paddingVertical: 13 },
+  content: { flex: 1 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.small,
+  },
+  detail: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 5, paddingTop: 2 },
+  detailText: { flexShrink: 1 },
+  mark: { alignItems: 'flex-start', paddingTop: SPACING.small },
+});
