@@ -5,7 +5,8 @@ import { ToastCard, type ToastCardProps } from './ToastCard';
 const DURATION_MS = 4_000;
 const DURATION_WITH_ACTION_MS = 10_000;
 
-export function showToast({ message, icon, action }: ToastCardProps): void {
+/** Returns the function that dismisses the toast. */
+export function showToast({ message, icon, action }: ToastCardProps): () => void {
   const dismissingAction = action && {
     label: action.label,
     onPress: () => {
@@ -17,4 +18,5 @@ export function showToast({ message, icon, action }: ToastCardProps): void {
     duration: action ? DURATION_WITH_ACTION_MS : DURATION_MS,
   });
   AccessibilityInfo.announceForAccessibility(message);
+  return () => void toast.dismiss(toastId);
 }
