@@ -1,0 +1,56 @@
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { TextField } from '@/components/ui/TextField';
+import { useLabelInput } from '@/hooks/devices/useLabelInput';
+import { useProfile } from '@/hooks/useAccount';
+import { parseLabel } from '@/utils/devices/parseLabel';
+
+/** Asks for the serial of a unit that is not the one on record. */
+export function WallUnitButton({ onAddToNote }: { onAddToNote: (text: string) => void }): ReactElement {
+  const { t } = useTranslation();
+  const { searchLength } = useProfile().tenant.limits;
+  const input = useLabelInput();
+  const [isOpen, setIsOpen] = useState(false);
+  const [isSerialMissing, setIsSerialMissing] = useState(false);
+
+  function addSerial(): void {
+    const [serial] = parseLabel(input.submitText(), searchLength);
+    setIsSerialMissing(serial === undefined);
+    if (serial === undefined) return;
+    onAddToNote(t('swap.wallUnit.noteLine', { serial }));
+    input.changeText('');
+    setIsOpen(false);
+  }
+
+  return (
+    <>
+      <Button
+        variant="secondary"
+        size="compact"
+        label={t('swap.wallUnit.open')}
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet
+        visible={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={t('swap.wallUnit.title')}
+        message={t('swap.wallUnit.message')}
+        footer={<Button icon={NotebookPen} label={t('devices.label.addToNote')} onPress={addSerial} />}
+      >
+        <TextField
+          autoFocus
+          autoCapitalize="characters"
+          autoCorrect={false}
+          label={t('swap.wallUnit.label')}
+          error={isSerialMissing ? t('swap.wallUnit.missing') : undefined}
+          value={input.text}
+          onChangeText={input.changeText}
+          onSubmitEditing={addSerial}
+        />
+      </Sheet>
+    </>
+  );
+}
