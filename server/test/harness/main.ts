@@ -1,0 +1,27 @@
+// The server that the app's Jest and Playwright tests fork. It lives for as long as its IPC channel.
+import { createDevelopmentMiddleware } from '../../dev/middleware.js';
+import { createServerContext } from '../../src/context.js';
+import { migrateDatabase } from '../../src/database/migrations.js';
+import { startServer } from '../../src/server.js';
+import { readSettings } from '../../src/settings.js';
+import { createTemporaryDatabase } from '../support/databases.js';
+import { createTestDataRouter } from './test-data-router.js';
+
+const temporaryDatabase = await createTemporaryDatabase();
+process.once('disconnect', () => temporaryDatabase.drop().finally(() => process.exit()));
+// Ctrl-C also reaches the test runner, whose exit closes the channel.
+process.on('SIGINT', () => undefined);
+
+await migrateDatabase(temporaryDatabase.url);
+const context = createServerContext(
+  readSettings({
+    DATABASE_URL: temporaryDatabase.url,
+    PORT: '0',
+    LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',
+  }),
+);
+const server = await startServer(context, [
+  createTestDataRouter(context.database),
+  ...createDevelopmentMiddleware(),
+]);
+process.send({ serverUrl: `http://127.0.0.1:${server.port}`, databaseUrl: temporaryDatabase.url });

@@ -1,0 +1,4 @@
+export * from './accounts';
+export * from './records';
+export * from './rows';
+export * from './tasks';
