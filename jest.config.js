@@ -1,0 +1,57 @@
+const COMMON_OPTIONS = {
+  globalSetup: '<rootDir>/test/support/jest/globalSetup.ts',
+  globalTeardown: '<rootDir>/test/support/jest/globalTeardown.ts',
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^@react-native-async-storage/async-storage$':
+      '@react-native-async-storage/async-storage/jest/async-storage-mock',
+  },
+};
+
+/** The packages that publish JSX, Flow or ES modules, by the start of their names. */
+const UNCOMPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+  'lucide-react-native',
+  'sonner-native',
+];
+
+function buildAppProject(platform) {
+  return {
+    ...COMMON_OPTIONS,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/app/**/*.test.{ts,tsx}'],
+    testEnvironment: '<rootDir>/test/support/jest/AppEnvironment.js',
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/test/support/jest/mockNativeModules.ts',
+    ],
+    setupFilesAfterEnv: ['<rootDir>/test/support/jest/setUpAppTests.ts'],
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
+      '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
+    ],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...COMMON_OPTIONS,
+      displayName: 'unit',
+      testMatch: ['<rootDir>/test/{unit,queue,contract}/**/*.test.ts'],
+    },
+    buildAppProject('ios'),
+    buildAppProject('android'),
+  ],
+};

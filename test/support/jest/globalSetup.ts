@@ -1,0 +1,5 @@
+import { startSharedTestServer } from '../testServer';
+
+export default async function setUpTests() {
+  globalThis.testServer = await startSharedTestServer();
+}
