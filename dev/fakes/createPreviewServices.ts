@@ -1,0 +1,22 @@
+import { createNativeServices } from '@/createNativeServices';
+import type { PlatformServices } from '@/services/platform/PlatformServices';
+import { API_URL_KEY, CAMERA_PERMISSION_KEY } from './previewControls';
+import { PreviewDatePicker } from './PreviewDatePicker';
+import { PreviewViewfinder } from './PreviewViewfinder';
+
+/** Replaces the services that a browser lacks. SQLite is the real one. */
+export function createPreviewServices(defaultApiUrl: string): PlatformServices {
+  return {
+    ...createNativeServices(localStorage.getItem(API_URL_KEY) ?? defaultApiUrl),
+    secureStorage: {
+      getItem: async (key) => localStorage.getItem(`secure/${key}`),
+      setItem: async (key, value) => localStorage.setItem(`secure/${key}`, value),
+      removeItem: async (key) => localStorage.removeItem(`secure/${key}`),
+    },
+    barcodeScanner: {
+      requestPermission: async () => localStorage.getItem(CAMERA_PERMISSION_KEY) !== 'denied',
+      Viewfinder: PreviewViewfinder,
+    },
+    DatePicker: PreviewDatePicker,
+  };
+}

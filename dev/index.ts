@@ -1,0 +1,14 @@
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { createElement } from 'react';
+import { Platform } from 'react-native';
+import { App } from '@/App';
+import { createNativeServices } from '@/createNativeServices';
+import { createPreviewServices } from './fakes/createPreviewServices';
+
+// The API runs on the machine that serves this bundle.
+const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri ?? 'localhost'}`);
+const apiUrl = `http://${hostname}:${process.env.EXPO_PUBLIC_API_PORT}`;
+
+const services = Platform.OS === 'web' ? createPreviewServices(apiUrl) : createNativeServices(apiUrl);
+registerRootComponent(() => createElement(App, { services }));

@@ -1,0 +1,9 @@
+export const LARGE_PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } };
+export const SMALL_PHONE = { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } };
+
+/** Sets the screen size and the safe area, which the app reads from CSS `env()`. */
+export async function emulatePhone(page, { viewport, insets }) {
+  await page.setViewportSize(viewport);
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+}
