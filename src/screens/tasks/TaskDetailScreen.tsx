@@ -1,5 +1,41 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TaskDetail } from '@/components/taskDetail/TaskDetail';
+import { TaskSkeleton } from '@/components/taskDetail/TaskSkeleton';
+import { TaskUnavailable } from '@/components/taskDetail/TaskUnavailable';
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { useTask } from '@/hooks/tasks/useTask';
+import { canResend } from '@/services/queue/queueRules';
+import type { RootScreenProps } from '@/types/navigation';
 
-export function TaskDetailScreen(): ReactElement | null {
-  return null;
+export function TaskDetailScreen({ route, navigation }: RootScreenProps<'TaskDetail'>): ReactElement {
+  const { t } = useTranslation();
+  const { taskId, editedSequenceNumber } = route.params;
+  const { view, error, refetch } = useTask(taskId);
+
+  if (!view) {
+    return (
+      <StackScreen title={t('taskDetail.title')} onBack={() => navigation.goBack()}>
+        {error ? (
+          <ScreenScrollView>
+            <TaskUnavailable error={error} onRetry={() => void refetch()} />
+          </ScreenScrollView>
+        ) : (
+          <TaskSkeleton />
+        )}
+      </StackScreen>
+    );
+  }
+
+  return (
+    <TaskDetail
+      key={taskId}
+      view={view}
+      editedChange={view.unsentChanges.find(
+        (change) => change.sequenceNumber === editedSequenceNumber && canResend(change),
+      )}
+      onEndEdit={() => navigation.setParams({ editedSequenceNumber: undefined })}
+    />
+  );
 }

@@ -4,12 +4,16 @@ export type FieldValues = Record<string, string>;
 export type FieldValueError = 'not_a_number' | 'out_of_range' | 'not_an_option';
 
 const DECIMAL_PATTERN = /^-?\d+(\.\d+)?$/;
-/** The minus sign (U+2212) and the dashes that keyboards substitute for a hyphen. */
-const LEADING_MINUS_PATTERN = /^[\u2010-\u2014\u2212]/;
+/** The hyphen, the dashes that keyboards substitute for it, and the minus sign (U+2212). */
+const LEADING_MINUS_PATTERN = /^[-\u2010-\u2014\u2212]/;
 const DIGIT_GROUPING_PATTERN = /^[1-9]\d{0,2},\d{3}$/;
 
 export function getFieldValue(values: FieldValues, key: string): string {
   return (Object.hasOwn(values, key) && values[key]) || '';
+}
+
+export function startsWithMinus(input: string): boolean {
+  return LEADING_MINUS_PATTERN.test(input);
 }
 
 function normalizeDecimal(input: string): string {

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '@/components/ui/Avatar';
+import { ListCard } from '@/components/ui/ListCard';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/theme';
+import { useTenantClock } from '@/hooks/useTenantClock';
+import type { Note } from '@/types/api';
+
+export function NoteThread({ notes }: { notes: Note[] }): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatDateTime } = useTenantClock();
+  if (notes.length === 0) return null;
+
+  return (
+    <>
+      <SectionHeader title={t('taskDetail.notes.title')} count={notes.length} />
+      <ListCard>
+        {notes.map(({ id, authorName, createdAt, body }) => (
+          <View key={id} style={styles.note}>
+            <Avatar name={authorName} />
+            <View style={styles.text}>
+              <Text variant="metadata" color="textMuted">
+                {t('taskDetail.joined', { first: authorName, second: formatDateTime(createdAt) })}
+              </Text>
+              <Text selectable>{body}</Text>
+            </View>
+          </View>
+        ))}
+      </ListCard>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { flexDirection: 'row', gap: SPACING.medium, paddingVertical: SPACING.medium },
+  text: { flex: 1, gap: 2 },
+});

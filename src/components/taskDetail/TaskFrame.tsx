@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TaskStatusPill } from '@/components/tasks/TaskStatusPill';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { useTenantClock } from '@/hooks/useTenantClock';
+import type { Task } from '@/types/api';
+import { formatDueTime } from '@/utils/taskDetail/formatDueTime';
+
+interface TaskFrameProps {
+  task: Task;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function TaskFrame({ task, footer, children }: TaskFrameProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dueTime = formatDueTime(task.dueAt, useTenantClock());
+  return (
+    <StackScreen
+      title={t(`tasks.type.${task.type}`)}
+      subtitle={
+        task.orderNumber ? t('taskDetail.joined', { first: dueTime, second: task.orderNumber }) : dueTime
+      }
+      trailing={<TaskStatusPill task={task} />}
+      onBack={() => navigation.goBack()}
+      footer={footer}
+    >
+      {children}
+    </StackScreen>
+  );
+}
