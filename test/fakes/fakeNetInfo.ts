@@ -1,13 +1,16 @@
-const listeners = new Set<(state: { isConnected: boolean }) => void>();
+import { useSyncExternalStore } from 'react';
+import { Observable } from '@/utils/Observable';
+
+const networkState = new Observable({ isConnected: true });
+
+const addEventListener = (listener) => networkState.subscribe(listener);
 
 export const fakeNetInfo = {
   configure: () => undefined,
-  addEventListener(listener) {
-    listeners.add(listener);
-    return () => listeners.delete(listener);
-  },
+  addEventListener,
+  useNetInfo: () => useSyncExternalStore(addEventListener, () => networkState.getValue()),
 };
 
 export function emitNetworkChange(isConnected: boolean) {
-  for (const listener of listeners) listener({ isConnected });
+  networkState.setValue({ isConnected });
 }
