@@ -52,11 +52,12 @@ export const devices = pgTable(
     index('devices_subscriber_index')
       .on(table.tenantId, table.subscriberId)
       .where(sql`${table.subscriberId} is not null`),
-    index('devices_pon_serial_index')
-      .on(table.tenantId, sql`lower(${table.ponSerial})`)
+    // An index of 4-byte hashes is a third the size of one on the text, which makes a large import faster.
+    index('devices_pon_serial_hash_index')
+      .on(sql`hashtext(lower(${table.ponSerial}))`)
       .where(sql`${table.ponSerial} is not null`),
-    index('devices_mac_address_index')
-      .on(table.tenantId, sql`lower(${table.macAddress})`)
+    index('devices_mac_address_hash_index')
+      .on(sql`hashtext(lower(${table.macAddress}))`)
       .where(sql`${table.macAddress} is not null`),
     index('devices_change_index').on(table.tenantId, table.state, table.changeTransactionId, table.id),
     // device-search.repository.ts repeats the expressions of these three indexes.

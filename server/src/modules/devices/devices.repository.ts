@@ -1,9 +1,15 @@
-import { and, eq, getTableColumns, gt, inArray, or, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, inArray, or, sql, type Column, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.js';
 import { devices, deviceStateChanges, subscribers } from '../../database/schema/index.js';
 import type { Device, DeviceMatch } from './devices.schemas.js';
 
 const IDENTIFIER_PRECEDENCE = ['serial', 'ponSerial', 'macAddress'] as const;
+
+/** Matches a column whose index holds the hash of its lower-case value. */
+function matchHashedColumn(column: Column, keys: string[]): SQL | undefined {
+  const hashes = keys.map((key) => sql`hashtext(${key})`);
+  return and(inArray(sql`hashtext(lower(${column}))`, hashes), inArray(sql`lower(${column})`, keys));
+}
 
 /** Lists the exact matches, ignoring case: by serial first, then PON serial, then MAC address. */
 export async function listDevicesByIdentifiers(
@@ -18,7 +24,11 @@ export async function listDevicesByIdentifiers(
     .where(
       and(
         eq(devices.tenantId, tenantId),
-        or(...IDENTIFIER_PRECEDENCE.map((field) => inArray(sql`lower(${devices[field]})`, keys))),
+        or(
+          inArray(sql`lower(${devices.serial})`, keys),
+          matchHashedColumn(devices.ponSerial, keys),
+          matchHashedColumn(devices.macAddress, keys),
+        ),
       ),
     )
     .orderBy(devices.serial);
