@@ -1,4 +1,6 @@
+import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { createNativeServices } from '@/createNativeServices';
+import { openExpoSqliteConnection } from '@/services/platform/openExpoSqliteConnection';
 import type { PlatformServices } from '@/services/platform/PlatformServices';
 import { API_URL_KEY, CAMERA_PERMISSION_KEY } from './previewControls';
 import { PreviewDatePicker } from './PreviewDatePicker';
@@ -8,6 +10,9 @@ import { PreviewViewfinder } from './PreviewViewfinder';
 export function createPreviewServices(defaultApiUrl: string): PlatformServices {
   return {
     ...createNativeServices(localStorage.getItem(API_URL_KEY) ?? defaultApiUrl),
+    // The WebAssembly build limits a path to 64 characters.
+    openSqliteConnection: async (databaseName) =>
+      openExpoSqliteConnection(await digestStringAsync(CryptoDigestAlgorithm.SHA1, databaseName)),
     secureStorage: {
       getItem: async (key) => localStorage.getItem(`secure/${key}`),
       setItem: async (key, value) => localStorage.setItem(`secure/${key}`, value),
