@@ -1,37 +1,28 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Field } from '@/components/ui/Field';
 import { ListCard } from '@/components/ui/ListCard';
-import { ReadOnlyField } from '@/components/ui/ReadOnlyField';
 import { Text } from '@/components/ui/Text';
 import { RADII } from '@/constants/theme';
 import { createStylesHook } from '@/hooks/useTheme';
 import type { Device } from '@/types/api';
 import { DeviceRow } from './DeviceRow';
 
-/** The read-only Hardware field, with its label and its empty text. */
+/** The read-only, greyed list of a task's devices. */
 export function DeviceList({ devices }: { devices: Device[] }): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
-  if (devices.length === 0)
-    return <ReadOnlyField label={t('devices.hardware')} value={t('devices.noneAssigned')} />;
-
   return (
-    <Field label={t('devices.hardware')}>
-      <ListCard style={styles.card}>
-        {devices.map((device) => (
-          <DeviceRow
-            key={device.id}
-            device={device}
-            title={
-              <Text variant="serial" color="textMuted" selectable>
-                {device.serial}
-              </Text>
-            }
-          />
-        ))}
-      </ListCard>
-    </Field>
+    <ListCard style={styles.card}>
+      {devices.map((device) => (
+        <DeviceRow
+          key={device.id}
+          device={device}
+          title={
+            <Text variant="serial" color="textMuted" selectable>
+              {device.serial}
+            </Text>
+          }
+        />
+      ))}
+    </ListCard>
   );
 }
 
