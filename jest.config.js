@@ -27,7 +27,7 @@ function buildAppProject(platform) {
     ...COMMON_OPTIONS,
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/test/app/**/*.test.{ts,tsx}'],
+    testMatch: ['<rootDir>/test/**/*.test.tsx'],
     testEnvironment: '<rootDir>/test/support/jest/AppEnvironment.js',
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: [
@@ -49,7 +49,7 @@ module.exports = {
     {
       ...COMMON_OPTIONS,
       displayName: 'unit',
-      testMatch: ['<rootDir>/test/{unit,queue,contract}/**/*.test.ts'],
+      testMatch: ['<rootDir>/test/**/*.test.ts'],
     },
     buildAppProject('ios'),
     buildAppProject('android'),
