@@ -7,9 +7,9 @@ import { inspectCsvFile, readCsvRows, type CsvRow } from './csv-file.js';
 import { CSV_FORMATS, type CsvFormat, type ImportResource } from './csv-formats.js';
 import { listIgnoredTitles, mapColumns, scoreHeader, type MappedColumn } from './csv-header.js';
 import { createDateParser, type DateOrder } from './date-cells.js';
+import { BATCH_SIZE, writeInBatches } from './row-batches.js';
 import { createRowParser, type ParsedRow } from './row-parser.js';
 
-const BATCH_SIZE = 2_000;
 const MAX_ERROR_COUNT = 100;
 
 export interface CsvImportOptions {
@@ -32,23 +32,21 @@ interface ImportRun {
   errors: RowMessage[];
 }
 
-async function* readBatches(
+async function* parseRows(
   rows: AsyncIterable<CsvRow>,
   parseRow: (row: CsvRow) => ParsedRow | RowMessage[],
   errors: RowMessage[],
-): AsyncGenerator<ParsedRow[]> {
-  let batch: ParsedRow[] = [];
+): AsyncGenerator<ParsedRow> {
   for await (const row of rows) {
     const result = parseRow(row);
     if (Array.isArray(result)) errors.push(...result);
-    else batch.push(result);
-    if (errors.length >= MAX_ERROR_COUNT) break;
-    if (batch.length === BATCH_SIZE) {
-      yield batch;
-      batch = [];
-    }
+    else yield result;
+    if (errors.length >= MAX_ERROR_COUNT) return;
   }
-  if (batch.length > 0) yield batch;
+}
+
+function compareRowNumbers(left: RowMessage, right: RowMessage): number {
+  return left.row - right.row;
 }
 
 async function writeBatch(
@@ -71,32 +69,10 @@ async function writeBatch(
   }
 }
 
-/** Calls `write` for one item at a time, and reads the next item meanwhile. */
-async function writeWithReadAhead<Item>(
-  items: AsyncIterable<Item>,
-  write: (item: Item) => Promise<void>,
-): Promise<void> {
-  let pendingWrite = Promise.resolve();
-  try {
-    for await (const item of items) {
-      await pendingWrite;
-      pendingWrite = write(item);
-      // The next `await` rethrows the error; until then it must not count as an unhandled rejection.
-      pendingWrite.catch(() => {});
-    }
-  } finally {
-    await pendingWrite;
-  }
-}
-
-async function writeBatches(
-  scope: ImportScope,
-  run: ImportRun,
-  batches: AsyncIterable<ParsedRow[]>,
-): Promise<void> {
+async function writeRows(scope: ImportScope, run: ImportRun, rows: AsyncIterable<ParsedRow>): Promise<void> {
   const { counts } = run.report;
   let isAnalyzed = false;
-  await writeWithReadAhead(batches, async (batch) => {
+  await writeInBatches(rows, async (batch) => {
     await writeBatch(scope, run, batch);
     // With statistics that predate the tenant's rows, PostgreSQL can choose an index that scans all of them.
     if (!isAnalyzed && counts.created >= BATCH_SIZE) {
@@ -111,9 +87,9 @@ function assertNoErrors(errors: RowMessage[]): void {
   if (errors.length === 0) return;
   throw new CsvImportError(
     errors.length >= MAX_ERROR_COUNT
-      ? `The file has ${MAX_ERROR_COUNT} or more errors; these are the first.`
+      ? `The file has ${MAX_ERROR_COUNT} or more errors; the check stopped there.`
       : `The file has ${errors.length} ${errors.length === 1 ? 'error' : 'errors'}.`,
-    errors.sort((left, right) => left.row - right.row).slice(0, MAX_ERROR_COUNT),
+    errors.sort(compareRowNumbers).slice(0, MAX_ERROR_COUNT),
   );
 }
 
@@ -162,9 +138,10 @@ export async function importCsvFile(
   const errors: RowMessage[] = [];
 
   await runTransaction(scope.database, options.dryRun ?? false, async (database) => {
-    const batches = readBatches(readCsvRows(file, options.onProgress), parseRow, errors);
-    await writeBatches({ ...scope, database }, { format, columns, report, errors }, batches);
+    const rows = parseRows(readCsvRows(file, options.onProgress), parseRow, errors);
+    await writeRows({ ...scope, database }, { format, columns, report, errors }, rows);
     assertNoErrors(errors);
   });
+  report.skippedRows.sort(compareRowNumbers);
   return report;
 }

@@ -10,7 +10,10 @@ const TOTAL_LABEL = /^(grand |sub)?totals?:?$/;
 
 export interface ParsedRow {
   rowNumber: number;
+  /** The record's key in lower case. */
+  key: string;
   record: CsvRecord;
+  characterCount: number;
 }
 
 function buildCellMessage(
@@ -84,6 +87,6 @@ export function createRowParser(
     if (firstRowNumber)
       return [buildFieldMessage(row, format.keyField, `Duplicate of row ${firstRowNumber}`)];
     rowNumbersByKey.set(key, rowNumber);
-    return { rowNumber, record };
+    return { rowNumber, key, record, characterCount: cells.reduce((count, cell) => count + cell.length, 0) };
   };
 }
