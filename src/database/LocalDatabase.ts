@@ -21,6 +21,8 @@ export class LocalDatabase {
       async (statement, parameters: SqliteValue[]) => ({
         rows: await connection.query(statement, parameters),
       }),
+      // The proxy driver reads `casing` only from its third parameter.
+      undefined,
       { casing: 'snake_case' },
     );
   }
