@@ -1,12 +1,10 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DeviceRow } from '@/components/devices/DeviceRow';
-import { runQueueAction } from '@/components/queue/runQueueAction';
-import { Banner } from '@/components/ui/Banner';
+import { StorageFailureBanner } from '@/components/forms/StorageFailureBanner';
 import { Button } from '@/components/ui/Button';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { IconBadge } from '@/components/ui/IconBadge';
@@ -18,7 +16,6 @@ import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { SPACING } from '@/constants/theme';
 import type { OntSwapForm } from '@/hooks/swap/useOntSwapForm';
-import { useProfile } from '@/hooks/useAccount';
 import type { Task } from '@/types/api';
 import type { DeviceSelection } from '@/types/drafts';
 import { getSelectionSerial, isResolvedDevice } from '@/utils/devices/deviceSelection';
@@ -40,9 +37,7 @@ export function ConfirmSwapStep({
   onBack,
 }: ConfirmSwapStepProps): ReactElement {
   const { t } = useTranslation();
-  const { noteLength } = useProfile().tenant.limits;
   const { oldDevice, note } = form.draft;
-  const isNoteTooLong = note.trim().length > noteLength;
 
   return (
     <SwapStepScreen
@@ -54,13 +49,12 @@ export function ConfirmSwapStep({
         <Button
           icon={ArrowLeftRight}
           label={t(oldDevice ? 'swap.confirm.submit' : 'swap.confirm.assignSubmit')}
-          disabled={isNoteTooLong}
-          onPress={() => void runQueueAction(() => form.submitSwap(newDevice))}
+          onPress={() => form.submitSwap(newDevice)}
         />
       }
     >
       <ScreenScrollView>
-        {hasStorageFailed && <Banner tone="warning" icon={TriangleAlert} message={t('swap.draftNotSaved')} />}
+        {hasStorageFailed && <StorageFailureBanner />}
         {oldDevice && (
           <>
             <View style={styles.oldOnt}>
@@ -98,7 +92,7 @@ export function ConfirmSwapStep({
           multiline
           label={t('swap.confirm.note')}
           placeholder={t('swap.confirm.notePlaceholder')}
-          error={isNoteTooLong ? t('swap.confirm.noteTooLong', { limit: noteLength }) : undefined}
+          error={form.noteError}
           value={note}
           onChangeText={(text) => form.changeDraft({ note: text })}
         />

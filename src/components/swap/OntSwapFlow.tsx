@@ -2,12 +2,12 @@ import Lock from 'lucide-react-native/icons/lock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DraftLoader } from '@/components/forms/DraftLoader';
 import { runQueueAction } from '@/components/queue/runQueueAction';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useOntSwapForm, type OntSwapFormOptions } from '@/hooks/swap/useOntSwapForm';
 import { useStepBack } from '@/hooks/swap/useStepBack';
 import { useAccount } from '@/hooks/useAccount';
-import { useFormDraft } from '@/hooks/useFormDraft';
 import { useServices } from '@/hooks/useServices';
 import { listSwapOutcomes, listUnsentSwaps } from '@/services/devices/swapOutcomes';
 import { joinNoteBodies } from '@/services/queue/definitions/noteInput';
@@ -21,7 +21,7 @@ import { ReplacementStep } from './ReplacementStep';
 import { SwapLoadingScreen, SwapMessageScreen } from './SwapMessageScreen';
 import { SwapOutcomeStep } from './SwapOutcomeStep';
 
-interface SwapStepsProps extends OntSwapFormOptions {
+interface SwapStepsProps extends Omit<OntSwapFormOptions, 'runAction'> {
   onClose: () => void;
 }
 
@@ -29,7 +29,7 @@ function SwapSteps({ onClose, ...options }: SwapStepsProps): ReactElement {
   const { task, editedProcess, formDraft } = options;
   const { queue } = useAccount();
   const { generateId } = useServices();
-  const form = useOntSwapForm(options);
+  const form = useOntSwapForm({ ...options, runAction: runQueueAction });
   const goToPreviousStep = (): void => form.goToStep(form.step === 'confirm' ? 'replacement' : 'current');
   useStepBack(form.step === 'current' ? undefined : goToPreviousStep);
 
@@ -80,13 +80,7 @@ export function OntSwapFlow({ view, editedSequenceNumber, onClose }: OntSwapFlow
       (change) => change.sequenceNumber === editedSequenceNumber && canResend(change),
     ),
   );
-  // One id for the life of the flow makes the queue drop a second submit as a duplicate.
   const [swapId] = useState(() => editedProcess?.payload.id ?? generateId());
-  const formDraft = useFormDraft({
-    recordId: task.id,
-    formName: 'ontSwap',
-    editedSequenceNumber: editedProcess?.sequenceNumber,
-  });
 
   // A resend changes the key.
   const isEditing =
@@ -108,15 +102,22 @@ export function OntSwapFlow({ view, editedSequenceNumber, onClose }: OntSwapFlow
       </SwapMessageScreen>
     );
   }
-  if (formDraft.initialDraft === undefined && !formDraft.hasStorageFailed)
-    return <SwapLoadingScreen onClose={onClose} />;
   return (
-    <SwapSteps
-      task={task}
-      swapId={swapId}
-      editedProcess={editedProcess}
-      formDraft={formDraft}
-      onClose={onClose}
-    />
+    <DraftLoader
+      recordId={task.id}
+      formName="ontSwap"
+      editedSequenceNumber={editedProcess?.sequenceNumber}
+      fallback={<SwapLoadingScreen onClose={onClose} />}
+    >
+      {(formDraft) => (
+        <SwapSteps
+          task={task}
+          swapId={swapId}
+          editedProcess={editedProcess}
+          formDraft={formDraft}
+          onClose={onClose}
+        />
+      )}
+    </DraftLoader>
   );
 }

@@ -1,6 +1,8 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useAvailabilityRules } from '@/hooks/devices/useAvailabilityRules';
-import { useAccount } from '@/hooks/useAccount';
+import { useAccount, useProfile } from '@/hooks/useAccount';
+import { useDraftForm } from '@/hooks/useDraftForm';
 import type { FormDraft } from '@/hooks/useFormDraft';
 import { useServices } from '@/hooks/useServices';
 import type { OntSwapPayload } from '@/services/queue/definitions/ontSwap';
@@ -17,6 +19,8 @@ export interface OntSwapFormOptions {
   /** The failed swap that the submit replaces. */
   editedProcess: UnsentChange<OntSwapPayload> | undefined;
   formDraft: FormDraft<OntSwapDraft>;
+  /** Runs a write to the queue, tells the user if it failed, and resolves with whether it took effect. */
+  runAction(action: () => Promise<EnqueueResult | void>): Promise<boolean>;
 }
 
 export interface OntSwapForm {
@@ -27,9 +31,10 @@ export interface OntSwapForm {
   replacement: DeviceSelection | null;
   /** True if the subscriber's ONTs changed after the user checked them. */
   hasOldOntChanged: boolean;
+  noteError: string | undefined;
   changeDraft(change: Partial<OntSwapDraft>): void;
   goToStep(step: SwapInputStep): void;
-  submitSwap(newDevice: DeviceSelection): Promise<EnqueueResult | void>;
+  submitSwap(newDevice: DeviceSelection): void;
 }
 
 function buildInitialDraft(editedProcess: OntSwapFormOptions['editedProcess']): OntSwapDraft {
@@ -42,15 +47,30 @@ function buildInitialDraft(editedProcess: OntSwapFormOptions['editedProcess']): 
   };
 }
 
-export function useOntSwapForm({ task, swapId, editedProcess, formDraft }: OntSwapFormOptions): OntSwapForm {
+export function useOntSwapForm({
+  task,
+  swapId,
+  editedProcess,
+  formDraft,
+  runAction,
+}: OntSwapFormOptions): OntSwapForm {
+  const { t } = useTranslation();
+  const { noteLength } = useProfile().tenant.limits;
   const { queue } = useAccount();
   const { generateId } = useServices();
   const rules = useAvailabilityRules(task.id, { isOntRequired: true });
-  const [draft, setDraft] = useState(() => formDraft.initialDraft ?? buildInitialDraft(editedProcess));
+  const form = useDraftForm<OntSwapDraft>({
+    initialValues: formDraft.initialDraft ?? buildInitialDraft(editedProcess),
+    validateValues: ({ note }) =>
+      note.trim().length > noteLength
+        ? { note: { type: 'maxLength', message: t('swap.confirm.noteTooLong', { limit: noteLength }) } }
+        : {},
+    storeValues: formDraft.storeDraft,
+  });
+  const draft = form.values;
   const [requestedStep, goToStep] = useState<SwapInputStep>(
     editedProcess || draft.newDevice ? 'confirm' : 'current',
   );
-  const isSubmitting = useRef(false);
 
   const replacement =
     draft.newDevice && !getUnavailableReason(draft.newDevice, rules) ? draft.newDevice : null;
@@ -61,30 +81,19 @@ export function useOntSwapForm({ task, swapId, editedProcess, formDraft }: OntSw
     return requestedStep === 'confirm' && !replacement ? 'replacement' : requestedStep;
   }
 
-  function changeDraft(change: Partial<OntSwapDraft>): void {
-    // The submit deletes the stored draft, and a keystroke that follows it must not restore that draft.
-    if (isSubmitting.current) return;
-    const nextDraft = { ...draft, ...change };
-    setDraft(nextDraft);
-    formDraft.storeDraft(nextDraft);
-  }
-
-  async function submitSwap(newDevice: DeviceSelection): Promise<EnqueueResult | void> {
-    const body = draft.note.trim();
-    const note = body ? { id: generateId(), body } : undefined;
-    const payload: OntSwapPayload = { id: swapId, oldDevice: draft.oldDevice, newDevice, note };
-    isSubmitting.current = true;
-    try {
-      if (editedProcess) return await queue.resendProcess(editedProcess, payload);
-      return await queue.enqueueProcess({
-        kind: 'ont_swap',
-        recordId: task.id,
-        payload,
-        formName: 'ontSwap',
-      });
-    } finally {
-      isSubmitting.current = false;
-    }
+  function enqueueSwap(
+    { oldDevice, note }: OntSwapDraft,
+    newDevice: DeviceSelection,
+  ): Promise<EnqueueResult | void> {
+    const body = note.trim();
+    const payload: OntSwapPayload = {
+      id: swapId,
+      oldDevice,
+      newDevice,
+      note: body ? { id: generateId(), body } : undefined,
+    };
+    if (editedProcess) return queue.resendProcess(editedProcess, payload);
+    return queue.enqueueProcess({ kind: 'ont_swap', recordId: task.id, payload, formName: 'ontSwap' });
   }
 
   return {
@@ -93,8 +102,10 @@ export function useOntSwapForm({ task, swapId, editedProcess, formDraft }: OntSw
     rules,
     replacement,
     hasOldOntChanged: !isOldOntValid && (draft.oldDevice !== null || requestedStep !== 'current'),
-    changeDraft,
+    noteError: form.errors.note?.message,
+    changeDraft: form.changeValues,
     goToStep,
-    submitSwap,
+    submitSwap: (newDevice) =>
+      void form.submitValues((values) => runAction(() => enqueueSwap(values, newDevice))),
   };
 }
