@@ -120,6 +120,16 @@ it('numbers rows as a spreadsheet does, and names the column as the file does', 
   ]);
 });
 
+it('reports progress by the rows that it has written', async () => {
+  const fractions = [];
+
+  await importCsv(tenant, 'subscribers', `accountNo,name\n${buildRows(4000)}`, {
+    onProgress: (fraction) => fractions.push(fraction),
+  });
+
+  expect(fractions).toEqual([0.5, 1]);
+});
+
 it('reports at most 100 errors', async () => {
   const errors = await getImportErrors(tenant, 'subscribers', `accountNo,status\n${buildRows(300)}`);
 

@@ -69,7 +69,7 @@ async function runImport(
       resolveCallerPath(path),
       {
         ...options,
-        onProgress: (readBytes, sizeBytes) => progressBar.update((100 * readBytes) / sizeBytes),
+        onProgress: (fraction) => progressBar.update(100 * fraction),
       },
     );
     return {

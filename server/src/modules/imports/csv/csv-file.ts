@@ -27,6 +27,11 @@ export interface CsvRow {
   cells: string[];
 }
 
+export interface ReadProgress {
+  rowCount: number;
+  fileFraction: number;
+}
+
 export interface CsvFile {
   path: string;
   sizeBytes: number;
@@ -91,20 +96,18 @@ function describeSyntaxError(error: CsvError): string {
 }
 
 /** Streams the rows after the header, without the empty ones. */
-export async function* readCsvRows(
-  file: CsvFile,
-  onProgress?: (readBytes: number, sizeBytes: number) => void,
-): AsyncGenerator<CsvRow> {
+export async function* readCsvRows(file: CsvFile, progress: ReadProgress): AsyncGenerator<CsvRow> {
   const source = createReadStream(file.path);
   const parser = parse({ ...PARSER_OPTIONS, delimiter: file.delimiter, from_line: file.header.rowNumber });
   // An error in any stage destroys the parser, and the loop below throws it.
   pipeline(source, iconv.decodeStream(file.encoding), parser, () => {});
-  source.on('data', () => onProgress?.(source.bytesRead, file.sizeBytes));
 
   let rowNumber = file.header.rowNumber - 1;
   try {
     for await (const cells of parser as AsyncIterable<string[]>) {
       rowNumber += 1;
+      progress.rowCount = parser.info.records - 1;
+      progress.fileFraction = source.bytesRead / file.sizeBytes;
       if (rowNumber > file.header.rowNumber && cells.some((cell) => cell.trim())) yield { rowNumber, cells };
     }
   } catch (error) {

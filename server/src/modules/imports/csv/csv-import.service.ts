@@ -3,7 +3,7 @@ import type { Executor } from '../../../database/connection.js';
 import type { ImportScope } from '../batch-upsert.js';
 import { analyzeTable } from '../imports.repository.js';
 import { CsvImportError, type RowMessage } from './csv-errors.js';
-import { inspectCsvFile, readCsvRows, type CsvRow } from './csv-file.js';
+import { inspectCsvFile, readCsvRows, type CsvRow, type ReadProgress } from './csv-file.js';
 import { CSV_FORMATS, type CsvFormat, type ImportResource } from './csv-formats.js';
 import { listIgnoredTitles, mapColumns, scoreHeader, type MappedColumn } from './csv-header.js';
 import { createDateParser, type DateOrder } from './date-cells.js';
@@ -16,7 +16,8 @@ export interface CsvImportOptions {
   dryRun?: boolean;
   dateOrder?: DateOrder;
   encoding?: string;
-  onProgress?: (readBytes: number, sizeBytes: number) => void;
+  /** Receives the estimated fraction of the file that is written, from 0 to 1. */
+  onProgress?: (fraction: number) => void;
 }
 
 export interface CsvImportReport {
@@ -30,6 +31,8 @@ interface ImportRun {
   columns: MappedColumn[];
   report: CsvImportReport;
   errors: RowMessage[];
+  readProgress: ReadProgress;
+  onProgress: CsvImportOptions['onProgress'];
 }
 
 async function* parseRows(
@@ -72,8 +75,11 @@ async function writeBatch(
 async function writeRows(scope: ImportScope, run: ImportRun, rows: AsyncIterable<ParsedRow>): Promise<void> {
   const { counts } = run.report;
   let isAnalyzed = false;
+  let writtenRowCount = 0;
   await writeInBatches(rows, async (batch) => {
     await writeBatch(scope, run, batch);
+    writtenRowCount += batch.length;
+    run.onProgress?.((run.readProgress.fileFraction * writtenRowCount) / run.readProgress.rowCount);
     // With statistics that predate the tenant's rows, PostgreSQL can choose an index that scans all of them.
     if (!isAnalyzed && counts.created >= BATCH_SIZE) {
       await analyzeTable(scope.database, run.format.table);
@@ -136,10 +142,12 @@ export async function importCsvFile(
     ignoredColumns: listIgnoredTitles(file.header, columns),
   };
   const errors: RowMessage[] = [];
+  const readProgress = { rowCount: 0, fileFraction: 0 };
+  const run = { format, columns, report, errors, readProgress, onProgress: options.onProgress };
 
   await runTransaction(scope.database, options.dryRun ?? false, async (database) => {
-    const rows = parseRows(readCsvRows(file, options.onProgress), parseRow, errors);
-    await writeRows({ ...scope, database }, { format, columns, report, errors }, rows);
+    const rows = parseRows(readCsvRows(file, readProgress), parseRow, errors);
+    await writeRows({ ...scope, database }, run, rows);
     assertNoErrors(errors);
   });
   report.skippedRows.sort(compareRowNumbers);
