@@ -1,5 +1,7 @@
 import type { Logger } from 'pino';
 import { connectDatabase, type Database } from './database/connection.js';
+import { createSmsGateway, type SmsGateway } from './integrations/sms/sms-gateway.js';
+import { createFileStorage, type FileStorage } from './integrations/storage/file-storage.js';
 import { createLogger } from './logger.js';
 import { createLoginRateLimiter, type LoginRateLimiter } from './modules/accounts/login-rate-limiter.js';
 import type { Settings } from './settings.js';
@@ -10,10 +12,20 @@ export interface ServerContext {
   logger: Logger;
   database: Database;
   loginRateLimiter: LoginRateLimiter;
+  fileStorage: FileStorage;
+  /** Undefined if the operator runs no gateway. */
+  smsGateway: SmsGateway | undefined;
 }
 
 export function createServerContext(settings: Settings): ServerContext {
   const logger = createLogger(settings.LOG_LEVEL);
   const database = connectDatabase(settings.DATABASE_URL, logger);
-  return { settings, logger, database, loginRateLimiter: createLoginRateLimiter(database.$client) };
+  return {
+    settings,
+    logger,
+    database,
+    loginRateLimiter: createLoginRateLimiter(database.$client),
+    fileStorage: createFileStorage(settings),
+    smsGateway: createSmsGateway(settings),
+  };
 }

@@ -6,6 +6,12 @@ export const LIMITS = {
   searchLength: 100,
   pageSize: 100,
   devicesPerTask: 50,
+  /** In Unicode code points. */
+  textLength: 480,
+  photoBytes: 20 * 1024 * 1024,
+  videoBytes: 200 * 1024 * 1024,
+  videoSeconds: 180,
+  documentBytes: 20 * 1024 * 1024,
 } as const;
 
 export const JSON_BODY_LIMIT_BYTES = 1_000_000;

@@ -5,6 +5,8 @@ import { promisify } from 'node:util';
 import type { RequestHandler } from 'express';
 import type { ServerContext } from './context.js';
 import { createApp } from './http/app.js';
+import { attachRealtimeServer } from './integrations/realtime/realtime-server.js';
+import { startJobRunner } from './jobs/job-runner.js';
 
 export interface RunningServer {
   port: number;
@@ -18,6 +20,8 @@ export async function startServer(
   middleware: RequestHandler[] = [],
 ): Promise<RunningServer> {
   const server = createServer(createApp(context, middleware));
+  const realtimeServer = await attachRealtimeServer(server, context);
+  const jobRunner = await startJobRunner(context);
   server.listen(context.settings.PORT, context.settings.HOST);
   await once(server, 'listening');
   const { port } = server.address() as AddressInfo;
@@ -26,7 +30,8 @@ export async function startServer(
   return {
     port,
     async close() {
-      await promisify(server.close.bind(server))();
+      await realtimeServer.close();
+      await Promise.all([promisify(server.close.bind(server))(), jobRunner.stop()]);
       await context.database.$client.end();
     },
   };

@@ -1,4 +1,7 @@
 import { z } from 'zod';
+import { oidcSettingsShape } from './integrations/oidc/oidc-settings.js';
+import { smsSettingsShape } from './integrations/sms/sms-settings.js';
+import { storageSettingsShape } from './integrations/storage/storage-settings.js';
 
 const settingsSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
@@ -7,6 +10,9 @@ const settingsSchema = z.object({
   /** The reverse proxies whose X-Forwarded-For gives the client address: comma-separated addresses or subnets. */
   TRUSTED_PROXIES: z.string().min(1).default('loopback'),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  ...storageSettingsShape,
+  ...smsSettingsShape,
+  ...oidcSettingsShape,
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

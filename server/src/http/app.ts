@@ -32,24 +32,23 @@ function assertUtf8Body(_request: unknown, _response: unknown, body: Buffer): vo
   if (!isUtf8(body)) throw new Error('The request body is not valid UTF-8.');
 }
 
+function createJsonParser(limit = JSON_BODY_LIMIT_BYTES): RequestHandler {
+  // Every body is parsed as JSON: a body ignored for its Content-Type would be a write that loses its input.
+  return express.json({ limit, type: () => true, verify: assertUtf8Body });
+}
+
 export function createApp(context: ServerContext, middleware: RequestHandler[] = []): Express {
   const app = express();
   app.set('etag', false);
   app.set('trust proxy', context.settings.TRUSTED_PROXIES);
   app.use(createRequestLogger(context.logger), helmet(), preventCaching, ...middleware, compression());
 
-  // Every body is parsed as JSON: a body ignored for its Content-Type would be a write that loses its input.
-  const parseJsonBody = express.json({
-    limit: JSON_BODY_LIMIT_BYTES,
-    type: () => true,
-    verify: assertUtf8Body,
-  });
   for (const route of routes) {
-    const { method, path, body } = route.declaration;
+    const { method, path, body, bodyLimitBytes } = route.declaration;
     const expressPath = path.replaceAll(/\{(\w+)\}/g, ':$1');
     app[method](
       expressPath,
-      body ? [parseJsonBody] : [],
+      body ? [createJsonParser(bodyLimitBytes)] : [],
       (request: express.Request, response: express.Response) =>
         route.handleRequest(request, response, context),
     );

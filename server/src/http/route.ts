@@ -15,6 +15,13 @@ export interface RouteDeclaration<Params = unknown, Query = unknown, Body = unkn
   params?: z.ZodObject & z.ZodType<Params>;
   query?: z.ZodObject & z.ZodType<Query>;
   body?: z.ZodType<Body>;
+  /** Replaces `JSON_BODY_LIMIT_BYTES`. */
+  bodyLimitBytes?: number;
+  /** Declares a body of bytes with this media type, which the handler reads from the request stream. */
+  rawBodyType?: string;
+  headers?: z.ZodObject;
+  /** The media type of a response that the handler writes itself, or null if it has no body. */
+  rawResponseType?: string | null;
   /** The success status; 200 by default. */
   status?: number;
   /** Properties that this schema does not name are removed from the response. */
@@ -34,7 +41,7 @@ export interface UserScope {
 
 export interface Route {
   declaration: RouteDeclaration;
-  security: 'none' | 'session';
+  security: 'none' | 'session' | 'apiKey';
   /** Present on idempotent writes: reads the current state of the record that the write returned. */
   loadRecord?(scope: UserScope, recordId: string): Promise<unknown>;
   handleRequest(request: Request, response: Response, context: ServerContext): Promise<void>;

@@ -8,6 +8,8 @@ export const tenants = pgTable('tenants', {
   currency: text().notNull().default('USD'),
   phoneRegion: text().notNull().default('US'),
   messagingEnabled: boolean().notNull().default(false),
+  /** The number that service texts are sent from; null for the gateway's default. */
+  messagingSenderNumber: text(),
   technicianFinancialAccessEnabled: boolean().notNull().default(false),
   createdAt: instant().notNull().default(CURRENT_TIME),
 });

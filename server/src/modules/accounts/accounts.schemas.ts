@@ -20,6 +20,11 @@ const limitsSchema = z
     subjectLength: z.int(),
     searchLength: z.int(),
     devicesPerTask: z.int(),
+    textLength: z.int(),
+    photoBytes: z.int(),
+    videoBytes: z.int(),
+    videoSeconds: z.int(),
+    documentBytes: z.int(),
   })
   .meta({ id: 'Limits' });
 

@@ -1,0 +1,7 @@
+import type { Settings } from '../../settings.js';
+
+export type FileStorage = object;
+
+export function createFileStorage(settings: Settings): FileStorage {
+  return { settings };
+}
