@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 import { useTenantClock } from '@/hooks/useTenantClock';
 import type { Note } from '@/types/api';
+import { joinDetails } from '@/utils/queue/joinDetails';
 
 export function NoteThread({ notes }: { notes: Note[] }): ReactElement | null {
   const { t } = useTranslation();
@@ -23,7 +24,7 @@ export function NoteThread({ notes }: { notes: Note[] }): ReactElement | null {
             <Avatar name={authorName} />
             <View style={styles.text}>
               <Text variant="metadata" color="textMuted">
-                {t('taskDetail.joined', { first: authorName, second: formatDateTime(createdAt) })}
+                {joinDetails(authorName, formatDateTime(createdAt))}
               </Text>
               <Text selectable>{body}</Text>
             </View>

@@ -25,6 +25,7 @@ import type { FormDraft } from '@/hooks/useFormDraft';
 import type { RecordView } from '@/services/queue/recordViews';
 import type { Task } from '@/types/api';
 import type { TaskFormDraft } from '@/types/drafts';
+import { describeProblem } from '@/utils/queue/describeProblem';
 import { isEmptyTaskForm } from '@/utils/taskDetail/taskFormDraft';
 import { listInvalidFields, splitTaskForm } from '@/utils/taskDetail/taskFormValidation';
 import { LeaveHandler } from './LeaveHandler';
@@ -127,7 +128,14 @@ export function EditableTask({
     <TaskFrame task={task} footer={footer}>
       <ScreenScrollView ref={scrollViewRef}>
         <View ref={contentRef} collapsable={false} style={styles.content}>
-          {editedChange && <Banner tone="warning" icon={Pencil} message={t('taskDetail.banner.editing')} />}
+          {editedChange?.lastError && (
+            <Banner
+              tone="warning"
+              icon={Pencil}
+              title={t('taskDetail.banner.editing')}
+              message={describeProblem(editedChange.lastError, task.template.fields).reason}
+            />
+          )}
           <TaskStateBanner view={view} onHandOver={editedChange ? undefined : onHandOver} />
           <TaskOverview task={task} />
           <TaskFormFields view={view} form={form} registerField={registerField} />

@@ -10,17 +10,14 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import type { Task } from '@/types/api';
+import { joinDetails } from '@/utils/queue/joinDetails';
 
 export function SubscriberCard({ subscriber }: { subscriber: Task['subscriber'] }): ReactElement {
   const { t } = useTranslation();
   const { name, address, plan, phone } = subscriber;
   return (
     <Card style={styles.card}>
-      <ListRow
-        leading={<Avatar name={name} />}
-        title={name}
-        subtitle={plan ? t('taskDetail.joined', { first: address, second: plan }) : address}
-      />
+      <ListRow leading={<Avatar name={name} />} title={name} subtitle={joinDetails(address, plan)} />
       <ButtonRow>
         <Button
           variant="secondary"

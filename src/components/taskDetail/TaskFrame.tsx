@@ -5,7 +5,8 @@ import { TaskStatusPill } from '@/components/tasks/TaskStatusPill';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { useTenantClock } from '@/hooks/useTenantClock';
 import type { Task } from '@/types/api';
-import { formatDueTime } from '@/utils/taskDetail/formatDueTime';
+import { joinDetails } from '@/utils/queue/joinDetails';
+import { describeDueTime } from '@/utils/taskDetail/describeDueTime';
 
 interface TaskFrameProps {
   task: Task;
@@ -16,13 +17,11 @@ interface TaskFrameProps {
 export function TaskFrame({ task, footer, children }: TaskFrameProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const dueTime = formatDueTime(task.dueAt, useTenantClock());
+  const dueTime = describeDueTime(task.dueAt, useTenantClock());
   return (
     <StackScreen
       title={t(`tasks.type.${task.type}`)}
-      subtitle={
-        task.orderNumber ? t('taskDetail.joined', { first: dueTime, second: task.orderNumber }) : dueTime
-      }
+      subtitle={joinDetails(dueTime, task.orderNumber ?? undefined)}
       trailing={<TaskStatusPill task={task} />}
       onBack={() => navigation.goBack()}
       footer={footer}

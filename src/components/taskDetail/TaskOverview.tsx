@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { useTenantClock } from '@/hooks/useTenantClock';
 import type { Task } from '@/types/api';
-import { formatDueTime } from '@/utils/taskDetail/formatDueTime';
+import { describeDueTime } from '@/utils/taskDetail/describeDueTime';
 import { SubscriberCard } from './SubscriberCard';
 
 /** Who the task is for, its instructions, and a notice if it is rescheduled while on screen. */
@@ -19,7 +19,7 @@ export function TaskOverview({ task }: { task: Task }): ReactElement {
         <Banner
           tone="warning"
           icon={CalendarClock}
-          message={t('taskDetail.banner.rescheduled', { due: formatDueTime(task.dueAt, clock) })}
+          message={t('taskDetail.banner.rescheduled', { due: describeDueTime(task.dueAt, clock) })}
         />
       )}
       <SubscriberCard subscriber={task.subscriber} />

@@ -11,6 +11,7 @@ import { isChangeOfKind } from '@/services/queue/processDefinitions';
 import type { RecordView } from '@/services/queue/recordViews';
 import type { Task } from '@/types/api';
 import { getDateInZone } from '@/utils/dates';
+import { joinDetails } from '@/utils/queue/joinDetails';
 import { canWriteTask } from '@/utils/taskDetail/taskAccess';
 
 function CompletedBanner({
@@ -37,7 +38,7 @@ function CompletedBanner({
     <Banner
       tone={isWaiting ? 'warning' : 'success'}
       icon={Lock}
-      message={t('taskDetail.joined', { first: completion, second: delivery })}
+      message={joinDetails(completion, delivery)}
     />
   );
 }

@@ -4,7 +4,7 @@ import { formatRelativeDate, formatTime, getDateInZone, getDayOffset } from '@/u
 const ADJACENT_DAYS = ['yesterday', 'today', 'tomorrow'] as const;
 
 /** Formats as "Due today, 10:00 AM" or "Due Fri, 3:30 PM". */
-export function formatDueTime(
+export function describeDueTime(
   dueAt: string,
   { timeZone, today }: { timeZone: string; today: string },
 ): string {
