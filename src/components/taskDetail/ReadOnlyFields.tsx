@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeviceList } from '@/components/devices/DeviceList';
 import { OntSwapSection } from '@/components/swap/OntSwapSection';
+import { Field } from '@/components/ui/Field';
 import { ReadOnlyField } from '@/components/ui/ReadOnlyField';
 import type { RecordView } from '@/services/queue/recordViews';
 import type { Task, TemplateField } from '@/types/api';
@@ -39,7 +40,14 @@ export function ReadOnlyFields({ view }: { view: RecordView<Task> }): ReactEleme
       {task.template.fields.length > 0 && (
         <FieldGrid fields={task.template.fields} renderField={renderField} />
       )}
-      {task.template.acceptsDevices && <DeviceList devices={task.assignedDevices} />}
+      {task.template.acceptsDevices &&
+        (task.assignedDevices.length > 0 ? (
+          <Field label={t('devices.hardware')}>
+            <DeviceList devices={task.assignedDevices} />
+          </Field>
+        ) : (
+          <ReadOnlyField label={t('devices.hardware')} value={t('taskDetail.noHardware')} />
+        ))}
       <ReadOnlyField
         label={t('taskDetail.noteBox.label')}
         value={completionNote?.body ?? t('taskDetail.noteBox.empty')}
