@@ -152,3 +152,23 @@ test('a double tap on Start does not complete the task', async ({ page, app, tec
   await expect(getButton(page, 'Complete')).toBeEnabled();
   await expect(getTextbox(page, 'Note')).toHaveValue('Typed on the way.');
 });
+
+test('a double tap on Save note does not complete the task under the sheet', async ({
+  page,
+  app,
+  technician,
+}) => {
+  await createTask(technician);
+  await app.signIn(technician);
+  await openTask(page);
+  const { x, y, width } = await getButton(page, 'Complete').boundingBox();
+  await getButton(page, 'Add note').click();
+  await getTextbox(page, 'Your note').fill('Waiting for the landlord.');
+  await getButton(page, 'Save note').click({ trial: true });
+
+  await page.mouse.dblclick(x + width / 2, y + 12, { delay: 100 });
+
+  await expect(page.getByText('Notes · 1')).toBeVisible();
+  await getButton(page, 'Complete').click({ trial: true });
+  await expect(page.getByText(/^Completed at/)).toBeHidden();
+});

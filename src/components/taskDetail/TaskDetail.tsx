@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { DraftLoader } from '@/components/forms/DraftLoader';
-import { useIsStatusChanging } from '@/hooks/taskDetail/useIsStatusChanging';
+import { useHasJustChanged } from '@/hooks/taskDetail/useHasJustChanged';
 import { useProfile } from '@/hooks/useAccount';
 import { isChangeOfKind } from '@/services/queue/processDefinitions';
 import type { RecordView } from '@/services/queue/recordViews';
@@ -29,7 +30,7 @@ interface TaskDetailProps {
 export function TaskDetail({ view, editedChange, onEndEdit }: TaskDetailProps): ReactElement {
   const { user } = useProfile();
   const { record: task, blockingChange } = view;
-  const isStatusChanging = useIsStatusChanging(task.status);
+  const isStatusChanging = useHasJustChanged(task.status);
   const [requestedSheet, setRequestedSheet] = useState<SheetName>();
   const [isHandedOver, setIsHandedOver] = useState(false);
 
@@ -38,6 +39,9 @@ export function TaskDetail({ view, editedChange, onEndEdit }: TaskDetailProps): 
   // The input of a sheet that must close stays in its draft.
   if (requestedSheet && !isRequestedSheetAllowed) setRequestedSheet(undefined);
   const openSheet = editedChange ? SHEETS_BY_KIND[editedChange.kind] : requestedSheet;
+  // A blocking change ends in a confirmation sheet, whose button is also above the footer's.
+  const overlayKey = openSheet ?? blockingChange?.id;
+  const isSheetClosing = useHasJustChanged(overlayKey) && !overlayKey;
   const editedFormChange =
     editedChange && isChangeOfKind(editedChange, 'task_update', 'task_complete', 'assign_hardware')
       ? editedChange
@@ -79,6 +83,8 @@ export function TaskDetail({ view, editedChange, onEndEdit }: TaskDetailProps): 
           onAddNote={openNoteSheet}
         />
       )}
+      {/* A sheet's button is above the footer's, so this takes the second tap of a double tap. */}
+      {isSheetClosing && <View collapsable={false} style={StyleSheet.absoluteFill} />}
       {openSheet && (
         <TaskSheet
           name={openSheet}
