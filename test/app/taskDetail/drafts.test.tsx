@@ -113,6 +113,6 @@ describe('a full disk', () => {
     await pressButton('Back');
     await pressButton('Leave');
 
-    await waitFor(() => expect(screen.queryByLabelText('Note')).toBeNull());
+    await waitFor(() => expect(screen.queryByLabelText('Note')).not.toBeOnTheScreen());
   });
 });

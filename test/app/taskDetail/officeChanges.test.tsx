@@ -112,7 +112,7 @@ describe('a change by the office while the task is open', () => {
     await pressButton('Clear');
     await pressButton('Clear it');
 
-    await waitFor(() => expect(screen.queryByText(LEFTOVER_TITLE)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(LEFTOVER_TITLE)).not.toBeOnTheScreen());
     expect(await listRows('tickets', { taskId: task.id })).toEqual([]);
   });
 });

@@ -45,5 +45,5 @@ export async function listNoteBodies(filter) {
 }
 
 export function waitUntilSent() {
-  return waitFor(() => expect(screen.queryAllByText('Waiting to send')).toEqual([]));
+  return waitFor(() => expect(screen.queryByText('Waiting to send')).not.toBeOnTheScreen());
 }
