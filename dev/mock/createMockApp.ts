@@ -1,0 +1,52 @@
+import cors from 'cors';
+import express, { type Express } from 'express';
+import { JSON_BODY_LIMIT_BYTES } from '../../server/src/limits';
+import { createFaultMiddleware } from '../faults/createFaultMiddleware';
+import { handleError, handleUnknownRoute } from './http/problems';
+import { accountRoutes, seedTenants } from './resources/accounts';
+import { deviceRoutes, seedDevices } from './resources/devices';
+import { healthRoutes } from './resources/health';
+import { idempotencyKeyRoutes } from './resources/idempotencyKeys';
+import { noteRoutes } from './resources/noteRoutes';
+import { seedOrders } from './resources/orders';
+import { seedTasks } from './resources/seedTasks';
+import { seedSubscribers } from './resources/subscribers';
+import { taskReadRoutes } from './resources/tasks';
+import { taskWriteRoutes } from './resources/taskWrites';
+import { seedTickets } from './resources/tickets';
+import type { ServerState } from './scopes';
+
+/** In dependency order. */
+const RESOURCE_SEEDERS = [seedSubscribers, seedDevices, seedOrders, seedTasks, seedTickets];
+
+const ROUTES = [
+  ...healthRoutes,
+  ...accountRoutes,
+  ...taskReadRoutes,
+  ...taskWriteRoutes,
+  ...noteRoutes,
+  ...deviceRoutes,
+  ...idempotencyKeyRoutes,
+];
+
+function loadSeed(): ServerState {
+  const tenantScopes = seedTenants();
+  for (const scope of tenantScopes) {
+    for (const seedResource of RESOURCE_SEEDERS) seedResource(scope);
+  }
+  return { tenantScopes, sessionsByToken: new Map() };
+}
+
+/** Creates a server that holds its own copy of dev/seed/ in memory, dated from today. */
+export function createMockApp(): Express {
+  const state = loadSeed();
+  const app = express().set('etag', false);
+  app.use(cors(), createFaultMiddleware(), express.json({ limit: JSON_BODY_LIMIT_BYTES, type: () => true }));
+  for (const { method, path, successStatus, handleRequest } of ROUTES) {
+    app[method](path.replaceAll(/\{(\w+)\}/g, ':$1'), (request, response) => {
+      const result = handleRequest(request, state);
+      response.status(successStatus).json(result);
+    });
+  }
+  return app.use(handleUnknownRoute, handleError);
+}

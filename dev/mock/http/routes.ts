@@ -1,0 +1,51 @@
+import type { Request } from 'express';
+import type { ServerState, UserScope } from '../scopes';
+import {
+  getOperation,
+  type Operation,
+  type OperationId,
+  type OperationInput,
+  type OperationResult,
+} from './operations';
+import { ProblemError } from './problems';
+
+export interface Route extends Omit<Operation<OperationId>, 'parseInput'> {
+  /** Returns the response body. It is synchronous, so requests cannot interleave. */
+  handleRequest(request: Request, state: ServerState): unknown;
+}
+
+export function getBearerToken(request: Request): string {
+  return request.get('Authorization')?.replace(/^Bearer /i, '') ?? '';
+}
+
+function authenticateRequest(request: Request, { sessionsByToken }: ServerState): UserScope {
+  const session = sessionsByToken.get(getBearerToken(request));
+  if (session && Date.parse(session.expiresAt) > Date.now()) return session.scope;
+  throw new ProblemError(401, 'unauthenticated', 'The Authorization header holds no valid session token.');
+}
+
+export function definePublicRoute<Id extends OperationId>(
+  operationId: Id,
+  handle: (input: OperationInput<Id>, state: ServerState) => NoInfer<OperationResult<Id>>,
+): Route {
+  const { parseInput, ...operation } = getOperation(operationId);
+  return { ...operation, handleRequest: (request, state) => handle(parseInput(request), state) };
+}
+
+/** Defines a route for a signed-in user. A route that changes a tenant's records uses `defineWriteRoute`. */
+export function defineUserRoute<Id extends OperationId>(
+  operationId: Id,
+  handle: (
+    scope: UserScope,
+    input: OperationInput<Id>,
+    context: { request: Request; state: ServerState; successStatus: number },
+  ) => NoInfer<OperationResult<Id>>,
+): Route {
+  const { parseInput, ...operation } = getOperation(operationId);
+  const { successStatus } = operation;
+  return {
+    ...operation,
+    handleRequest: (request, state) =>
+      handle(authenticateRequest(request, state), parseInput(request), { request, state, successStatus }),
+  };
+}
