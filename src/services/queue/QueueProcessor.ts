@@ -2,7 +2,7 @@ import type { LocalDatabase, Sql } from '@/database/LocalDatabase';
 import { listUnsentChanges, saveUnsentChange } from '@/database/queueQueries';
 import type { ApiClient } from '@/services/api/ApiClient';
 import type { ConnectionMonitor } from '@/services/api/ConnectionMonitor';
-import { UnexpectedResponseError } from '@/services/api/errors';
+import { ConnectivityError, UnexpectedResponseError } from '@/services/api/errors';
 import type { SendGuard } from '@/services/sync/SendGuard';
 import type { Schemas } from '@/types/api';
 import type { UnsentChange } from '@/types/queue';
@@ -19,6 +19,12 @@ export interface QueueEvent {
   /** `saved`: an unconfirmed change proved to have been applied. */
   type: 'sent' | 'failed' | 'unconfirmed' | 'saved';
   change: UnsentChange;
+}
+
+interface OpenSend {
+  controller: AbortController;
+  /** True if the app was suspended at any time during the send. */
+  isInterrupted: boolean;
 }
 
 interface Dependencies {
@@ -57,19 +63,21 @@ async function storeSendResult(
 export class QueueProcessor {
   readonly events = new Emitter<QueueEvent>();
   private isSuspended = false;
-  private openSend: { controller: AbortController; isInterrupted: boolean } | undefined;
+  private openSend: OpenSend | undefined;
 
   constructor(private readonly dependencies: Dependencies) {}
 
   /** Checks the connection, then sends until no process can be sent. Resolves with whether the server answered. */
   readonly drainQueue = coalesceRuns(async () => {
     const { connection, database } = this.dependencies;
+    const changes = await database.read(listUnsentChanges);
+    // Runs never overlap, so only an app kill or a storage failure leaves a process running.
+    for (const change of changes.filter(({ state }) => state === 'running'))
+      await database.write('records', (sql) => saveUnsentChange(sql, { ...change, state: 'pending' }));
     if (!(await connection.checkHealth())) return false;
 
-    for (const change of await database.read(listUnsentChanges)) {
-      // An unknown key or a failed lookup changes nothing: the next run repeats it.
-      if (change.state === 'unconfirmed') await this.lookUpOutcome(change).catch(() => undefined);
-    }
+    for (const change of changes.filter(({ state }) => state === 'unconfirmed'))
+      if (!(await this.lookUpOutcome(change))) return false;
     let canContinue = true;
     while (canContinue) canContinue = await this.sendNextProcess();
     return !connection.isOffline.getValue();
@@ -101,16 +109,34 @@ export class QueueProcessor {
     });
   }
 
-  private async lookUpOutcome(change: UnsentChange): Promise<void> {
-    const { api, sendGuard } = this.dependencies;
-    if (!findDefinition(change)) return;
-    await sendGuard.runSend(async () => {
-      const params = { path: { key: change.idempotencyKey } };
-      const outcome = await api.request((client) => client.GET('/idempotency-keys/{key}', { params }));
-      await this.settleChange(change, outcome, async (sql, current, problem) => ({
-        type: 'failed',
-        change: await failChange(sql, current, problem),
-      }));
+  private runInterruptibleSend<Result>(run: (send: OpenSend) => Promise<Result>): Promise<Result> {
+    return this.dependencies.sendGuard.runSend(() => {
+      this.openSend = { controller: new AbortController(), isInterrupted: this.isSuspended };
+      return run(this.openSend);
+    });
+  }
+
+  /** Returns false if the server did not answer, so that no process is sent on a dead connection. */
+  private async lookUpOutcome(change: UnsentChange): Promise<boolean> {
+    const { api, connection } = this.dependencies;
+    if (!findDefinition(change)) return true;
+    return this.runInterruptibleSend(async (send) => {
+      try {
+        const params = { path: { key: change.idempotencyKey } };
+        const outcome = await api.request((client) => client.GET('/idempotency-keys/{key}', { params }), {
+          signal: send.controller.signal,
+        });
+        await this.settleChange(change, outcome, async (sql, current, problem) => ({
+          type: 'failed',
+          change: await failChange(sql, current, problem),
+        }));
+        return true;
+      } catch (error) {
+        // An unknown key or any other failure changes nothing: the next run repeats the lookup.
+        if (!(error instanceof ConnectivityError)) return true;
+        if (!send.isInterrupted) connection.isOffline.setValue(true);
+        return false;
+      }
     });
   }
 
@@ -141,7 +167,7 @@ export class QueueProcessor {
 
   /** Returns whether the server settled a process, so that the next one can follow without a health check. */
   private async sendNextProcess(): Promise<boolean> {
-    const { api, database, connection, sendGuard } = this.dependencies;
+    const { api, database, connection } = this.dependencies;
     const process = await database.write('records', async (sql) => {
       const next = findNextProcess(await listUnsentChanges(sql));
       if (next) await saveUnsentChange(sql, { ...next, state: 'running' });
@@ -149,9 +175,7 @@ export class QueueProcessor {
     });
     if (!process) return false;
 
-    return sendGuard.runSend(async () => {
-      const send = { controller: new AbortController(), isInterrupted: this.isSuspended };
-      this.openSend = send;
+    return this.runInterruptibleSend(async (send) => {
       const result = await sendProcess(api, process, send.controller.signal);
       const event = await database.write('records', (sql) =>
         storeSendResult(sql, process, result, send.isInterrupted),

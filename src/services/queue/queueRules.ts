@@ -17,10 +17,14 @@ export function canResend({ state, attempts }: UnsentChange): boolean {
   return state === 'failed' && attempts < MAX_ATTEMPTS;
 }
 
-/** Returns the oldest process whose record is not blocked. After an app kill its state may be `running`. */
+/** Returns the oldest process that follows no blocking change on its record. */
 export function findNextProcess(changes: UnsentChange[]): UnsentChange | undefined {
-  const blockedRecordIds = new Set(changes.filter(isBlocking).map((change) => change.recordId));
-  return changes.find((change) => !blockedRecordIds.has(change.recordId));
+  const blockedRecordIds = new Set<string>();
+  for (const change of changes) {
+    if (isBlocking(change)) blockedRecordIds.add(change.recordId);
+    else if (!blockedRecordIds.has(change.recordId)) return change;
+  }
+  return undefined;
 }
 
 export function listLaterChanges(

@@ -9,7 +9,6 @@ import { findNextProcess } from '@/services/queue/queueRules';
 import { SendGuard } from '@/services/sync/SendGuard';
 import { Synchronizer } from '@/services/sync/Synchronizer';
 import type { Profile } from '@/types/api';
-import { coalesceRuns } from '@/utils/coalesceRuns';
 import { Observable } from '@/utils/Observable';
 
 const RETRY_INTERVAL_MS = 10_000;
@@ -38,7 +37,7 @@ export class Account {
   readonly synchronizer: Synchronizer;
   readonly hasRefreshFailed = new Observable(false);
   private timer: ReturnType<typeof setInterval> | undefined;
-  private lastRefreshTime = 0;
+  private lastSyncTime = 0;
 
   constructor({ storageKey, apiUrl, database, generateId, ...options }: AccountOptions) {
     const profile = new Observable(options.profile);
@@ -65,25 +64,12 @@ export class Account {
   }
 
   /** Sends what waits, then syncs. Never rejects: `connection` and `hasRefreshFailed` hold the result. */
-  readonly refreshRecords = coalesceRuns(async () => {
-    this.lastRefreshTime = Date.now();
-    try {
-      const isOnline = await this.processor.drainQueue();
-      if (!isOnline) return;
-      await this.synchronizer.syncRecords();
-      this.hasRefreshFailed.setValue(false);
-      // The first stock sync is large, so nothing waits for it. After a failure, the next one resumes it.
-      this.synchronizer.syncStock().catch(() => undefined);
-    } catch (error) {
-      if (isUnreachableError(error)) this.connection.isOffline.setValue(true);
-      else this.hasRefreshFailed.setValue(true);
-    }
-  });
+  readonly refreshRecords = async (): Promise<void> => {
+    if (await this.drainQueue()) await this.syncRecords();
+  };
 
   handleNetworkChange(): void {
     this.connection.abortHealthCheck();
-    // Not only through `refreshRecords`, which waits for a sync that may have stalled on the previous network.
-    void this.sendChanges();
     void this.refreshRecords();
   }
 
@@ -103,23 +89,43 @@ export class Account {
   async stop(): Promise<void> {
     this.handleBackground();
     this.api.close();
-    await Promise.allSettled([this.refreshRecords(), this.synchronizer.syncStock()]);
+    await Promise.allSettled([
+      this.processor.drainQueue(),
+      this.synchronizer.syncRecords(),
+      this.synchronizer.syncStock(),
+    ]);
   }
 
-  /** Drains the queue. After a storage failure the process is still queued, and the timer tries again. */
+  /** Sends what waits, and starts a sync if the connection has just returned. Never rejects. */
   async sendChanges(): Promise<void> {
     const wasOffline = this.connection.isOffline.getValue();
-    try {
-      const isOnline = await this.processor.drainQueue();
-      if (isOnline && wasOffline) void this.refreshRecords();
-    } catch {
+    if ((await this.drainQueue()) && wasOffline) void this.syncRecords();
+  }
+
+  /** After a storage failure the process is still queued, and the timer tries again. */
+  private drainQueue(): Promise<boolean> {
+    return this.processor.drainQueue().catch(() => {
       this.hasRefreshFailed.setValue(true);
+      return false;
+    });
+  }
+
+  private async syncRecords(): Promise<void> {
+    this.lastSyncTime = Date.now();
+    try {
+      await this.synchronizer.syncRecords();
+      this.hasRefreshFailed.setValue(false);
+      // The first stock sync is large, so nothing waits for it. After a failure, the next one resumes it.
+      this.synchronizer.syncStock().catch(() => undefined);
+    } catch (error) {
+      if (isUnreachableError(error)) this.connection.isOffline.setValue(true);
+      else this.hasRefreshFailed.setValue(true);
     }
   }
 
   private async refreshIfDue(): Promise<void> {
     const changes = await this.database.read(listUnsentChanges).catch(() => []);
     if (findNextProcess(changes) || this.connection.isOffline.getValue()) await this.sendChanges();
-    else if (Math.abs(Date.now() - this.lastRefreshTime) >= SYNC_INTERVAL_MS) await this.refreshRecords();
+    else if (Math.abs(Date.now() - this.lastSyncTime) >= SYNC_INTERVAL_MS) await this.refreshRecords();
   }
 }
