@@ -8,6 +8,8 @@ import { storeTask } from './taskRecord';
 export const taskUpdate: ProcessDefinition<FieldChanges, 'task', Task> = {
   recordType: 'task',
   payloadVersion: 1,
+  // The base values of a later update are the values of the earlier one.
+  prerequisiteKinds: ['task_update'],
   sendRequest: (client, { recordId, payload: { fields, baseFields }, header }) =>
     client.PATCH('/tasks/{id}', { params: { path: { id: recordId }, header }, body: { fields, baseFields } }),
   storeResponse: storeTask,
