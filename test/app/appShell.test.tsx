@@ -1,0 +1,84 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { THEMES } from '@/constants/theme';
+import { createMemorySecureStorage } from '../fakes/createMemorySecureStorage';
+import { createTenantWithTechnician, createUser } from '../support/factories';
+import { openTab, pressButton, signOut } from '../support/homeSteps';
+import { renderApp, signIn } from '../support/renderApp';
+
+jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
+jest.mock('expo-system-ui', () => ({ setBackgroundColorAsync: jest.fn() }));
+
+describe('launch', () => {
+  it('holds the splash screen until the session is restored', async () => {
+    const getItem = jest.fn(() => new Promise((resolve) => (getItem.resolve = resolve)));
+    await renderApp({ services: { secureStorage: { ...createMemorySecureStorage(), getItem } } });
+    await waitFor(() => expect(setBackgroundColorAsync).toHaveBeenCalled());
+    expect(hideSplashScreen).not.toHaveBeenCalled();
+
+    getItem.resolve(null);
+
+    await waitFor(() => expect(hideSplashScreen).toHaveBeenCalled());
+  });
+
+  it('restores the session on a retry after the keychain failed', async () => {
+    const { technician } = await createTenantWithTechnician();
+    const secureStorage = createMemorySecureStorage();
+    jest.spyOn(secureStorage, 'getItem').mockRejectedValueOnce(new Error('The keychain is locked.'));
+    await renderApp({ user: technician, services: { secureStorage } });
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText('No tasks assigned')).toBeOnTheScreen();
+  });
+});
+
+it('says that unsent work is kept and offers to reload after a rendering error', async () => {
+  const { technician } = await createTenantWithTechnician();
+  const errorLog = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  function DatePicker() {
+    throw new Error('DatePicker failed to render.');
+  }
+  await renderApp({ user: technician, services: { DatePicker } });
+
+  await pressButton('Day: Today');
+  await pressButton('Pick a date');
+
+  expect(await screen.findByText(/Your unsent work is kept/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Reload' })).toBeOnTheScreen();
+  errorLog.mockRestore();
+});
+
+describe('appearance', () => {
+  async function renderInDarkAppearance() {
+    const { tenant, technician } = await createTenantWithTechnician();
+    const app = await renderApp({ user: technician });
+    await openTab('More');
+    fireEvent.press(await screen.findByRole('radio', { name: 'Dark' }));
+    await screen.findByRole('radio', { name: 'Dark', checked: true });
+    return { app, tenant };
+  }
+
+  it('applies to the first screen and the root view after a restart', async () => {
+    const { app } = await renderInDarkAppearance();
+
+    app.restart();
+
+    expect(await screen.findByRole('heading', { name: 'Tasks' })).toHaveStyle({
+      color: THEMES.dark.colors.text,
+    });
+    expect(setBackgroundColorAsync).toHaveBeenLastCalledWith(THEMES.dark.colors.background);
+  });
+
+  it('does not apply to another user', async () => {
+    const { tenant } = await renderInDarkAppearance();
+    await signOut();
+
+    await signIn(await createUser(tenant));
+
+    expect(await screen.findByRole('heading', { name: 'Tasks' })).toHaveStyle({
+      color: THEMES.light.colors.text,
+    });
+  });
+});
