@@ -11,8 +11,8 @@ function findReason(task: Task, draftKeys: DraftKey[], userId: string): Orphaned
   const formNames = draftKeys.filter(({ recordId }) => recordId === task.id).map(({ formName }) => formName);
   if (formNames.length === 0) return undefined;
   if (task.cancelledAt) return 'cancelled';
-  // Completing a task consumes its form's draft, so one that remains was overtaken by another completion.
-  if (task.status === 'completed' && formNames.includes('task')) return 'completed';
+  // A completed task still accepts a note, but no other form.
+  if (task.status === 'completed' && formNames.some((name) => name !== 'note')) return 'completed';
   if (task.assigneeId !== userId) return 'reassigned';
   return undefined;
 }
