@@ -69,5 +69,5 @@ it('says how long to wait after too many failed attempts', async () => {
 
   await signIn(technician);
 
-  expect(await screen.findByText('Too many tries. Wait 15 minutes, then try again.')).toBeOnTheScreen();
+  expect(await screen.findByText('Too many tries. Try again in 15 minutes.')).toBeOnTheScreen();
 });

@@ -10,14 +10,7 @@ export function SignInFailureBanner({ failure }: { failure: SignInFailure }): Re
   const { t } = useTranslation();
   switch (failure.reason) {
     case 'offline':
-      return (
-        <Banner
-          tone="warning"
-          icon={CloudOff}
-          title={t('account.signIn.offlineTitle')}
-          message={t('account.signIn.offlineMessage')}
-        />
-      );
+      return <Banner tone="warning" icon={CloudOff} message={t('account.signIn.offline')} />;
     case 'rate_limited':
       return (
         <Banner
