@@ -131,6 +131,16 @@ describe('with no network', () => {
 });
 
 describe('the date filter', () => {
+  it('clears the status filter', async () => {
+    await createNamedTask(technician, 'Priya Raman', { dueAt: getTenantInstant(1) });
+    await renderSyncedApp();
+    fireEvent.press(screen.getByRole('radio', { name: 'Completed' }));
+
+    await showDate(1);
+
+    expect(await findTaskRow('Priya Raman')).toBeOnTheScreen();
+  });
+
   it('shows the seventh day ahead offline', async () => {
     await createNamedTask(technician, 'Priya Raman', { dueAt: getTenantInstant(7, '23:59') });
     const app = await renderSyncedApp();

@@ -57,7 +57,7 @@ test('restore failure', async ({ page, app, technician }) => {
     const [key] = Object.entries(localStorage).find(([, value]) => value.includes('expiryTime'));
     localStorage.setItem(key, '{');
   });
-  await app.restart();
+  await page.reload();
   await page.getByText("We couldn't open your saved work").waitFor();
   await captureScreen(page, 'restore-failed');
 });
@@ -73,7 +73,7 @@ test('rendering error', async ({ page, app, technician }) => {
       json: { ...snapshot, tenant: { ...snapshot.tenant, timezone: 'Invalid/Zone' } },
     });
   });
-  await app.restart();
+  await page.reload();
   await page.getByText('Something went wrong').waitFor();
   await captureScreen(page, 'rendering-error');
 });

@@ -115,7 +115,7 @@ test('draft on a cancelled task', async ({ page, app, technician }) => {
   await page.getByRole('textbox', { name: /^Note/ }).fill('Left the ONT with the neighbour.');
   await page.getByRole('button', { name: 'Back' }).click();
   await updateRow('tasks', task, { cancelledAt: new Date().toISOString() });
-  await app.restart();
+  await page.reload();
   await page.getByText('was cancelled').waitFor();
   await captureScreen(page, 'task-list-cancelled-draft');
 });

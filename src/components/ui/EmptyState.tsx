@@ -7,6 +7,9 @@ import { Button } from './Button';
 import { IconBadge } from './IconBadge';
 import { Text } from './Text';
 
+/** On a shorter screen, space above would push the action behind the tab bar. */
+const MIN_TALL_HEIGHT = 700;
+
 interface EmptyStateProps {
   icon: LucideIcon;
   title: string;
@@ -19,7 +22,7 @@ export function EmptyState({ icon, title, message, tone, action }: EmptyStatePro
   const styles = useStyles();
   const { height } = useWindowDimensions();
   return (
-    <View style={[styles.container, { paddingTop: height * 0.1 }]}>
+    <View style={[styles.container, height >= MIN_TALL_HEIGHT && { paddingTop: height * 0.1 }]}>
       <View style={styles.ring}>
         <IconBadge icon={icon} tone={tone} size={76} />
       </View>

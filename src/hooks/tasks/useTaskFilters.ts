@@ -16,12 +16,19 @@ export function useTaskFilters(today: string): TaskFilters {
   const [otherDate, setOtherDate] = useState<string>();
   const [status, setStatus] = useState<TaskStatus>();
   const date = otherDate ?? today;
+
+  function setDate(selectedDate: string): void {
+    setOtherDate(selectedDate === today ? undefined : selectedDate);
+    // The selected status chip may be scrolled out of view, where it would hide the new day's tasks unnoticed.
+    setStatus(undefined);
+  }
+
   return {
     date,
     isToday: date === today,
     status,
-    setDate: (selectedDate) => setOtherDate(selectedDate === today ? undefined : selectedDate),
-    resetDate: () => setOtherDate(undefined),
+    setDate,
+    resetDate: () => setDate(today),
     setStatus,
   };
 }

@@ -27,14 +27,16 @@ export function SignInScreen({ expiredEmail }: { expiredEmail: string | undefine
   return (
     <Screen>
       <ScreenScrollView bottomOffset={KEYBOARD_CLEARANCE}>
-        <View style={[styles.brand, { paddingTop: height * 0.08 }]}>
+        <View style={[styles.brand, { paddingTop: height * (expiredEmail ? 0.04 : 0.08) }]}>
           <Logo />
           <Text variant="wordmark" role="heading" maxFontSizeMultiplier={1.5} style={styles.wordmark}>
             {t('account.appName')}
           </Text>
-          <Text variant="input" color="textSecondary" style={styles.tagline}>
-            {t('account.signIn.tagline')}
-          </Text>
+          {!expiredEmail && (
+            <Text variant="input" color="textSecondary" style={styles.tagline}>
+              {t('account.signIn.tagline')}
+            </Text>
+          )}
         </View>
         {expiredEmail ? (
           <Banner
