@@ -4,6 +4,7 @@ import * as schema from '../../src/database/schema/index.js';
 import { createSession } from '../../src/modules/accounts/accounts.service.js';
 import { hashPassword } from '../../src/modules/accounts/credentials.js';
 import { createTenant } from '../../src/modules/tenants/tenants.service.js';
+import { loadSeedCopy } from './seed-copy.js';
 
 function buildCondition(tableName, filter) {
   const table = schema[tableName];
@@ -18,6 +19,7 @@ function buildCondition(tableName, filter) {
 export function createTestDataRouter(database) {
   const operations = {
     hashPassword,
+    loadSeedCopy: () => loadSeedCopy(database),
     createTenant: (values) => createTenant(database, values),
     createSession: (tenantId, userId) => createSession(database, tenantId, userId),
     insertRows: (tableName, rows) => database.insert(schema[tableName]).values(rows).returning(),
