@@ -43,6 +43,8 @@ export class PreviewApp {
 
   /** Kills the app and launches it again. Its storage and connectivity stay. */
   async restart() {
+    // Chromium treats a page from a route handler as public, and would deny its requests to loopback.
+    await this.page.context().grantPermissions(['local-network-access']);
     // A phone has the bundle installed, so it loads with no network.
     await this.page
       .context()
