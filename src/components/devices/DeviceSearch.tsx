@@ -47,8 +47,13 @@ export function DeviceSearch({ target, isStockOnly, onScan, children }: DeviceSe
   }
 
   function submitText(): void {
-    readLabel(input.submitText());
+    readLabel(input.endPayload());
     setIsSubmitted(true);
+  }
+
+  function resumeTyping(): void {
+    input.endPayload();
+    setIsSubmitted(false);
   }
 
   function renderResults(): ReactElement {
@@ -95,7 +100,7 @@ export function DeviceSearch({ target, isStockOnly, onScan, children }: DeviceSe
           // The input keeps the focus with its text selected, so that the next wedge scan replaces that text.
           blurOnSubmit={false}
           selection={isSubmitted ? { start: 0, end: input.text.length } : undefined}
-          onPressIn={() => setIsSubmitted(false)}
+          onPressIn={resumeTyping}
           onChangeText={changeText}
           onSubmitEditing={submitText}
           style={styles.searchField}
@@ -110,7 +115,7 @@ export function DeviceSearch({ target, isStockOnly, onScan, children }: DeviceSe
       </View>
       <ScreenScrollView keyboardDismissMode="on-drag" contentContainerStyle={styles.results}>
         {children}
-        {input.wasWifiDropped && <Banner tone="info" icon={Info} message={t('devices.label.wifi')} />}
+        {input.wasWifiDropped && <Banner tone="info" icon={Info} message={t('devices.label.wifiTyped')} />}
         {search.data?.isFromCache && (
           <Banner tone="warning" icon={CloudOff} message={t('devices.search.fromCache')} />
         )}

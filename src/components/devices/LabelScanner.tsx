@@ -22,6 +22,8 @@ import { hasWifiPayload } from '@/utils/devices/parseLabel';
 import { LabelResultList } from './LabelResultList';
 
 const VIEWFINDER_HEIGHT_RATIO = 0.44;
+/** Stands for every Wi-Fi payload among the repeated frames, so that no password is held. */
+const WIFI_SCAN_KEY = 'WIFI:';
 
 interface LabelScannerProps {
   target: DeviceTarget;
@@ -73,13 +75,15 @@ export function LabelScanner({ target, onTypeSerial, onClose }: LabelScannerProp
   const { results, isLookingUp, readLabel } = useLabelReader(target);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [skippedCode, setSkippedCode] = useState<'wifi' | 'unreadable' | null>(null);
-  const scannedPayloads = useRef(new Set<string>());
+  const scanKeys = useRef(new Set<string>());
 
   function handleScan(payload: string): void {
-    if (hasWifiPayload(payload)) return setSkippedCode('wifi');
-    if (scannedPayloads.current.has(payload)) return;
-    scannedPayloads.current.add(payload);
-    setSkippedCode(readLabel(payload) ? null : 'unreadable');
+    const isWifi = hasWifiPayload(payload);
+    const scanKey = isWifi ? WIFI_SCAN_KEY : payload;
+    if (scanKeys.current.has(scanKey)) return;
+    scanKeys.current.add(scanKey);
+    if (isWifi) setSkippedCode('wifi');
+    else setSkippedCode(readLabel(payload) ? null : 'unreadable');
   }
 
   if (camera.status === 'denied' || camera.status === 'failed')

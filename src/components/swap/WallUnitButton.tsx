@@ -15,9 +15,10 @@ export function WallUnitButton({ onAddToNote }: { onAddToNote: (text: string) =>
   const input = useLabelInput();
   const [isOpen, setIsOpen] = useState(false);
   const [isSerialMissing, setIsSerialMissing] = useState(false);
+  const missingError = isSerialMissing ? t('swap.wallUnit.missing') : undefined;
 
   function addSerial(): void {
-    const [serial] = parseLabel(input.submitText(), searchLength);
+    const [serial] = parseLabel(input.endPayload(), searchLength);
     setIsSerialMissing(serial === undefined);
     if (serial === undefined) return;
     onAddToNote(t('swap.wallUnit.noteLine', { serial }));
@@ -45,8 +46,9 @@ export function WallUnitButton({ onAddToNote }: { onAddToNote: (text: string) =>
           autoCapitalize="characters"
           autoCorrect={false}
           label={t('swap.wallUnit.label')}
-          error={isSerialMissing ? t('swap.wallUnit.missing') : undefined}
+          error={input.wasWifiDropped ? t('devices.label.wifiTyped') : missingError}
           value={input.text}
+          onPressIn={input.endPayload}
           onChangeText={input.changeText}
           onSubmitEditing={addSerial}
         />
