@@ -83,7 +83,7 @@ it('makes one process of a double tap', async () => {
   const { app } = await openSwapTask();
   await openReplacementStep();
   await chooseReplacement();
-  const button = await screen.findByRole('button', { name: 'Swap ONT' });
+  const button = await screen.findByRole('button', { name: 'Swap ONT', disabled: false });
 
   fireEvent.press(button);
   fireEvent.press(button);

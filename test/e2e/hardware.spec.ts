@@ -88,6 +88,19 @@ test('one scanned device takes five taps from the task list', async ({ page, app
   await expect.poll(() => getDeviceState(device)).toBe('installed');
 });
 
+test('a double tap on Done does not complete the task', async ({ page, app, tenant, technician }) => {
+  const device = await createDevice(tenant);
+  await createTask(technician);
+  await openTaskWithStock({ page, app, technician }, 'Dana Okafor');
+  await pressButton(page, 'Scan barcode');
+  await app.scanBarcode(device.serial);
+
+  await page.getByRole('button', { name: 'Done' }).dblclick();
+
+  await pressButton(page, `Remove ${device.serial}`);
+  await expect(page.getByText('No hardware yet')).toBeVisible();
+});
+
 test('a keyboard-wedge scanner adds each serial and drops a Wi-Fi code', async ({
   page,
   app,

@@ -15,6 +15,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { RADII, SPACING } from '@/constants/theme';
 import { useDeviceListTarget, type DeviceListOptions } from '@/hooks/devices/useDeviceListTarget';
+import { useHasJustChanged } from '@/hooks/taskDetail/useHasJustChanged';
 import { createStylesHook } from '@/hooks/useTheme';
 import { getSelectionSerial } from '@/utils/devices/deviceSelection';
 import { DeviceRow } from './DeviceRow';
@@ -32,9 +33,11 @@ export function DevicePicker({ showsEmptyCard, ...options }: DevicePickerProps):
   const { t } = useTranslation();
   const styles = useStyles();
   const target = useDeviceListTarget(options);
-  const [mode, setMode] = useState<'scan' | 'search' | null>(null);
+  const [mode, setMode] = useState<'scan' | 'search' | 'closed'>('closed');
+  // Done is where Complete is, so the empty modal stays to absorb the second tap of a double tap.
+  const hasModeJustChanged = useHasJustChanged(mode);
   const { devices, onChange } = options;
-  const closeModal = (): void => setMode(null);
+  const closeModal = (): void => setMode('closed');
 
   return (
     <View style={styles.section}>
@@ -81,11 +84,12 @@ export function DevicePicker({ showsEmptyCard, ...options }: DevicePickerProps):
           onPress={() => setMode('search')}
         />
       </ButtonRow>
-      {mode && (
+      {(mode !== 'closed' || hasModeJustChanged) && (
         <FullScreenModal label={t('devices.hardware')} onClose={closeModal}>
-          {mode === 'scan' ? (
+          {mode === 'scan' && (
             <LabelScanner target={target} onTypeSerial={() => setMode('search')} onClose={closeModal} />
-          ) : (
+          )}
+          {mode === 'search' && (
             <StackScreen
               title={t('devices.search.title')}
               subtitle={t('devices.search.selectedCount', { count: devices.length })}

@@ -9,11 +9,12 @@ interface FullScreenModalProps {
   children: ReactNode;
 }
 
-/** Covers the screen for as long as it is mounted. */
+/** Covers the screen for as long as it is mounted. With no children it is invisible and absorbs taps. */
 export function FullScreenModal({ label, onClose, children }: FullScreenModalProps): ReactElement {
   return (
     <Modal
       aria-label={label}
+      transparent
       statusBarTranslucent
       navigationBarTranslucent
       animationType={useReducedMotion() ? 'none' : 'slide'}

@@ -25,6 +25,8 @@ interface ConfirmSwapStepProps {
   task: Task;
   form: OntSwapForm;
   newDevice: DeviceSelection;
+  /** Keeps a tap that was meant for the previous step's button from submitting the swap. */
+  isSubmitLocked: boolean;
   hasStorageFailed: boolean;
   onBack: () => void;
 }
@@ -33,6 +35,7 @@ export function ConfirmSwapStep({
   task,
   form,
   newDevice,
+  isSubmitLocked,
   hasStorageFailed,
   onBack,
 }: ConfirmSwapStepProps): ReactElement {
@@ -49,6 +52,7 @@ export function ConfirmSwapStep({
         <Button
           icon={ArrowLeftRight}
           label={t(oldDevice ? 'swap.confirm.submit' : 'swap.confirm.assignSubmit')}
+          loading={isSubmitLocked}
           onPress={() => form.submitSwap(newDevice)}
         />
       }

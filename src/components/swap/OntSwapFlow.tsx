@@ -7,6 +7,7 @@ import { runQueueAction } from '@/components/queue/runQueueAction';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useOntSwapForm, type OntSwapFormOptions } from '@/hooks/swap/useOntSwapForm';
 import { useStepBack } from '@/hooks/swap/useStepBack';
+import { useHasJustChanged } from '@/hooks/taskDetail/useHasJustChanged';
 import { useAccount } from '@/hooks/useAccount';
 import { useServices } from '@/hooks/useServices';
 import { listSwapOutcomes, listUnsentSwaps } from '@/services/devices/swapOutcomes';
@@ -30,6 +31,7 @@ function SwapSteps({ onClose, ...options }: SwapStepsProps): ReactElement {
   const { queue } = useAccount();
   const { generateId } = useServices();
   const form = useOntSwapForm({ ...options, runAction: runQueueAction });
+  const hasStepJustChanged = useHasJustChanged(form.step);
   const goToPreviousStep = (): void => form.goToStep(form.step === 'confirm' ? 'replacement' : 'current');
   useStepBack(form.step === 'current' ? undefined : goToPreviousStep);
 
@@ -47,6 +49,7 @@ function SwapSteps({ onClose, ...options }: SwapStepsProps): ReactElement {
         task={task}
         form={form}
         newDevice={form.replacement}
+        isSubmitLocked={hasStepJustChanged}
         hasStorageFailed={formDraft.hasStorageFailed}
         onBack={goToPreviousStep}
       />
