@@ -32,3 +32,9 @@ export const textInputSchema = z
   })
   .meta({ id: 'TextInput' });
 export type TextInput = z.infer<typeof textInputSchema>;
+
+export const deliveryReportQuerySchema = z.object({
+  token: z.string().max(100).describe('The random token that the gateway received with this text.'),
+  segment: z.coerce.number().int().min(0).max(254).describe('The index of the segment.'),
+  status: z.coerce.number().int().min(0).max(255).describe("Kannel's delivery report type."),
+});

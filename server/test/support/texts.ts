@@ -1,0 +1,21 @@
+import { randomUUID } from 'node:crypto';
+import { textMessages } from '../../src/database/schema/index.js';
+import { createSubscriber, insertRow } from './factories.js';
+
+export function buildText(values = {}) {
+  return { id: randomUUID(), body: 'On my way.', channel: 'service', ...values };
+}
+
+/** Inserts a service text from `sender`, by default queued for a new subscriber. No job is enqueued. */
+export async function insertText(sender, values = {}) {
+  return insertRow(textMessages, {
+    ...buildText(),
+    tenantId: sender.tenantId,
+    senderId: sender.id,
+    subscriberId: values.subscriberId ?? (await createSubscriber({ id: sender.tenantId })).id,
+    recipientNumber: '+12025550143',
+    status: 'queued',
+    createdAt: new Date().toISOString(),
+    ...values,
+  });
+}
