@@ -27,7 +27,7 @@ export function BlockingChangeBanner({ change }: { change: UnsentChange }): Reac
           tone="warning"
           icon={CloudOff}
           title={t('queue.unconfirmed.title', { count: 1 })}
-          message={`${summary.title}. ${t('queue.unconfirmed.redoIsSafe')}`}
+          message={t('queue.unconfirmed.message', { title: summary.title })}
         >
           <ChangeInput inputLines={summary.inputLines} />
           <ButtonRow>

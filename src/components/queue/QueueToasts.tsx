@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -5,7 +6,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/ui/showToast';
 import type { ToastCardProps } from '@/components/ui/ToastCard';
-import { formatChangeName, type ChangeSummary } from '@/hooks/queue/changeSummaries';
+import type { ChangeSummary } from '@/hooks/queue/changeSummaries';
 import { useOpenRecord } from '@/hooks/queue/useOpenRecord';
 import { useQueueEvents, type NotableEventType } from '@/hooks/queue/useQueueEvents';
 import { useAccount } from '@/hooks/useAccount';
@@ -14,11 +15,17 @@ import { runQueueAction } from './runQueueAction';
 /** Announces the queue's outcomes on whichever screen is open. Mount it inside the navigation container. */
 export function QueueToasts(): null {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { queue } = useAccount();
   const openRecord = useOpenRecord();
 
+  function getOpenRoute(): { name: string; params?: object } | undefined {
+    return navigation.getState()?.routes.at(-1);
+  }
+
   function buildToast(type: NotableEventType, summary: ChangeSummary): ToastCardProps {
-    const { change, recordName } = summary;
+    const { change, title, recordName } = summary;
+    const isRecordOpen = Object.values(getOpenRoute()?.params ?? {}).includes(change.recordId);
     switch (type) {
       case 'unconfirmed':
         return {
@@ -32,8 +39,10 @@ export function QueueToasts(): null {
       case 'failed':
         return {
           icon: TriangleAlert,
-          message: t('queue.toast.failed', { change: formatChangeName(summary) }),
-          action: { label: t('queue.action.open'), onPress: () => openRecord(change) },
+          message: t('queue.toast.failed', { title, recordName }),
+          action: isRecordOpen
+            ? undefined
+            : { label: t('queue.action.open'), onPress: () => openRecord(change) },
         };
       case 'saved':
         return { icon: CircleCheck, message: t('queue.toast.saved', { recordName }) };
@@ -41,8 +50,10 @@ export function QueueToasts(): null {
   }
 
   useQueueEvents((type, summary) => {
-    showToast(buildToast(type, summary));
     if (type !== 'saved') void notificationAsync(NotificationFeedbackType.Error);
+    // The queue screen shows the failure itself, and a toast would cover its buttons.
+    const isQueueOpen = getOpenRoute()?.name === 'OfflineQueue';
+    return type === 'failed' && isQueueOpen ? undefined : showToast(buildToast(type, summary));
   });
   return null;
 }

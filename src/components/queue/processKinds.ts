@@ -29,8 +29,8 @@ const PROCESS_KINDS: Record<ProcessKind, KindPresentation> = {
   assign_hardware: { icon: Router, openEditor: openTaskForm },
   ont_swap: { icon: ArrowLeftRight, openEditor: openSwapForm },
   task_complete: { icon: Check, openEditor: openTaskForm },
-  task_escalation: { icon: Flag, openEditor: null },
-  task_note: { icon: NotebookPen, openEditor: null },
+  task_escalation: { icon: Flag, openEditor: openTaskForm },
+  task_note: { icon: NotebookPen, openEditor: openTaskForm },
   task_start: { icon: Play, openEditor: null },
   task_update: { icon: Pencil, openEditor: openTaskForm },
 };
