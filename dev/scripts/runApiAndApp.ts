@@ -13,7 +13,8 @@ const PHONE_INSTRUCTIONS = {
  */
 export async function runApiAndApp(apiCommand: string, workingDirectory: string): Promise<void> {
   const { lan: isLan } = parseArgs({ options: { lan: { type: 'boolean' } } }).values;
-  const { PORT: apiPort = '3000', APP_PORT: appPort = '8081' } = process.env;
+  const apiPort = process.env.PORT ?? '3000';
+  const appPort = process.env.APP_PORT ?? '8081';
   console.log(`
 API              http://localhost:${apiPort}
 Browser preview  http://localhost:${appPort} (one tab, in a phone-sized window)
