@@ -114,6 +114,10 @@ test('draft on a cancelled task', async ({ page, app, technician }) => {
   await page.getByRole('button', { name: 'Continue' }).click();
   await page.getByRole('textbox', { name: /^Note/ }).fill('Left the ONT with the neighbour.');
   await page.getByRole('button', { name: 'Back' }).click();
+  // The sign-out dialog counts a draft only once it is committed, which must precede the reload.
+  await page.getByRole('tab', { name: /^More/ }).click();
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByText('1 unfinished form').waitFor();
   await updateRow('tasks', task, { cancelledAt: new Date().toISOString() });
   await page.reload();
   await page.getByText('was cancelled').waitFor();
