@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DraftLoader } from '@/components/forms/DraftLoader';
@@ -29,6 +30,7 @@ interface TaskDetailProps {
 /** Selects the form or the read-only view. The form reads its draft again each time that it returns. */
 export function TaskDetail({ view, editedChange, onEndEdit }: TaskDetailProps): ReactElement {
   const { user } = useProfile();
+  const isFocused = useIsFocused();
   const { record: task, blockingChange } = view;
   const isStatusChanging = useHasJustChanged(task.status);
   const [requestedSheet, setRequestedSheet] = useState<SheetName>();
@@ -39,9 +41,9 @@ export function TaskDetail({ view, editedChange, onEndEdit }: TaskDetailProps): 
   // The input of a sheet that must close stays in its draft.
   if (requestedSheet && !isRequestedSheetAllowed) setRequestedSheet(undefined);
   const openSheet = editedChange ? SHEETS_BY_KIND[editedChange.kind] : requestedSheet;
-  // A blocking change ends in a confirmation sheet, whose button is also above the footer's.
-  const overlayKey = openSheet ?? blockingChange?.id;
-  const isSheetClosing = useHasJustChanged(overlayKey) && !overlayKey;
+  // A blocking change counts as covering the footer, because it ends in a confirmation sheet.
+  const isFooterCovered = !isFocused || openSheet !== undefined || blockingChange !== undefined;
+  const isJustUncovered = useHasJustChanged(isFooterCovered) && !isFooterCovered;
   const editedFormChange =
     editedChange && isChangeOfKind(editedChange, 'task_update', 'task_complete', 'assign_hardware')
       ? editedChange
@@ -83,8 +85,8 @@ export function TaskDetail({ view, editedChange, onEndEdit }: TaskDetailProps): 
           onAddNote={openNoteSheet}
         />
       )}
-      {/* A sheet's button is above the footer's, so this takes the second tap of a double tap. */}
-      {isSheetClosing && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+      {/* Takes the second tap of a double tap on the button of a sheet or screen that has just closed. */}
+      {isJustUncovered && <View collapsable={false} style={StyleSheet.absoluteFill} />}
       {openSheet && (
         <TaskSheet
           name={openSheet}
