@@ -4,12 +4,18 @@ import { openExpoSqliteConnection } from '@/services/platform/openExpoSqliteConn
 import type { PlatformServices } from '@/services/platform/PlatformServices';
 import { API_URL_KEY, CAMERA_PERMISSION_KEY } from './previewControls';
 import { PreviewDatePicker } from './PreviewDatePicker';
+import { previewFileStorage } from './previewFileStorage';
+import { previewMediaPicker } from './previewMediaPicker';
+import { previewSignOnBrowser } from './previewSignOnBrowser';
+import { previewSmsComposer } from './previewSmsComposer';
 import { PreviewViewfinder } from './PreviewViewfinder';
+import { withPreviewMessages } from './withPreviewMessages';
 
 /** Replaces the services that a browser lacks. SQLite is the real one. */
 export function createPreviewServices(defaultApiUrl: string): PlatformServices {
+  const nativeServices = createNativeServices(localStorage.getItem(API_URL_KEY) ?? defaultApiUrl);
   return {
-    ...createNativeServices(localStorage.getItem(API_URL_KEY) ?? defaultApiUrl),
+    ...nativeServices,
     // The WebAssembly build limits a path to 64 characters.
     openSqliteConnection: async (databaseName) =>
       openExpoSqliteConnection(await digestStringAsync(CryptoDigestAlgorithm.SHA1, databaseName)),
@@ -22,6 +28,11 @@ export function createPreviewServices(defaultApiUrl: string): PlatformServices {
       requestPermission: async () => localStorage.getItem(CAMERA_PERMISSION_KEY) !== 'denied',
       Viewfinder: PreviewViewfinder,
     },
+    smsComposer: previewSmsComposer,
+    mediaPicker: previewMediaPicker,
+    fileStorage: previewFileStorage,
+    signOnBrowser: previewSignOnBrowser,
+    pushService: withPreviewMessages(nativeServices.pushService),
     DatePicker: PreviewDatePicker,
   };
 }

@@ -1,4 +1,5 @@
 import type { Device, Schemas } from './api';
+import type { NewTicketDraft } from './tickets';
 
 /** A scanned or typed label that was not in the stock cache. The server resolves it with the write. */
 export interface UnresolvedDevice {
@@ -40,6 +41,8 @@ export interface FormDrafts {
   note: NoteDraft;
   escalation: EscalationDraft;
   ontSwap: OntSwapDraft;
+  text: { body: string };
+  newTicket: NewTicketDraft;
 }
 
 export type FormName = keyof FormDrafts;

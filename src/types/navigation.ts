@@ -3,6 +3,9 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type HomeTabParams = {
   Tasks: undefined;
+  Subscribers: undefined;
+  Events: undefined;
+  Tickets: undefined;
   More: undefined;
 };
 
@@ -12,6 +15,14 @@ export type RootStackParams = {
   TaskDetail: { taskId: string; editedSequenceNumber?: number };
   OntSwap: { taskId: string; editedSequenceNumber?: number };
   OfflineQueue: undefined;
+  SubscriberAccount: { subscriberId: string };
+  TextSubscriber: { subscriberId: string; taskId?: string; editedSequenceNumber?: number };
+  OrderSearch: undefined;
+  OrderStatus: { orderId: string };
+  TicketDetail: { ticketId: string };
+  NewTicket: { subscriberId?: string; editedSequenceNumber?: number };
+  TaskAttachments: { taskId: string };
+  Tenant: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<

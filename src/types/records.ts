@@ -1,8 +1,12 @@
 import type { Task } from './api';
+import type { StoredAccount } from './subscribers';
+import type { Ticket } from './tickets';
 
 /** The records that the phone stores and that queued processes change. */
 export interface Records {
+  subscriber: StoredAccount;
   task: Task;
+  ticket: Ticket;
 }
 
 export type RecordType = keyof Records;

@@ -5,7 +5,12 @@ import { SessionManager } from '@/services/session/SessionManager';
 import { createMemorySecureStorage } from '../fakes/createMemorySecureStorage';
 import { emitAppState } from '../fakes/fakeAppState';
 import { FakeDisk } from '../fakes/FakeDisk';
+import { FakeFileStorage } from '../fakes/FakeFileStorage';
+import { FakeMediaPicker } from '../fakes/FakeMediaPicker';
 import { FakeNetwork } from '../fakes/FakeNetwork';
+import { FakePushService } from '../fakes/FakePushService';
+import { FakeSignOnBrowser } from '../fakes/FakeSignOnBrowser';
+import { FakeSmsComposer } from '../fakes/FakeSmsComposer';
 import { FakeDatePicker, FakeViewfinder } from '../fakes/fakeViews';
 import { createSession, TEST_PASSWORD } from './factories';
 import { createFaultScope } from './testServer';
@@ -31,6 +36,11 @@ export async function renderApp({ user, isOffline = false, services: serviceOver
     openSqliteConnection: disk.openSqliteConnection,
     secureStorage: createMemorySecureStorage(),
     barcodeScanner: { requestPermission: async () => camera.isPermitted, Viewfinder: FakeViewfinder },
+    smsComposer: new FakeSmsComposer(),
+    mediaPicker: new FakeMediaPicker(),
+    fileStorage: new FakeFileStorage(),
+    signOnBrowser: new FakeSignOnBrowser(),
+    pushService: new FakePushService(),
     DatePicker: FakeDatePicker,
     ...serviceOverrides,
   };

@@ -7,11 +7,14 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import Router from 'lucide-react-native/icons/router';
+import { ATTACHMENT_PROCESS_KINDS } from '@/components/attachments/attachmentProcessKinds';
+import { TEXT_PROCESS_KINDS } from '@/components/texts/textProcessKinds';
+import { TICKET_PROCESS_KINDS } from '@/components/tickets/ticketProcessKinds';
 import { findDefinition, type ProcessKind } from '@/services/queue/processDefinitions';
 import type { UnsentChange } from '@/types/queue';
 import type { RootNavigation } from '@/utils/queue/recordTypes';
 
-interface KindPresentation {
+export interface KindPresentation {
   icon: LucideIcon;
   /** Opens the form on the input of a failed process. Null if no form can edit the kind. */
   openEditor: ((navigation: RootNavigation, process: UnsentChange) => void) | null;
@@ -33,6 +36,9 @@ const PROCESS_KINDS: Record<ProcessKind, KindPresentation> = {
   task_note: { icon: NotebookPen, openEditor: openTaskForm },
   task_start: { icon: Play, openEditor: null },
   task_update: { icon: Pencil, openEditor: openTaskForm },
+  ...ATTACHMENT_PROCESS_KINDS,
+  ...TEXT_PROCESS_KINDS,
+  ...TICKET_PROCESS_KINDS,
 };
 
 const UNSUPPORTED_KIND: KindPresentation = { icon: CircleArrowUp, openEditor: null };

@@ -5,7 +5,9 @@ import { StyleSheet } from 'react-native';
 import { AppearanceControl } from '@/components/account/AppearanceControl';
 import { ProfileCard } from '@/components/account/ProfileCard';
 import { SignOutButton } from '@/components/account/SignOutButton';
+import { FindOrderRow } from '@/components/orders/FindOrderRow';
 import { QueueSummaryRow } from '@/components/queue/QueueSummaryRow';
+import { TenantRow } from '@/components/tenant/TenantRow';
 import { ListCard } from '@/components/ui/ListCard';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -22,6 +24,8 @@ export function MoreScreen(): ReactElement {
         <ProfileCard user={user} />
         <ListCard>
           <QueueSummaryRow />
+          <FindOrderRow />
+          {user.role === 'admin' && <TenantRow />}
         </ListCard>
         <SectionHeader title={t('account.appearance.title')} />
         <AppearanceControl />

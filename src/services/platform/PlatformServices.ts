@@ -1,5 +1,10 @@
 import type { ComponentType } from 'react';
 import type { SqliteConnection } from '@/database/SqliteConnection';
+import type { FileStorage } from './FileStorage';
+import type { MediaPicker } from './MediaPicker';
+import type { PushService } from './PushService';
+import type { SignOnBrowser } from './SignOnBrowser';
+import type { SmsComposer } from './SmsComposer';
 
 export interface SecureStorage {
   getItem(key: string): Promise<string | null>;
@@ -35,6 +40,11 @@ export interface PlatformServices {
   openSqliteConnection(databaseName: string): Promise<SqliteConnection>;
   secureStorage: SecureStorage;
   barcodeScanner: BarcodeScanner;
+  pushService: PushService;
+  signOnBrowser: SignOnBrowser;
+  fileStorage: FileStorage;
+  mediaPicker: MediaPicker;
+  smsComposer: SmsComposer;
   /** Shown for as long as it is mounted. */
   DatePicker: ComponentType<DatePickerProps>;
 }

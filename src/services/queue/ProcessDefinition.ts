@@ -32,6 +32,8 @@ export interface ProcessDefinition<
   payloadVersion: number;
   /** The kinds of earlier processes on the same record without which this one must not be sent. */
   prerequisiteKinds?: string[];
+  /** True if a connectivity failure leaves the process pending under its key, instead of removing it. */
+  staysPendingOffline?: boolean;
   sendRequest(client: TypedClient, request: WriteRequest<Payload>): Promise<{ data?: Response }>;
   storeResponse(sql: Sql, response: Response): Promise<void>;
   /** True if `record` already shows the change. Such a process is not enqueued, and not applied a second time. */

@@ -1,10 +1,13 @@
 import type { UnsentChange } from '@/types/queue';
+import { attachmentDefinitions } from './definitions/attachmentDefinitions';
 import { ontSwap } from './definitions/ontSwap';
 import { assignHardware, taskComplete } from './definitions/taskComplete';
 import { taskEscalation } from './definitions/taskEscalation';
 import { taskNote } from './definitions/taskNote';
 import { taskStart } from './definitions/taskStart';
 import { taskUpdate } from './definitions/taskUpdate';
+import { textDefinitions } from './definitions/textDefinitions';
+import { ticketDefinitions } from './definitions/ticketDefinitions';
 import type { ProcessDefinition } from './ProcessDefinition';
 
 const PROCESS_DEFINITIONS = {
@@ -15,6 +18,9 @@ const PROCESS_DEFINITIONS = {
   task_note: taskNote,
   task_start: taskStart,
   task_update: taskUpdate,
+  ...attachmentDefinitions,
+  ...textDefinitions,
+  ...ticketDefinitions,
 };
 
 export type ProcessKind = keyof typeof PROCESS_DEFINITIONS;

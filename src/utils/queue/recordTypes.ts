@@ -1,6 +1,7 @@
+import type { NavigationProp } from '@react-navigation/native';
 import type { TemplateField } from '@/types/api';
 import type { Records, RecordType } from '@/types/records';
-import type { NavigationProp } from '@react-navigation/native';
+import { listTicketFields } from '@/utils/tickets/listTicketFields';
 
 export type RootNavigation = Pick<NavigationProp<ReactNavigation.RootParamList>, 'navigate'>;
 
@@ -12,6 +13,16 @@ interface RecordPresentation<Data> {
 }
 
 const RECORD_TYPES: { [Type in RecordType]: RecordPresentation<Records[Type]> } = {
+  subscriber: {
+    getName: (account) => account.name,
+    listFields: () => [],
+    openRecord: (navigation, subscriberId) => navigation.navigate('TextSubscriber', { subscriberId }),
+  },
+  ticket: {
+    getName: (ticket) => ticket.subject,
+    listFields: listTicketFields,
+    openRecord: (navigation, ticketId) => navigation.navigate('TicketDetail', { ticketId }),
+  },
   task: {
     getName: (task) => task.subscriber.name,
     listFields: (task) => task.template.fields,

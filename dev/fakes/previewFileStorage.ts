@@ -1,0 +1,3 @@
+import type { FileStorage } from '@/services/platform/FileStorage';
+
+export const previewFileStorage: FileStorage = {};

@@ -1,0 +1,3 @@
+import type { MediaPicker } from '@/services/platform/MediaPicker';
+
+export const previewMediaPicker: MediaPicker = {};

@@ -1,0 +1,3 @@
+import type { SignOnBrowser } from '@/services/platform/SignOnBrowser';
+
+export const previewSignOnBrowser: SignOnBrowser = {};

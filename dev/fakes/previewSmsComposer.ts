@@ -1,0 +1,3 @@
+import type { SmsComposer } from '@/services/platform/SmsComposer';
+
+export const previewSmsComposer: SmsComposer = {};

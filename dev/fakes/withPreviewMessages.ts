@@ -1,0 +1,5 @@
+import type { PushService } from '@/services/platform/PushService';
+
+export function withPreviewMessages(pushService: PushService): PushService {
+  return pushService;
+}

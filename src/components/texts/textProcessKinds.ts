@@ -1,0 +1,1 @@
+export const TEXT_PROCESS_KINDS = {};

@@ -1,0 +1,1 @@
+export const TICKET_PROCESS_KINDS = {};

@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function SubscriberSearchScreen(): ReactElement | null {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { FileStorage } from './FileStorage';
+
+export const expoFileStorage: FileStorage = {};

@@ -1,0 +1,3 @@
+import type { MediaPicker } from './MediaPicker';
+
+export const expoMediaPicker: MediaPicker = {};

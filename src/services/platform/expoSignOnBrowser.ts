@@ -1,0 +1,3 @@
+import type { SignOnBrowser } from './SignOnBrowser';
+
+export const expoSignOnBrowser: SignOnBrowser = {};

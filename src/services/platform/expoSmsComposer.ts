@@ -1,0 +1,3 @@
+import type { SmsComposer } from './SmsComposer';
+
+export const expoSmsComposer: SmsComposer = {};

@@ -1,0 +1,5 @@
+import type { PushService } from '@/services/platform/PushService';
+
+export function createSocketPushService(apiUrl: string): PushService {
+  return { apiUrl };
+}

@@ -1,0 +1,4 @@
+export interface StoredAccount {
+  id: string;
+  name: string;
+}

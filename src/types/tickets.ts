@@ -1,0 +1,8 @@
+export interface Ticket {
+  id: string;
+  subject: string;
+}
+
+export interface NewTicketDraft {
+  subject: string;
+}

@@ -1,0 +1,5 @@
+import type { TemplateField } from '@/types/api';
+
+export function listTicketFields(): TemplateField[] {
+  return [];
+}
