@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import MessageSquare from 'lucide-react-native/icons/message-square';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
@@ -11,6 +13,7 @@ import { Text } from '@/components/ui/Text';
 import type { TenantClock } from '@/hooks/useTenantClock';
 import type { TaskSummary } from '@/types/api';
 import { formatDueTime } from '@/utils/tasks/formatDueTime';
+import { findTextRefusal } from '@/utils/texts/findTextRefusal';
 import { showDirections, startCall } from './contactActions';
 
 interface NextTaskCardProps {
@@ -29,7 +32,8 @@ export function NextTaskCard({
   onOpen,
 }: NextTaskCardProps): ReactElement {
   const { t } = useTranslation();
-  const { name, address, phone } = task.subscriber;
+  const navigation = useNavigation();
+  const { id: subscriberId, name, address, phone } = task.subscriber;
   const isInProgress = task.status === 'in_progress';
   const status = t(isInProgress ? 'tasks.next.in_progress' : 'tasks.next.open');
   const progress = t('tasks.next.progress', { completedCount, totalCount });
@@ -77,6 +81,14 @@ export function NextTaskCard({
             onPress={() => startCall(phone)}
           />
         ) : null}
+        {!findTextRefusal(task.subscriber) && (
+          <IconButton
+            variant="onAccent"
+            icon={MessageSquare}
+            label={t('texts.action.textSubscriber')}
+            onPress={() => navigation.navigate('TextSubscriber', { subscriberId, taskId: task.id })}
+          />
+        )}
       </View>
     </HeroCard>
   );

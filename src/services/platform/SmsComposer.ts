@@ -1,1 +1,7 @@
-export type SmsComposer = object;
+/** Android's composer always gives `unknown`. `unavailable` means that the phone cannot send texts. */
+export type ComposerResult = 'sent' | 'cancelled' | 'unknown' | 'unavailable';
+
+export interface SmsComposer {
+  /** Opens the phone's SMS composer with `body` filled in, and resolves when the user leaves it. */
+  composeText(phone: string, body: string): Promise<ComposerResult>;
+}

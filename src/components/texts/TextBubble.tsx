@@ -1,0 +1,78 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Pill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { RADII, SPACING, type Tone } from '@/constants/theme';
+import { createStylesHook } from '@/hooks/useTheme';
+import type { TextMessage } from '@/types/texts';
+import { joinDetails } from '@/utils/queue/joinDetails';
+
+const STATUS_STYLES: Record<TextMessage['status'], { tone: Tone; icon: LucideIcon }> = {
+  queued: { tone: 'info', icon: Clock },
+  sent: { tone: 'success', icon: Check },
+  failed: { tone: 'danger', icon: CircleAlert },
+};
+
+interface TextBubbleProps {
+  text: TextMessage;
+  senderName: string;
+  time: string;
+  children?: ReactNode;
+}
+
+export function TextBubble({ text, senderName, time, children }: TextBubbleProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { body, channel, status, failureReason } = text;
+  return (
+    <View testID="text-message" style={styles.message}>
+      <View style={[styles.bubble, status === 'failed' && styles.failedBubble]}>
+        <Text selectable>{body}</Text>
+      </View>
+      <View style={styles.details}>
+        <Text variant="metadata" color="textMuted" style={styles.caption}>
+          {joinDetails(senderName, t(`texts.channel.${channel}`), time)}
+        </Text>
+        <View aria-live="polite">
+          <Pill {...STATUS_STYLES[status]} label={t(`texts.status.${status}`)} />
+        </View>
+      </View>
+      {failureReason && (
+        <Text variant="notice" color="danger" style={styles.caption}>
+          {t(`texts.failure.${failureReason}`)}
+        </Text>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  message: { alignItems: 'flex-end', gap: 6 },
+  bubble: {
+    maxWidth: '88%',
+    paddingVertical: 10,
+    paddingHorizontal: SPACING.card,
+    borderRadius: RADII.card,
+    borderBottomRightRadius: 6,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  failedBubble: { borderColor: colors.danger },
+  details: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.small,
+    rowGap: SPACING.tiny,
+  },
+  caption: { flexShrink: 1, textAlign: 'right' },
+}));
