@@ -34,6 +34,8 @@ export interface ProcessDefinition<
   prerequisiteKinds?: string[];
   /** True if a connectivity failure leaves the process pending under its key, instead of removing it. */
   staysPendingOffline?: boolean;
+  /** True if the process is enqueued, and waits, even while its record has a blocking change. */
+  isAcceptedWhileBlocked?: boolean;
   sendRequest(client: TypedClient, request: WriteRequest<Payload>): Promise<{ data?: Response }>;
   storeResponse(sql: Sql, response: Response): Promise<void>;
   /** True if `record` already shows the change. Such a process is not enqueued, and not applied a second time. */

@@ -46,7 +46,8 @@ export class ProcessQueue {
 
     return this.writeAndSend(async (sql) => {
       const changes = await listUnsentChanges(sql);
-      if (changes.some((change) => change.recordId === recordId && isBlocking(change))) return 'blocked';
+      const isRecordBlocked = changes.some((change) => change.recordId === recordId && isBlocking(change));
+      if (isRecordBlocked && !definition.isAcceptedWhileBlocked) return 'blocked';
       const view = await findRecordView(sql, profile.getValue().user, recordType, recordId);
       if (view && definition.isApplied(view.record, payload)) return 'duplicate';
 

@@ -51,11 +51,15 @@ export const deviceRelations = relations(devices, ({ one }) => ({
   subscriber: one(subscribers, buildTenantJoin(devices.tenantId, devices.subscriberId, subscribers)),
 }));
 
-export const ticketRelations = relations(tickets, ({ one }) => ({
+export const ticketRelations = relations(tickets, ({ one, many }) => ({
+  subscriber: one(subscribers, buildTenantJoin(tickets.tenantId, tickets.subscriberId, subscribers)),
+  creator: one(users, buildTenantJoin(tickets.tenantId, tickets.createdBy, users)),
+  notes: many(notes),
   task: one(tasks, buildTenantJoin(tickets.tenantId, tickets.taskId, tasks)),
 }));
 
 export const noteRelations = relations(notes, ({ one }) => ({
   task: one(tasks, buildTenantJoin(notes.tenantId, notes.taskId, tasks)),
+  ticket: one(tickets, buildTenantJoin(notes.tenantId, notes.ticketId, tickets)),
   author: one(users, buildTenantJoin(notes.tenantId, notes.authorId, users)),
 }));

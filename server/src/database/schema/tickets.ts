@@ -27,6 +27,9 @@ export const tickets = pgTable(
     buildTenantForeignKey('tickets_task_fk', [table.tenantId, table.taskId], tasks),
     buildTenantForeignKey('tickets_created_by_fk', [table.tenantId, table.createdBy], users),
     index('tickets_subscriber_index').on(table.tenantId, table.subscriberId),
+    index('tickets_list_index').on(table.tenantId, table.createdAt, table.id),
+    index('tickets_status_list_index').on(table.tenantId, table.status, table.createdAt, table.id),
+    index('tickets_subject_search_index').using('gin', table.subject.op('gin_trgm_ops')),
     index('tickets_task_index')
       .on(table.tenantId, table.taskId)
       .where(sql`${table.taskId} is not null`),

@@ -1,7 +1,5 @@
-import { ProblemError } from '../../http/problems.js';
 import type { WriteScope } from '../../http/write-route.js';
-import { addNote } from '../notes/notes.service.js';
-import { insertTicket } from '../tickets/tickets.repository.js';
+import { createTicket } from '../tickets/tickets.service.js';
 import { lockWritableTask } from './task-access.js';
 import type { EscalateTaskRequest } from './tasks.schemas.js';
 import { getTask } from './tasks.service.js';
@@ -25,16 +23,12 @@ export async function escalateTask(
   const task =
     reason === 'unsent_work' ? await getTask(scope, taskId) : await lockWritableTask(scope, taskId);
 
-  const isInserted = await insertTicket(scope.database, {
-    tenantId: task.tenantId,
+  await createTicket(scope, {
     id: ticketId,
     subscriberId: task.subscriberId,
     taskId,
     subject: SUBJECT_BY_REASON[reason],
     priority: reason === 'unsafe' ? 'high' : 'normal',
-    createdBy: scope.actor.user.id,
-    createdAt: scope.actionTime,
+    notes,
   });
-  if (!isInserted) throw new ProblemError('duplicate_record', `Ticket ${ticketId} already exists.`);
-  for (const note of notes) await addNote(scope, { parentType: 'ticket', parentId: ticketId }, note);
 }

@@ -1,4 +1,4 @@
-import { ProblemError } from '../../http/problems.js';
+import { assertNoFieldConflict } from '../../http/field-conflicts.js';
 import { assertValidFieldValues, getFieldValue } from '../task-templates/field-validation.js';
 import type { Task, UpdateTaskRequest } from './tasks.schemas.js';
 
@@ -8,24 +8,9 @@ export function mergeFieldChanges(
   { fields = {}, baseFields = {} }: Partial<UpdateTaskRequest>,
 ): Task['fields'] {
   assertValidFieldValues(task.template.fields, fields);
-
-  const conflicts = Object.entries(fields)
-    .filter(([field]) => Object.hasOwn(baseFields, field))
-    .map(([field, submittedValue]) => ({
-      field,
-      submittedValue,
-      serverValue: getFieldValue(task.fields, field),
-    }))
-    .filter(
-      ({ field, submittedValue, serverValue }) =>
-        serverValue !== baseFields[field] && serverValue !== submittedValue,
-    );
-  if (conflicts.length > 0) {
-    const fieldNames = conflicts.map(({ field }) => field).join(', ');
-    throw new ProblemError('field_conflict', `Task ${task.id} has newer values for: ${fieldNames}.`, {
-      conflicts,
-    });
-  }
+  assertNoFieldConflict(`Task ${task.id}`, { fields, baseFields }, (field) =>
+    getFieldValue(task.fields, field),
+  );
 
   return Object.fromEntries(
     Object.entries({ ...task.fields, ...fields }).filter(([, value]) => value !== ''),

@@ -1,0 +1,54 @@
+import { and, eq, ilike, inArray, sql, type SQL } from 'drizzle-orm';
+import type { Executor } from '../../database/connection.js';
+import { subscribers, tickets } from '../../database/schema/index.js';
+import { NEWEST_FIRST, selectTickets } from './tickets.repository.js';
+import type { Ticket } from './tickets.schemas.js';
+
+interface TicketSearch {
+  text: string | undefined;
+  status: Ticket['status'] | undefined;
+  before: [createdAt: string, id: string] | undefined;
+  limit: number;
+}
+
+function buildContainsPattern(text: string): string {
+  return `%${text.replaceAll(/[\\%_]/g, '\\$&')}%`;
+}
+
+/** Lists the matching tickets, newest first. */
+export async function searchTickets(
+  database: Executor,
+  tenantId: string,
+  { text, status, before, limit }: TicketSearch,
+): Promise<Ticket[]> {
+  const pageCondition = and(
+    status && eq(tickets.status, status),
+    before && sql`(${tickets.createdAt}, ${tickets.id}) < (${before[0]}, ${before[1]})`,
+  );
+  if (!text) return selectTickets(database, tenantId, pageCondition, limit);
+
+  function selectIds(textCondition: SQL) {
+    return database
+      .select({ id: tickets.id })
+      .from(tickets)
+      .where(and(eq(tickets.tenantId, tenantId), pageCondition, textCondition))
+      .orderBy(...NEWEST_FIRST)
+      .limit(limit);
+  }
+
+  function matchSubscriber(condition: SQL): SQL {
+    const subscriberIds = database
+      .select({ id: subscribers.id })
+      .from(subscribers)
+      .where(and(eq(subscribers.tenantId, tenantId), condition));
+    return inArray(tickets.subscriberId, subscriberIds);
+  }
+
+  // One limited query per column, because PostgreSQL uses no index for an OR across two tables.
+  const pattern = buildContainsPattern(text);
+  const candidates = await selectIds(ilike(tickets.subject, pattern))
+    .unionAll(selectIds(matchSubscriber(ilike(subscribers.name, pattern))))
+    .unionAll(selectIds(matchSubscriber(sql`lower(${subscribers.accountNo}) = lower(${text})`)));
+  const candidateIds = candidates.map(({ id }) => id);
+  return selectTickets(database, tenantId, inArray(tickets.id, candidateIds), limit);
+}
