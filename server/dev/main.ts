@@ -1,6 +1,9 @@
 import { createServerContext } from '../src/context.js';
 import { startServer } from '../src/server.js';
 import { readSettings } from '../src/settings.js';
+import { createLoggingSmsGateway } from './logging-sms-gateway.js';
 import { createDevelopmentMiddleware } from './middleware.js';
 
-await startServer(createServerContext(readSettings(process.env)), createDevelopmentMiddleware());
+const context = createServerContext(readSettings(process.env));
+context.smsGateway ??= createLoggingSmsGateway(context);
+await startServer(context, createDevelopmentMiddleware());

@@ -8,10 +8,11 @@ import { createUser } from '../src/modules/users/users.service.js';
 import { readSeedFile } from './seed-data.js';
 import { seedDevices, seedOrders, seedSubscribers } from './seed-provider-records.js';
 import { seedTasks } from './seed-tasks.js';
+import { seedTexts } from './seed-texts.js';
 import { seedTickets } from './seed-tickets.js';
 
 /** In dependency order. */
-const RESOURCE_SEEDERS = [seedSubscribers, seedDevices, seedOrders, seedTasks, seedTickets];
+const RESOURCE_SEEDERS = [seedSubscribers, seedDevices, seedOrders, seedTasks, seedTickets, seedTexts];
 
 export const SEED_ACCOUNTS = z
   .object({

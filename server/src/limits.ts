@@ -15,3 +15,4 @@ export const LIMITS = {
 } as const;
 
 export const JSON_BODY_LIMIT_BYTES = 1_000_000;
+export const PROVIDER_BATCH_LIMITS = { bodyBytes: 10_000_000, recordCount: 1_000 } as const;

@@ -16,7 +16,7 @@ export type RootStackParams = {
   OntSwap: { taskId: string; editedSequenceNumber?: number };
   OfflineQueue: undefined;
   SubscriberAccount: { subscriberId: string };
-  TextSubscriber: { subscriberId: string; taskId?: string; editedSequenceNumber?: number };
+  TextSubscriber: { subscriberId: string; taskId?: string };
   OrderSearch: undefined;
   OrderStatus: { orderId: string };
   TicketDetail: { ticketId: string };

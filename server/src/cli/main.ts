@@ -1,6 +1,10 @@
 import { Command } from 'commander';
+import { addApiKeyCommands } from './api-key-commands.js';
 import { EXIT_CODES, reportFailure } from './failures.js';
+import { addGroupCommands } from './group-commands.js';
 import { addImportCommand } from './import-command.js';
+import { addSsoCommands } from './sso-commands.js';
+import { addTaskTemplateCommands } from './task-template-commands.js';
 import { addTenantCommands } from './tenant-commands.js';
 import { addUserCommands } from './user-commands.js';
 
@@ -17,6 +21,10 @@ const program = new Command('admin')
 
 addTenantCommands(program);
 addUserCommands(program);
+addGroupCommands(program);
+addTaskTemplateCommands(program);
+addApiKeyCommands(program);
+addSsoCommands(program);
 addImportCommand(program);
 
 try {

@@ -33,6 +33,7 @@ function addSettingOptions(command: Command, isNewTenant: boolean): Command {
     .addOption(
       createSwitchOption('--messaging', `send texts through the messaging service${describeDefault('off')}`),
     )
+    .option('--messaging-sender-number <number>', 'the number that service texts are sent from')
     .addOption(
       createSwitchOption(
         '--technician-financial-access',

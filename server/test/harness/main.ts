@@ -1,4 +1,5 @@
 // The server that the app's Jest and Playwright tests fork. It lives for as long as its IPC channel.
+import { createLoggingSmsGateway } from '../../dev/logging-sms-gateway.js';
 import { createDevelopmentMiddleware } from '../../dev/middleware.js';
 import { createServerContext } from '../../src/context.js';
 import { migrateDatabase } from '../../src/database/migrations.js';
@@ -20,6 +21,7 @@ const context = createServerContext(
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',
   }),
 );
+context.smsGateway = createLoggingSmsGateway(context);
 const server = await startServer(context, [
   createTestDataRouter(context.database),
   ...createDevelopmentMiddleware(),

@@ -13,3 +13,4 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 3000 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
 }));
+jest.mock('expo-video', () => require('../../fakes/fakeExpoVideo').fakeExpoVideo);

@@ -1,3 +1,97 @@
+import { z } from 'zod';
+import { defineProviderRoute } from '../../http/provider-route.js';
 import type { Route } from '../../http/route.js';
+import { groupRecordSchema, upsertGroup } from '../groups/groups.service.js';
+import type { ImportScope, UpsertResult } from '../imports/batch-upsert.js';
+import { upsertDevices } from '../imports/device-upsert.service.js';
+import {
+  deviceRecordSchema,
+  orderRecordSchema,
+  subscriberRecordSchema,
+  taskRecordSchema,
+} from '../imports/imports.schemas.js';
+import { upsertOrders } from '../imports/order-upsert.service.js';
+import { upsertSubscribers } from '../imports/subscriber-upsert.service.js';
+import { upsertTasks } from '../imports/task-upsert.service.js';
+import { updateTenant } from '../tenants/tenants.repository.js';
+import { tenantInputSchema } from '../tenants/tenants.schemas.js';
+import { upsertUser } from '../users/user-upsert.service.js';
+import { userRecordSchema } from '../users/users.schemas.js';
+import { defineBatchRoute } from './batch-route.js';
 
-export const providerRoutes: Route[] = [];
+function upsertInSequence<Input>(upsertRecord: (scope: ImportScope, record: Input) => Promise<UpsertResult>) {
+  return async (scope: ImportScope, records: Input[]): Promise<UpsertResult[]> => {
+    const results: UpsertResult[] = [];
+    for (const record of records) results.push(await upsertRecord(scope, record));
+    return results;
+  };
+}
+
+export const providerRoutes: Route[] = [
+  defineBatchRoute({
+    operationId: 'upsertProviderGroups',
+    summary: 'Create or rename groups, by name.',
+    path: '/provider/groups',
+    recordSchema: groupRecordSchema,
+    getKey: (group) => group.name.toLowerCase(),
+    upsertRecords: upsertInSequence(upsertGroup),
+  }),
+  defineBatchRoute({
+    operationId: 'upsertProviderUsers',
+    summary: 'Create, update or deactivate users, by email.',
+    path: '/provider/users',
+    recordSchema: userRecordSchema,
+    getKey: (user) => user.email,
+    upsertRecords: upsertInSequence(upsertUser),
+  }),
+  defineBatchRoute({
+    operationId: 'upsertProviderSubscribers',
+    summary: 'Create or update subscribers and their balances, by account number.',
+    path: '/provider/subscribers',
+    recordSchema: subscriberRecordSchema,
+    getKey: (subscriber) => subscriber.accountNo.toLowerCase(),
+    upsertRecords: upsertSubscribers,
+  }),
+  defineBatchRoute({
+    operationId: 'upsertProviderDevices',
+    summary: 'Create, update or restock devices, by serial.',
+    path: '/provider/devices',
+    recordSchema: deviceRecordSchema,
+    acceptsRestock: true,
+    getKey: (device) => device.serial.toLowerCase(),
+    upsertRecords: upsertDevices,
+  }),
+  defineBatchRoute({
+    operationId: 'upsertProviderOrders',
+    summary: 'Create or update orders and their status history, by number.',
+    path: '/provider/orders',
+    recordSchema: orderRecordSchema,
+    getKey: (order) => order.number.toLowerCase(),
+    upsertRecords: upsertOrders,
+  }),
+  defineBatchRoute({
+    operationId: 'upsertProviderTasks',
+    summary: 'Assign, reassign, reschedule or cancel tasks, by externalId.',
+    path: '/provider/tasks',
+    recordSchema: taskRecordSchema,
+    getKey: (task) => task.externalId,
+    upsertRecords: upsertTasks,
+  }),
+  defineProviderRoute(
+    {
+      operationId: 'updateProviderMessaging',
+      summary: "Set whether the tenant's texts go through the messaging service.",
+      method: 'patch',
+      path: '/provider/tenant',
+      body: z.strictObject({
+        messagingEnabled: z.boolean(),
+        messagingSenderNumber: tenantInputSchema.shape.messagingSenderNumber,
+      }),
+      response: z.object({ messagingEnabled: z.boolean(), messagingSenderNumber: z.string().nullable() }),
+    },
+    async ({ database, tenant }, { body }) => {
+      await updateTenant(database, tenant.id, body);
+      return { ...tenant, ...body };
+    },
+  ),
+];

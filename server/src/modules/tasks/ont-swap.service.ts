@@ -1,5 +1,6 @@
 import { ProblemError, ValidationError } from '../../http/problems.js';
 import type { WriteScope } from '../../http/write-route.js';
+import { recordChange } from '../changes/changes.repository.js';
 import { changeDeviceStates, lockDevices, lockSubscriberAndFindOnt } from '../devices/devices.repository.js';
 import type { Device } from '../devices/devices.schemas.js';
 import { getStockDevice, resolveDeviceId } from '../devices/devices.service.js';
@@ -74,5 +75,6 @@ export async function swapOnt(scope: WriteScope, taskId: string, request: SwapOn
   if (oldOnt) await changeDeviceStates(database, tenantId, [oldOnt], { ...change, toState: 'returned' });
   await changeDeviceStates(database, tenantId, [newOnt], { ...change, toState: 'installed' });
   await insertTaskDevices(database, tenantId, taskId, [newDeviceId]);
+  await recordChange(scope, { type: 'ont_swapped', recordId: id, taskId });
   if (note) await addNote(scope, { parentType: 'task', parentId: taskId }, note);
 }

@@ -1,6 +1,7 @@
 import { ProblemError, ValidationError } from '../../http/problems.js';
 import type { WriteScope } from '../../http/write-route.js';
 import { LIMITS } from '../../limits.js';
+import { recordChange } from '../changes/changes.repository.js';
 import { changeDeviceStates, lockDevices } from '../devices/devices.repository.js';
 import { getStockDevice, resolveDeviceId } from '../devices/devices.service.js';
 import { addNote } from '../notes/notes.service.js';
@@ -93,4 +94,5 @@ export async function completeTask(
     completedBy: actor.user.id,
     completionNoteId: note?.id,
   });
+  await recordChange(scope, { type: 'task_completed', recordId: id, taskId: id });
 }

@@ -5,6 +5,7 @@ import { NotFoundError } from '../../http/problems.js';
 import type { UserScope } from '../../http/route.js';
 import { instantInputSchema } from '../../http/schemas.js';
 import type { WriteScope } from '../../http/write-route.js';
+import { recordChange } from '../changes/changes.repository.js';
 import { markOrderInProgress } from '../orders/orders.repository.js';
 import { lockWritableTask } from './task-access.js';
 import { mergeFieldChanges } from './task-fields.js';
@@ -77,6 +78,7 @@ export async function startTask(scope: WriteScope, id: string): Promise<void> {
     startedAt: actionTime,
     startedBy: actor.user.id,
   });
+  await recordChange(scope, { type: 'task_started', recordId: id, taskId: id });
   if (task.orderId) await markOrderInProgress(database, task.tenantId, task.orderId, actionTime);
 }
 

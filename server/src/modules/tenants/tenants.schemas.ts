@@ -25,5 +25,9 @@ export const tenantInputSchema = z.object({
     .refine((code): boolean => isSupportedCountry(code), 'Expected an ISO 3166 country code such as US')
     .optional(),
   messagingEnabled: z.boolean().optional(),
+  messagingSenderNumber: z
+    .string()
+    .regex(/^\+?\d{3,15}$/, 'Expected a number such as +12025550100, or a short code')
+    .nullish(),
   technicianFinancialAccessEnabled: z.boolean().optional(),
 });

@@ -21,3 +21,9 @@ export const userChangesSchema = newUserSchema
   .extend({ isActive: z.boolean() })
   .partial();
 export type UserChanges = z.infer<typeof userChangesSchema>;
+
+export const userRecordSchema = z.strictObject({
+  email: newUserSchema.shape.email,
+  ...userChangesSchema.shape,
+});
+export type UserRecord = z.infer<typeof userRecordSchema>;

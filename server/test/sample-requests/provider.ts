@@ -1,0 +1,72 @@
+import { randomUUID } from 'node:crypto';
+import { createOrder, createSubscriber } from '../support/factories.js';
+import { createProviderClient } from '../support/provider-client.js';
+
+const INSTANT = '2027-01-11T16:00:00Z';
+
+async function buildBatch(tenant, record) {
+  const { token } = await createProviderClient(tenant);
+  return { token, body: { records: [record] } };
+}
+
+export function upsertProviderGroups({ tenant }) {
+  return buildBatch(tenant, { name: randomUUID(), newName: randomUUID() });
+}
+
+export function upsertProviderUsers({ tenant }) {
+  return buildBatch(tenant, {
+    email: `${randomUUID()}@example.com`,
+    name: 'Rosa Diaz',
+    role: 'office',
+    groups: ['Harbor'],
+  });
+}
+
+export function upsertProviderSubscribers({ tenant }) {
+  return buildBatch(tenant, {
+    accountNo: randomUUID(),
+    name: 'Mei Chen',
+    phone: '202 555 0143',
+    balanceCents: 7900,
+    lastPaymentAt: INSTANT,
+  });
+}
+
+export async function upsertProviderDevices({ tenant }) {
+  const { accountNo } = await createSubscriber(tenant);
+  return buildBatch(tenant, {
+    serial: randomUUID(),
+    model: 'HG8245H',
+    kind: 'ONT',
+    state: 'installed',
+    accountNo,
+  });
+}
+
+export async function upsertProviderOrders({ tenant }) {
+  const { accountNo } = await createSubscriber(tenant);
+  return buildBatch(tenant, {
+    number: randomUUID(),
+    accountNo,
+    type: 'New service',
+    history: [{ status: 'new', at: INSTANT }],
+  });
+}
+
+export async function upsertProviderTasks({ tenant, technician }) {
+  const subscriber = await createSubscriber(tenant);
+  const order = await createOrder(subscriber);
+  return buildBatch(tenant, {
+    externalId: randomUUID(),
+    type: 'install',
+    accountNo: subscriber.accountNo,
+    assigneeEmail: technician.email,
+    dueAt: INSTANT,
+    orderNumber: order.number,
+  });
+}
+
+export async function updateProviderMessaging({ tenant }) {
+  const { token } = await createProviderClient(tenant);
+  return { token, body: { messagingEnabled: true, messagingSenderNumber: '+12025550100' } };
+}
