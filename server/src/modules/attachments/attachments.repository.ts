@@ -1,0 +1,86 @@
+import { and, eq, getTableColumns, gt, sql, type SQL } from 'drizzle-orm';
+import type { Executor } from '../../database/connection.js';
+import { attachments, users } from '../../database/schema/index.js';
+import { NotFoundError } from '../../http/problems.js';
+import type { Attachment, AttachmentParent } from './attachments.schemas.js';
+
+export type AttachmentRow = typeof attachments.$inferSelect & Attachment;
+
+export interface AttachmentKey {
+  tenantId: string;
+  id: string;
+}
+
+function matchKey({ tenantId, id }: AttachmentKey): SQL | undefined {
+  return and(eq(attachments.tenantId, tenantId), eq(attachments.id, id));
+}
+
+function selectAttachments(
+  database: Executor,
+  condition: SQL | undefined,
+  limit: number,
+): Promise<AttachmentRow[]> {
+  return database
+    .select({
+      ...getTableColumns(attachments),
+      parentType: sql<
+        Attachment['parentType']
+      >`case when ${attachments.taskId} is null then 'ticket' else 'task' end`,
+      parentId: sql<string>`coalesce(${attachments.taskId}, ${attachments.ticketId})`,
+      uploaderName: users.name,
+    })
+    .from(attachments)
+    .innerJoin(users, and(eq(users.tenantId, attachments.tenantId), eq(users.id, attachments.uploaderId)))
+    .where(condition)
+    .orderBy(attachments.sequenceNumber)
+    .limit(limit);
+}
+
+export async function getAttachment(database: Executor, key: AttachmentKey): Promise<AttachmentRow> {
+  const [attachment] = await selectAttachments(database, matchKey(key), 1);
+  if (!attachment) throw new NotFoundError('Attachment', key.id);
+  return attachment;
+}
+
+/** Runs `operation` in a transaction that holds the row lock, which guards the attachment's files on every instance. */
+export function withAttachmentLock<Result>(
+  database: Executor,
+  key: AttachmentKey,
+  operation: (transaction: Executor, attachment: AttachmentRow) => Promise<Result>,
+): Promise<Result> {
+  return database.transaction(async (transaction) => {
+    await transaction.select({ id: attachments.id }).from(attachments).where(matchKey(key)).for('update');
+    return operation(transaction, await getAttachment(transaction, key));
+  });
+}
+
+export function listAttachments(
+  database: Executor,
+  tenantId: string,
+  { parentType, parentId }: AttachmentParent,
+  page: { afterSequenceNumber: number; limit: number },
+): Promise<AttachmentRow[]> {
+  const condition = and(
+    eq(attachments.tenantId, tenantId),
+    eq(parentType === 'task' ? attachments.taskId : attachments.ticketId, parentId),
+    gt(attachments.sequenceNumber, page.afterSequenceNumber),
+  );
+  return selectAttachments(database, condition, page.limit);
+}
+
+/** Returns false if the tenant already has an attachment with this id. */
+export async function insertAttachment(
+  database: Executor,
+  attachment: typeof attachments.$inferInsert,
+): Promise<boolean> {
+  const { rowCount } = await database.insert(attachments).values(attachment).onConflictDoNothing();
+  return rowCount === 1;
+}
+
+export async function updateAttachment(
+  database: Executor,
+  key: AttachmentKey,
+  values: Partial<typeof attachments.$inferInsert>,
+): Promise<void> {
+  await database.update(attachments).set(values).where(matchKey(key));
+}

@@ -1,0 +1,50 @@
+import { buffer } from 'node:stream/consumers';
+import sharp from 'sharp';
+import type { ServerContext } from '../../context.js';
+import {
+  getAttachment,
+  updateAttachment,
+  withAttachmentLock,
+  type AttachmentKey,
+  type AttachmentRow,
+} from './attachments.repository.js';
+import { MAX_PIXEL_COUNT } from './file-rules.js';
+
+const MAX_THUMBNAIL_BYTES = 40_000;
+const MAX_EDGE_PIXELS = 384;
+const JPEG_QUALITIES = [75, 55, 35, 15];
+
+export function getThumbnailKey({ fileKey }: AttachmentRow): string {
+  return `${fileKey}.thumbnail`;
+}
+
+/** Returns an upright JPEG without metadata, at the best quality that fits `MAX_THUMBNAIL_BYTES`. */
+export async function renderThumbnail(image: Buffer): Promise<Buffer> {
+  // The default, 'warning', also refuses the harmless marker errors that some phone cameras write.
+  const resizedImage = sharp(image, { limitInputPixels: MAX_PIXEL_COUNT, autoOrient: true, failOn: 'error' })
+    .resize(MAX_EDGE_PIXELS, MAX_EDGE_PIXELS, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' });
+  for (const quality of JPEG_QUALITIES) {
+    const thumbnail = await resizedImage.clone().jpeg({ quality }).toBuffer();
+    if (thumbnail.length <= MAX_THUMBNAIL_BYTES) return thumbnail;
+  }
+  throw new Error(`The thumbnail exceeds ${MAX_THUMBNAIL_BYTES} bytes at every JPEG quality.`);
+}
+
+export async function createThumbnail(
+  key: AttachmentKey,
+  { database, fileStorage }: Pick<ServerContext, 'database' | 'fileStorage'>,
+): Promise<void> {
+  const { fileKey } = await getAttachment(database, key);
+  const thumbnail = await renderThumbnail(await buffer(await fileStorage.openReadStream(fileKey)));
+
+  await withAttachmentLock(database, key, async (transaction, attachment) => {
+    if (attachment.hasThumbnail) return;
+    const thumbnailKey = getThumbnailKey(attachment);
+    // An interrupted attempt may have left a part.
+    await fileStorage.removeFile(thumbnailKey);
+    await fileStorage.appendBytes(thumbnailKey, thumbnail);
+    await fileStorage.flushFile(thumbnailKey);
+    await updateAttachment(transaction, key, { hasThumbnail: true });
+  });
+}

@@ -1,0 +1,67 @@
+import sharp from 'sharp';
+
+const VIDEO_TIMESCALE = 1000;
+
+function encodeIntegers(...values: number[]): Buffer {
+  const bytes = Buffer.alloc(values.length * 4);
+  values.forEach((value, index) => bytes.writeUInt32BE(value, index * 4));
+  return bytes;
+}
+
+/** Builds a box of the ISO base media file format. */
+function buildBox(type: string, ...parts: (Buffer | string)[]): Buffer {
+  const content = Buffer.concat(parts.map((part) => (typeof part === 'string' ? Buffer.from(part) : part)));
+  return Buffer.concat([encodeIntegers(content.length + 8), Buffer.from(type), content]);
+}
+
+function buildMovieBox(duration: number, sampleOffset: number, sampleBytes: number): Buffer {
+  const times = encodeIntegers(0, 0, 0, VIDEO_TIMESCALE, duration);
+  const sampleEntry = buildBox('jpeg', encodeIntegers(0, 1, 0, 0, 0, 0, (320 << 16) | 240), Buffer.alloc(50));
+  const sampleTable = buildBox(
+    'stbl',
+    buildBox('stsd', encodeIntegers(0, 1), sampleEntry),
+    buildBox('stts', encodeIntegers(0, 1, 1, duration)),
+    buildBox('stsc', encodeIntegers(0, 1, 1, 1, 1)),
+    buildBox('stsz', encodeIntegers(0, sampleBytes, 1)),
+    buildBox('stco', encodeIntegers(0, 1, sampleOffset)),
+  );
+  const media = buildBox(
+    'mdia',
+    buildBox('mdhd', times, Buffer.alloc(4)),
+    buildBox('hdlr', Buffer.alloc(8), 'vide', Buffer.alloc(13)),
+    buildBox('minf', buildBox('vmhd', encodeIntegers(1, 0, 0)), sampleTable),
+  );
+  const trackHeader = buildBox('tkhd', encodeIntegers(3, 0, 0, 1, 0, duration), Buffer.alloc(60));
+  return buildBox('moov', buildBox('mvhd', times, Buffer.alloc(80)), buildBox('trak', trackHeader, media));
+}
+
+/** Builds an MP4 container with one video sample. A camera writes the index last; an export writes it first. */
+export function buildVideo({
+  seconds = 5,
+  sample = Buffer.alloc(20_000, 1) as Buffer,
+  isIndexFirst = false,
+} = {}): Buffer {
+  const fileType = buildBox('ftyp', 'isom', Buffer.alloc(4), 'isommp42');
+  const data = buildBox('mdat', sample);
+  const duration = seconds * VIDEO_TIMESCALE;
+  const indexBytes = isIndexFirst ? buildMovieBox(0, 0, 0).length : 0;
+  const index = buildMovieBox(duration, fileType.length + indexBytes + 8, sample.length);
+  return Buffer.concat(isIndexFirst ? [fileType, index, data] : [fileType, data, index]);
+}
+
+/** Builds an image of noise, which is the content that compresses worst. */
+export function buildNoiseImage(width = 320, height = 240): ReturnType<typeof sharp> {
+  const noise = { type: 'gaussian', mean: 128, sigma: 120 } as const;
+  return sharp({ create: { width, height, channels: 3, background: 'gray', noise } });
+}
+
+/** Builds a file with the first and last line of a PDF. Each 8 bytes between them are unique. */
+export function buildPdf(sizeBytes = 1000): Buffer {
+  const bytes = Buffer.alloc(sizeBytes, ' ');
+  for (let offset = 0; offset < sizeBytes; offset += 8) bytes.write(String(offset), offset);
+  bytes.write('%PDF-1.7\n');
+  bytes.write('\n%%EOF', sizeBytes - 6);
+  return bytes;
+}
+
+export const HEIC_FILE = buildBox('ftyp', 'heic', Buffer.alloc(4), 'mif1heic');
