@@ -8,9 +8,12 @@ import { deviceRoutes, seedDevices } from './resources/devices';
 import { healthRoutes } from './resources/health';
 import { idempotencyKeyRoutes } from './resources/idempotencyKeys';
 import { noteRoutes } from './resources/noteRoutes';
+import { orderRoutes } from './resources/orderRoutes';
 import { seedOrders } from './resources/orders';
 import { seedTasks } from './resources/seedTasks';
+import { subscriberRoutes } from './resources/subscriberRoutes';
 import { seedSubscribers } from './resources/subscribers';
+import { syncRoutes } from './resources/sync';
 import { taskReadRoutes } from './resources/tasks';
 import { taskWriteRoutes } from './resources/taskWrites';
 import { seedTickets } from './resources/tickets';
@@ -22,6 +25,9 @@ const RESOURCE_SEEDERS = [seedSubscribers, seedDevices, seedOrders, seedTasks, s
 const ROUTES = [
   ...healthRoutes,
   ...accountRoutes,
+  ...syncRoutes,
+  ...subscriberRoutes,
+  ...orderRoutes,
   ...taskReadRoutes,
   ...taskWriteRoutes,
   ...noteRoutes,

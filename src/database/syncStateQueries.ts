@@ -7,6 +7,8 @@ interface SyncState {
   profile: Profile;
   lastSyncedAt: string;
   stockCursor: string;
+  /** The accounts that the user opened, latest first. */
+  openedAccountIds: string[];
 }
 
 export async function findSyncState<Key extends keyof SyncState>(

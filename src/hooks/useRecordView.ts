@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import type { ApiCall } from '@/services/api/ApiClient';
 import { findRecordView, type RecordView } from '@/services/queue/recordViews';
@@ -14,12 +14,16 @@ export interface RecordViewResult<Data> {
   refetch(): Promise<unknown>;
 }
 
-/** Shows the stored record at once, fetches its current state with `call`, and retains it while mounted. */
-export function useRecordView<Type extends RecordType>(
+export interface FetchedRecordViewResult<Data, Response> extends RecordViewResult<Data> {
+  remoteQuery: UseQueryResult<Response>;
+}
+
+/** Shows the stored record at once, retains it while mounted, and runs `fetchRecord`, which stores its result. */
+export function useFetchedRecordView<Type extends RecordType, Response>(
   type: Type,
   id: string,
-  call: ApiCall<Records[Type]>,
-): RecordViewResult<Records[Type]> {
+  fetchRecord: () => Promise<Response>,
+): FetchedRecordViewResult<Records[Type], Response> {
   const { synchronizer } = useAccount();
   const { user } = useProfile();
   useEffect(() => synchronizer.retainRecord(id), [synchronizer, id]);
@@ -29,7 +33,7 @@ export function useRecordView<Type extends RecordType>(
   );
   const remoteQuery = useQuery({
     queryKey: ['remote', type, id],
-    queryFn: () => synchronizer.fetchRecord(type, call),
+    queryFn: fetchRecord,
     gcTime: 0,
   });
 
@@ -37,5 +41,16 @@ export function useRecordView<Type extends RecordType>(
     view: localQuery.data ?? undefined,
     error: localQuery.error ?? (localQuery.data === null ? remoteQuery.error : null),
     refetch: () => Promise.all([localQuery.refetch(), remoteQuery.refetch()]),
+    remoteQuery,
   };
+}
+
+/** Shows the stored record at once, fetches its current state with `call`, and retains it while mounted. */
+export function useRecordView<Type extends RecordType>(
+  type: Type,
+  id: string,
+  call: ApiCall<Records[Type]>,
+): RecordViewResult<Records[Type]> {
+  const { synchronizer } = useAccount();
+  return useFetchedRecordView(type, id, () => synchronizer.fetchRecord(type, call));
 }

@@ -5,6 +5,7 @@ import type { WriteScope } from '../scopes';
 import { changeDeviceState, devices, getStockDevice, resolveDeviceId } from './devices';
 import { defineWriteRoute } from './idempotencyKeys';
 import { addNote } from './notes';
+import { markOrderInProgress } from './orders';
 import {
   assertRequiredFieldsPresent,
   assertWorkRecorded,
@@ -25,8 +26,10 @@ const SUBJECT_BY_REASON: Record<Schemas['EscalateTaskRequest']['reason'], string
 };
 
 export function startTask(scope: WriteScope, id: string): void {
-  if (getWritableTask(scope, id).status === 'in_progress') return;
+  const { status, orderId } = getWritableTask(scope, id);
+  if (status === 'in_progress') return;
   tasks.updateRow(scope, id, { status: 'in_progress', startedAt: scope.actionTime });
+  if (orderId) markOrderInProgress(scope, orderId);
 }
 
 function updateTask(scope: WriteScope, id: string, request: Schemas['UpdateTaskRequest']): void {

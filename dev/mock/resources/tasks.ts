@@ -5,7 +5,7 @@ import { Collection } from '../Collection';
 import { buildPage } from '../http/pagination';
 import { defineUserRoute, type Route } from '../http/routes';
 import type { TenantScope, UserScope } from '../scopes';
-import { getProfile, users } from './accounts';
+import { users } from './accounts';
 import { devices, listDevicesBy } from './devices';
 import { listNotes, type ParentValues } from './notes';
 import { orders } from './orders';
@@ -62,7 +62,7 @@ export function getTask(scope: TenantScope, id: string): Task {
   };
 }
 
-function buildTaskSummary(scope: TenantScope, row: TaskRow): TaskSummary {
+export function buildTaskSummary(scope: TenantScope, row: TaskRow): TaskSummary {
   const { id, tenantId, externalId, type, status, orderId, subscriberId, assigneeId } = row;
   const { dueAt, startedAt, completedAt, cancelledAt } = row;
   const subscriber = subscribers.getRow(scope, subscriberId);
@@ -88,13 +88,13 @@ function createWindowFilter(
   };
 }
 
+export function listOfflineTasks(scope: UserScope, extraIds: string[]): Task[] {
+  const isInWindow = createWindowFilter(scope, undefined, OFFLINE_DAY_COUNT);
+  const rows = tasks.listRows(scope).filter((row) => isInWindow(row) || extraIds.includes(row.id));
+  return rows.map(({ id }) => getTask(scope, id)).sort(compareDueTimes);
+}
+
 export const taskReadRoutes: Route[] = [
-  defineUserRoute('getSyncSnapshot', (scope, { query }) => {
-    const isInWindow = createWindowFilter(scope, undefined, OFFLINE_DAY_COUNT);
-    const extraIds = query.taskIds?.split(',') ?? [];
-    const rows = tasks.listRows(scope).filter((row) => isInWindow(row) || extraIds.includes(row.id));
-    return { ...getProfile(scope), tasks: rows.map(({ id }) => getTask(scope, id)).sort(compareDueTimes) };
-  }),
   defineUserRoute('listTasks', (scope, { query }) => {
     const rows = tasks.listRows(scope).filter(createWindowFilter(scope, query.date, 1));
     return buildPage(rows.map((row) => buildTaskSummary(scope, row)).sort(compareDueTimes), query);

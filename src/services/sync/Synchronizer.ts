@@ -4,8 +4,10 @@ import { saveSyncState } from '@/database/syncStateQueries';
 import type { ApiCall, ApiClient } from '@/services/api/ApiClient';
 import type { Profile, Schemas } from '@/types/api';
 import type { Records, RecordType } from '@/types/records';
+import type { Subscriber } from '@/types/subscribers';
 import { coalesceRuns } from '@/utils/coalesceRuns';
 import type { Observable } from '@/utils/Observable';
+import { storeOpenedAccount, storeTaskAccounts } from './accountCache';
 import type { SendGuard } from './SendGuard';
 import { syncStock } from './syncStock';
 
@@ -47,6 +49,15 @@ export class Synchronizer {
     );
   }
 
+  /** Fetches one account and stores it. Only the returned value holds its financial fields. */
+  fetchAccount(id: string): Promise<Subscriber> {
+    const { api, sendGuard } = this.dependencies;
+    return sendGuard.runRead(
+      () => api.request((client) => client.GET('/subscribers/{id}', { params: { path: { id } } })),
+      storeOpenedAccount,
+    );
+  }
+
   /** Keeps a record stored and current while a screen shows it. Returns the function that releases it. */
   retainRecord(id: string): () => void {
     this.openRecordIds.push(id);
@@ -60,9 +71,11 @@ export class Synchronizer {
     return api.request((client) => client.GET('/sync', { params: { query: { taskIds } } }));
   }
 
-  private async storeSnapshot(sql: Sql, { user, tenant, tasks }: Schemas['SyncSnapshot']): Promise<void> {
+  private async storeSnapshot(sql: Sql, snapshot: Schemas['SyncSnapshot']): Promise<void> {
+    const { user, tenant, tasks, subscribers } = snapshot;
     await evictRecords(sql, { type: 'task', retainedIds: this.openRecordIds });
     await saveRecords(sql, 'task', tasks);
+    await storeTaskAccounts(sql, subscribers, this.openRecordIds);
     await saveSyncState(sql, 'profile', { user, tenant });
     await saveSyncState(sql, 'lastSyncedAt', new Date().toISOString());
   }

@@ -4,6 +4,8 @@ import { idInputSchema } from '../../http/schemas.js';
 import { LIMITS } from '../../limits.js';
 import { profileSchema } from '../accounts/accounts.schemas.js';
 import { getProfile } from '../accounts/accounts.service.js';
+import { subscriberAccountSchema } from '../subscribers/subscriber-account.schemas.js';
+import { listAccounts } from '../subscribers/subscribers.repository.js';
 import { taskSchema } from '../tasks/tasks.schemas.js';
 import { listOfflineTasks } from '../tasks/tasks.service.js';
 
@@ -16,22 +18,35 @@ const syncQuerySchema = z.object({
     .describe('Comma-separated ids of further tasks to include, such as reassigned or cancelled ones.'),
 });
 
+const syncSnapshotSchema = z
+  .object({
+    ...profileSchema.shape,
+    tasks: z.array(taskSchema),
+    subscribers: z
+      .array(subscriberAccountSchema)
+      .describe('The accounts of `tasks`, without financial fields.'),
+  })
+  .meta({ id: 'SyncSnapshot' });
+
 export const syncRoutes: Route[] = [
   defineUserRoute(
     {
       operationId: 'getSyncSnapshot',
-      summary: "Read the user's offline data: tasks from overdue to seven days ahead.",
+      summary:
+        "Read the user's offline data: tasks from overdue to seven days ahead, with their accounts and orders.",
       method: 'get',
       path: '/sync',
       query: syncQuerySchema,
-      response: z.object({ ...profileSchema.shape, tasks: z.array(taskSchema) }).meta({ id: 'SyncSnapshot' }),
+      response: syncSnapshotSchema,
     },
     async (scope, { query }) => {
       const [profile, tasks] = await Promise.all([
         getProfile(scope),
         listOfflineTasks(scope, query.taskIds ?? []),
       ]);
-      return { ...profile, tasks };
+      const subscriberIds = tasks.map((task) => task.subscriberId);
+      const subscribers = await listAccounts(scope.database, scope.actor.tenant.id, subscriberIds);
+      return { ...profile, tasks, subscribers };
     },
   ),
 ];
