@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { eq } from 'drizzle-orm';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { changes } from '../src/database/schema/index.js';
 import { failOverdueText, submitText } from '../src/modules/texts/text-delivery.service.js';
 import { findText } from '../src/modules/texts/texts.repository.js';
 import { createSubscriber, createTenant, createUser } from './support/factories.js';
@@ -152,6 +154,18 @@ describe('delivery reports', () => {
     await Promise.all(segmentIndexes.map((segmentIndex) => sendReport('accepted', segmentIndex)));
 
     expect(await getStatus(text)).toBe(expected);
+  });
+
+  it('add one entry to the change feed for each change of status', async () => {
+    const { text, sendReport } = await createSubmittedText();
+
+    for (const statusName of ['accepted', 'accepted', 'undelivered', 'undelivered'])
+      await sendReport(statusName);
+
+    expect(await database.select().from(changes).where(eq(changes.recordId, text.id))).toMatchObject([
+      { type: 'text_status_changed' },
+      { type: 'text_status_changed' },
+    ]);
   });
 
   it('are refused with an unknown token', async () => {

@@ -1,6 +1,7 @@
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull, ne, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.js';
 import { subscribers, tenants, textMessages } from '../../database/schema/index.js';
+import { insertChange } from '../changes/changes.repository.js';
 import type { TextFailureReason } from './texts.schemas.js';
 
 type TextRow = typeof textMessages.$inferSelect;
@@ -64,13 +65,41 @@ export async function releaseText(database: Executor, key: TextKey): Promise<voi
     .where(matchQueuedText(key));
 }
 
+async function updateStatus(
+  database: Executor,
+  condition: SQL | undefined,
+  failureReason: TextFailureReason | null,
+): Promise<void> {
+  await database.transaction(async (transaction) => {
+    const [text] = await transaction
+      .update(textMessages)
+      .set({ status: failureReason ? 'failed' : 'sent', failureReason })
+      .where(condition)
+      .returning({
+        tenantId: textMessages.tenantId,
+        recordId: textMessages.id,
+        userId: textMessages.senderId,
+      });
+    const occurredAt = new Date().toISOString();
+    if (text) await insertChange(transaction, { ...text, type: 'text_status_changed', occurredAt });
+  });
+}
+
 /** Changes nothing if a delivery report has already decided the status. */
-export async function failQueuedText(
+export function failQueuedText(
   database: Executor,
   key: TextKey,
   failureReason: TextFailureReason,
 ): Promise<void> {
-  await database.update(textMessages).set({ status: 'failed', failureReason }).where(matchQueuedText(key));
+  return updateStatus(database, matchQueuedText(key), failureReason);
+}
+
+export function failText(database: Executor, key: TextKey, failureReason: TextFailureReason): Promise<void> {
+  return updateStatus(database, matchText(key), failureReason);
+}
+
+export function markTextSent(database: Executor, key: TextKey): Promise<void> {
+  return updateStatus(database, and(matchText(key), ne(textMessages.status, 'sent')), null);
 }
 
 export async function lockTextByReportToken(
@@ -85,10 +114,10 @@ export async function lockTextByReportToken(
   return text;
 }
 
-export async function updateDeliveryState(
+export async function saveUnconfirmedSegments(
   database: Executor,
   key: TextKey,
-  state: Partial<Pick<TextRow, 'status' | 'failureReason' | 'unconfirmedSegments'>>,
+  unconfirmedSegments: number[],
 ): Promise<void> {
-  await database.update(textMessages).set(state).where(matchText(key));
+  await database.update(textMessages).set({ unconfirmedSegments }).where(matchText(key));
 }

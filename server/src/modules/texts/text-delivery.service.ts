@@ -8,10 +8,12 @@ import { generateToken, hashToken } from '../accounts/credentials.js';
 import {
   claimText,
   failQueuedText,
+  failText,
   findQueuedText,
   lockTextByReportToken,
+  markTextSent,
   releaseText,
-  updateDeliveryState,
+  saveUnconfirmedSegments,
   type TextKey,
 } from './text-delivery.repository.js';
 import type { TextFailureReason } from './texts.schemas.js';
@@ -87,14 +89,10 @@ export function applyDeliveryReport(
     if (!text) throw new ProblemError('unauthenticated', 'The token parameter matches no text.');
     const isFinal = text.status === 'failed' && text.failureReason !== 'unconfirmed';
     if (isFinal || outcome === undefined) return;
-    if (outcome !== 'sent') {
-      return updateDeliveryState(transaction, text, { status: 'failed', failureReason: outcome });
-    }
+    if (outcome !== 'sent') return failText(transaction, text, outcome);
 
-    const unconfirmedSegments = text.unconfirmedSegments?.filter((index) => index !== segmentIndex);
-    await updateDeliveryState(transaction, text, {
-      unconfirmedSegments,
-      ...(unconfirmedSegments?.length === 0 && { status: 'sent', failureReason: null }),
-    });
+    const unconfirmedSegments = (text.unconfirmedSegments ?? []).filter((index) => index !== segmentIndex);
+    await saveUnconfirmedSegments(transaction, text, unconfirmedSegments);
+    if (unconfirmedSegments.length === 0) await markTextSent(transaction, text);
   });
 }

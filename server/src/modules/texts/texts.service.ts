@@ -4,6 +4,7 @@ import { buildPage, decodeCursor, type Page } from '../../http/pagination.js';
 import { NotFoundError, ProblemError } from '../../http/problems.js';
 import type { UserScope } from '../../http/route.js';
 import type { WriteScope } from '../../http/write-route.js';
+import { recordChange } from '../changes/changes.repository.js';
 import { getExpiryTime, TEXT_VALIDITY_MINUTES } from './text-delivery.service.js';
 import { enqueueTextJobs } from './texts.jobs.js';
 import { findRecipient, findText, insertText, listTexts, type Recipient } from './texts.repository.js';
@@ -59,6 +60,7 @@ export async function addText(scope: WriteScope, subscriberId: string, input: Te
     createdAt: actionTime,
   });
   if (!isInserted) throw new ProblemError('duplicate_record', `Text ${input.id} already exists.`);
+  await recordChange(scope, { type: 'text_created', recordId: input.id });
   if (isServiceText) await enqueueTextJobs(database, key, getExpiryTime(actionTime));
 }
 
