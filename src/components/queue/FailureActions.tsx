@@ -4,11 +4,13 @@ import Copy from 'lucide-react-native/icons/copy';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { RetryTextButton } from '@/components/texts/RetryTextButton';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { showToast } from '@/components/ui/showToast';
 import { formatChangeName, type ChangeSummary } from '@/hooks/queue/changeSummaries';
 import { useAccount } from '@/hooks/useAccount';
+import { isChangeOfKind } from '@/services/queue/processDefinitions';
 import { canResend } from '@/services/queue/queueRules';
 import { canSendToOffice } from '@/services/queue/unsentWork';
 import { ChangeInput } from './ChangeInput';
@@ -59,13 +61,16 @@ export function FailureActions({ summary }: { summary: ChangeSummary }): ReactEl
             onPress={() => getKindPresentation(change).openEditor?.(navigation, change)}
           />
         )}
-        {canResend(change) && (
-          <Button
-            {...SECONDARY_BUTTON}
-            label={t('queue.action.retry')}
-            onPress={() => void runQueueAction(() => queue.retryProcess(change))}
-          />
-        )}
+        {canResend(change) &&
+          (isChangeOfKind(change, 'text') && change.payload.channel === 'service' ? (
+            <RetryTextButton process={change} recipientName={summary.recordName} />
+          ) : (
+            <Button
+              {...SECONDARY_BUTTON}
+              label={t('queue.action.retry')}
+              onPress={() => void runQueueAction(() => queue.retryProcess(change))}
+            />
+          ))}
         {!canResend(change) && inputLines.length > 0 && (
           <Button
             {...SECONDARY_BUTTON}

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,7 +13,8 @@ import { createStylesHook } from '@/hooks/useTheme';
 import type { TextMessage } from '@/types/texts';
 import { joinDetails } from '@/utils/queue/joinDetails';
 
-const STATUS_STYLES: Record<TextMessage['status'], { tone: Tone; icon: LucideIcon }> = {
+const STATUS_STYLES: Record<TextMessage['status'] | 'waiting', { tone: Tone; icon: LucideIcon }> = {
+  waiting: { tone: 'warning', icon: CloudUpload },
   queued: { tone: 'info', icon: Clock },
   sent: { tone: 'success', icon: Check },
   failed: { tone: 'danger', icon: CircleAlert },
@@ -22,13 +24,16 @@ interface TextBubbleProps {
   text: TextMessage;
   senderName: string;
   time: string;
+  /** True while the server has not received the text. */
+  isWaiting: boolean;
   children?: ReactNode;
 }
 
-export function TextBubble({ text, senderName, time, children }: TextBubbleProps): ReactElement {
+export function TextBubble({ text, senderName, time, isWaiting, children }: TextBubbleProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { body, channel, status, failureReason } = text;
+  const { body, channel, failureReason } = text;
+  const status = isWaiting && text.status === 'queued' ? 'waiting' : text.status;
   return (
     <View testID="text-message" style={styles.message}>
       <View style={[styles.bubble, status === 'failed' && styles.failedBubble]}>

@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { SPACING } from '@/constants/theme';
+import { useUnsentChanges } from '@/hooks/queue/useUnsentChanges';
 import { useProfile } from '@/hooks/useAccount';
 import { useTenantClock } from '@/hooks/useTenantClock';
+import { isChangeOfKind } from '@/services/queue/processDefinitions';
 import type { TextMessage } from '@/types/texts';
 import { TextBubble } from './TextBubble';
 
@@ -20,6 +22,9 @@ export function TextList({ texts, onWriteAgain }: TextListProps): ReactElement {
   const { t } = useTranslation();
   const { user } = useProfile();
   const { formatDateTime } = useTenantClock();
+  const waitingIds = (useUnsentChanges() ?? []).flatMap((change) =>
+    isChangeOfKind(change, 'text') ? change.payload.id : [],
+  );
   return (
     <View style={styles.list}>
       {texts.map((text) => (
@@ -28,6 +33,7 @@ export function TextList({ texts, onWriteAgain }: TextListProps): ReactElement {
           text={text}
           senderName={text.senderId === user.id ? t('texts.history.you') : text.senderName}
           time={formatDateTime(text.createdAt)}
+          isWaiting={waitingIds.includes(text.id)}
         >
           {onWriteAgain && text.status === 'failed' && text === texts.at(-1) && (
             <Button

@@ -1,5 +1,38 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextConversation } from '@/components/texts/TextConversation';
+import { ComposerSkeleton, HistorySkeleton } from '@/components/texts/TextSkeletons';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { useSubscriberAccount } from '@/hooks/subscribers/useSubscriberAccount';
+import type { RootScreenProps } from '@/types/navigation';
 
-export function TextSubscriberScreen(): ReactElement | null {
-  return null;
+export function TextSubscriberScreen({ route, navigation }: RootScreenProps<'TextSubscriber'>): ReactElement {
+  const { t } = useTranslation();
+  const { subscriberId, taskId } = route.params;
+  const { view, error, refetch } = useSubscriberAccount(subscriberId);
+
+  if (view) {
+    return (
+      <TextConversation
+        key={subscriberId}
+        view={view}
+        taskId={taskId}
+        onRefresh={refetch}
+        onBack={navigation.goBack}
+      />
+    );
+  }
+  return (
+    <StackScreen
+      title={t('texts.action.textSubscriber')}
+      onBack={navigation.goBack}
+      footer={!error && <ComposerSkeleton />}
+    >
+      <ScreenScrollView>
+        {error ? <ErrorState onRetry={() => void refetch()} /> : <HistorySkeleton />}
+      </ScreenScrollView>
+    </StackScreen>
+  );
 }

@@ -4,7 +4,17 @@ import { formatFieldValue } from '@/utils/tasks/formatFieldValue';
 
 /** Each has a sentence under `queue.remedy`. */
 export type Remedy =
-  'askOffice' | 'chooseValue' | 'discard' | 'edit' | 'pickDevice' | 'retry' | 'sendToOffice' | 'startTask';
+  | 'askOffice'
+  | 'chooseValue'
+  | 'confirmText'
+  | 'discard'
+  | 'edit'
+  | 'otherFile'
+  | 'pickDevice'
+  | 'retry'
+  | 'sendToOffice'
+  | 'startTask'
+  | 'textFromPhone';
 
 /** Each code here has a sentence under `queue.reason`. Any other code gets `queue.reason.other`. */
 const REMEDIES = {
@@ -16,17 +26,26 @@ const REMEDIES = {
   device_or_note_required: 'edit',
   duplicate_record: 'discard',
   field_conflict: 'chooseValue',
+  file_damaged: 'otherFile',
+  file_empty: 'otherFile',
+  file_too_large: 'otherFile',
+  file_type_unsupported: 'otherFile',
   forbidden: 'askOffice',
   invalid_field_value: 'edit',
+  messaging_disabled: 'textFromPhone',
   not_found: 'askOffice',
+  phone_number_invalid: 'askOffice',
   request_cancelled: 'retry',
   required_field_missing: 'edit',
+  subscriber_cancelled: 'askOffice',
   swap_or_note_required: 'edit',
   task_cancelled: 'sendToOffice',
   task_completed: 'sendToOffice',
   task_not_assigned: 'sendToOffice',
   task_not_started: 'startTask',
+  text_expired: 'confirmText',
   validation_failed: 'edit',
+  video_too_long: 'otherFile',
 } satisfies Partial<Record<Problem['code'], Remedy>>;
 
 export interface FieldConflict {
