@@ -1,0 +1,88 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { getRow, listRows, updateRow } from '../../support/factories';
+import {
+  chooseOption,
+  listNoteBodies,
+  openTask,
+  pressButton,
+  renderTaskDetail,
+  typeText,
+  waitForTaskRow,
+} from './taskDetailActions';
+
+/** Makes the server refuse the write of the button named `buttonName`, then opens its editor. */
+async function refuseAndEdit(app, buttonName) {
+  await app.setFault('conflict', { code: 'validation_failed' });
+  await pressButton(buttonName);
+  await screen.findByRole('button', { name: 'Edit' });
+  await app.setFault('none');
+  await pressButton('Edit');
+}
+
+it('replaces a failed note with its edited text', async () => {
+  const { app, task } = await renderTaskDetail();
+  await pressButton('Add note');
+  await typeText('Your note', 'Gate is locked.');
+  await refuseAndEdit(app, 'Save note');
+  await screen.findByDisplayValue('Gate is locked.');
+
+  await typeText('Your note', 'Side gate is locked.');
+  await pressButton('Save note');
+
+  await waitFor(async () =>
+    expect(await listNoteBodies({ taskId: task.id })).toEqual(['Side gate is locked.']),
+  );
+});
+
+it('replaces a failed escalation with its edited reason and keeps its note', async () => {
+  const { app, task } = await renderTaskDetail();
+  await pressButton("Can't finish this task?");
+  await chooseOption('Nobody home');
+  await typeText('Note for the office', 'Gate is locked.');
+  await refuseAndEdit(app, 'Tell the office');
+
+  await chooseOption('No access');
+  await pressButton('Tell the office');
+
+  const ticket = await waitFor(() => getRow('tickets', { taskId: task.id }));
+  expect(await listRows('tickets', { taskId: task.id })).toMatchObject([
+    { subject: "Can't finish: no access" },
+  ]);
+  expect(await listNoteBodies({ ticketId: ticket.id })).toEqual(['Gate is locked.']);
+});
+
+describe('a field update that conflicts', () => {
+  async function editConflictingUpdate() {
+    const { app, task } = await renderTaskDetail({ type: 'survey' });
+    app.goOffline();
+    await typeText('Hazards', 'Dog');
+    await pressButton('Back');
+    await screen.findByText('Waiting to send');
+    await updateRow('tasks', task, { fields: { hazards: 'Wasps' } });
+    await openTask();
+    app.goOnline();
+    await pressButton('Edit');
+    await screen.findByText('The office has: Wasps');
+    return task;
+  }
+
+  it('is saved with the edited value, without the fields that Complete requires', async () => {
+    const task = await editConflictingUpdate();
+
+    await typeText('Hazards', 'Dog and wasps');
+    await pressButton('Save changes');
+
+    await waitForTaskRow(task, { status: 'in_progress', fields: { hazards: 'Dog and wasps' } });
+  });
+
+  it("unblocks the task when the edit adopts the office's value", async () => {
+    await editConflictingUpdate();
+
+    await typeText('Hazards', 'Wasps');
+    await pressButton('Save changes');
+
+    await screen.findByRole('button', { name: 'Complete' });
+    await waitFor(() => expect(screen.queryByText('Waiting to send')).not.toBeOnTheScreen());
+    expect(screen.getByLabelText('Hazards')).toHaveDisplayValue('Wasps');
+  });
+});
