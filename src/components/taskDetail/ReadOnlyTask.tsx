@@ -39,10 +39,7 @@ export function ReadOnlyTask({
       <ScreenScrollView>
         {blockingChange && <BlockingChangeBanner change={blockingChange} />}
         <TaskStateBanner view={view} />
-        {/* The key reads the drafts again after Discard has restored input to them. */}
-        {!isSheetOpen && (
-          <LeftoverInput key={blockingChange?.id} task={task} isBlocked={blockingChange !== undefined} />
-        )}
+        {!isSheetOpen && <LeftoverInput task={task} isBlocked={blockingChange !== undefined} />}
         <TaskOverview task={task} />
         <ReadOnlyFields view={view} />
         <TaskActivity task={task} />

@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { findDraft, saveDraft } from '@/database/draftQueries';
 import type { Sql } from '@/database/LocalDatabase';
 import { useAccount, useProfile } from '@/hooks/useAccount';
+import { useInvalidateOnWrite } from '@/hooks/useInvalidateOnWrite';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
 import { useServices } from '@/hooks/useServices';
 import { i18n } from '@/locales/i18n';
@@ -15,6 +16,7 @@ import { getSelectionSerial } from '@/utils/devices/deviceSelection';
 import { normalizeFieldChanges } from '@/utils/taskDetail/taskFormDraft';
 
 const FORM_NAMES = ['task', 'ontSwap', 'escalation', 'note'] as const;
+const QUERY_KEY = ['local', 'drafts', 'taskDrafts'];
 
 type TaskDrafts = { [Name in (typeof FORM_NAMES)[number]]: FormDrafts[Name] | null };
 
@@ -32,6 +34,10 @@ async function findTaskDrafts(sql: Sql, recordId: string): Promise<TaskDrafts> {
     escalation: await findDraft(sql, { recordId, formName: 'escalation' }),
     note: await findDraft(sql, { recordId, formName: 'note' }),
   };
+}
+
+async function deleteTaskDrafts(sql: Sql, recordId: string): Promise<void> {
+  for (const formName of FORM_NAMES) await saveDraft(sql, { recordId, formName }, null);
 }
 
 function describeDrafts(task: Task, { task: form, ontSwap, escalation, note }: TaskDrafts): string[] {
@@ -52,6 +58,12 @@ function describeDrafts(task: Task, { task: form, ontSwap, escalation, note }: T
   ];
 }
 
+/** Reads the drafts again, because input may have been stored since the caller read them. */
+async function deleteBlankDrafts(sql: Sql, task: Task): Promise<void> {
+  const inputLines = describeDrafts(task, await findTaskDrafts(sql, task.id));
+  if (inputLines.length === 0) await deleteTaskDrafts(sql, task.id);
+}
+
 /** The input in all of a task's form drafts, for a task whose forms are closed. */
 export function useLeftoverInput(task: Task): LeftoverInput {
   const { database, queue } = useAccount();
@@ -60,15 +72,23 @@ export function useLeftoverInput(task: Task): LeftoverInput {
   // One id makes a double tap one process.
   const [ticketId] = useState(generateId);
   const recordId = task.id;
+  // Enqueueing or discarding a process changes drafts within a write to `records`.
+  useInvalidateOnWrite('records', QUERY_KEY);
   const drafts = useLocalQuery('drafts', ['taskDrafts', recordId], (sql) =>
     findTaskDrafts(sql, recordId),
   ).data;
   const inputLines = drafts ? describeDrafts(task, drafts) : [];
 
+  // A draft with nothing to show has no Clear button, yet Home and Sign out would report it forever.
+  const hasBlankDrafts = inputLines.length === 0 && Object.values(drafts ?? {}).some(Boolean);
+  useEffect(() => {
+    // After a storage failure, the next visit tries again.
+    if (hasBlankDrafts)
+      database.write('drafts', (sql) => deleteBlankDrafts(sql, task)).catch(() => undefined);
+  }, [database, task, hasBlankDrafts]);
+
   function clearInput(): Promise<void> {
-    return database.write('drafts', async (sql) => {
-      for (const formName of FORM_NAMES) await saveDraft(sql, { recordId, formName }, null);
-    });
+    return database.write('drafts', (sql) => deleteTaskDrafts(sql, recordId));
   }
 
   async function sendToOffice(): Promise<EnqueueResult> {

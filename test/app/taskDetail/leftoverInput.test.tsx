@@ -1,0 +1,36 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { updateRow } from '../../support/factories';
+import { changeTaskOnServer, pressButton, renderTaskDetail, typeText } from './taskDetailActions';
+
+const HOME_BANNER = /^The task for Dana Okafor was cancelled/;
+
+it('shows the input of a completion that is discarded on a cancelled task', async () => {
+  const { app, task } = await renderTaskDetail();
+  app.goOffline();
+  await typeText('Note', 'Half done.');
+  await pressButton('Complete');
+  await screen.findByText(/not sent to the office yet$/);
+  await updateRow('tasks', task, { cancelledAt: new Date().toISOString() });
+  app.goOnline();
+  await screen.findByText(/^The office cancelled this task/);
+
+  await pressButton('Discard');
+  await screen.findByText('Discard this change?');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Discard' }).at(-1));
+
+  expect(await screen.findByText("You entered this, and it wasn't sent")).toBeOnTheScreen();
+  expect(screen.getByText('Note: Half done.')).toBeOnTheScreen();
+});
+
+it("removes Home's banner for a draft that holds nothing to send once the task is opened", async () => {
+  const { app, task } = await renderTaskDetail();
+  await typeText('Note', ' ');
+  await pressButton('Back');
+  await changeTaskOnServer(app, task, { cancelledAt: new Date().toISOString() });
+
+  fireEvent.press(await screen.findByText(HOME_BANNER));
+
+  await waitFor(() =>
+    expect(screen.queryByText(HOME_BANNER, { includeHiddenElements: true })).not.toBeOnTheScreen(),
+  );
+});
