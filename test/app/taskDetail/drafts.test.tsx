@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { TaskDetailScreen } from '@/screens/tasks/TaskDetailScreen';
 import { getRow } from '../../support/factories';
 import { openTask, pressButton, renderTaskDetail, typeText, waitForTaskRow } from './taskDetailActions';
 
@@ -21,6 +22,19 @@ describe('the form draft', () => {
 
     expect(await screen.findByLabelText('Light level at the ONT')).toHaveDisplayValue('-19,');
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('Half a sent');
+  });
+
+  it('shows what was typed on a second screen of the same task', async () => {
+    const { task } = await renderTaskDetail();
+    await typeText('Note', 'First screen.');
+    const { navigation } = screen.UNSAFE_getByType(TaskDetailScreen).props;
+    act(() => navigation.push('TaskDetail', { taskId: task.id }));
+    await screen.findByDisplayValue('First screen.');
+    await typeText('Note', 'First screen. Second screen.');
+
+    await pressButton('Back');
+
+    expect(await screen.findByDisplayValue('First screen. Second screen.')).toBeOnTheScreen();
   });
 
   it('restores typed values after a kill while the camera is open', async () => {
