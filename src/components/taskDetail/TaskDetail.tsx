@@ -43,7 +43,7 @@ export function TaskDetail({ view, editedChange, onEndEdit }: TaskDetailProps): 
   const openSheet = editedChange ? SHEETS_BY_KIND[editedChange.kind] : requestedSheet;
   // A blocking change counts as covering the footer, because it ends in a confirmation sheet.
   const isFooterCovered = !isFocused || openSheet !== undefined || blockingChange !== undefined;
-  const isJustUncovered = useHasJustChanged(isFooterCovered) && !isFooterCovered;
+  const isJustUncovered = useHasJustChanged(isFooterCovered, true) && !isFooterCovered;
   const editedFormChange =
     editedChange && isChangeOfKind(editedChange, 'task_update', 'task_complete', 'assign_hardware')
       ? editedChange
@@ -85,7 +85,7 @@ export function TaskDetail({ view, editedChange, onEndEdit }: TaskDetailProps): 
           onAddNote={openNoteSheet}
         />
       )}
-      {/* Takes the second tap of a double tap on the button of a sheet or screen that has just closed. */}
+      {/* Takes the second tap of a double tap on the button of a sheet or screen that has just closed or opened this one. */}
       {isJustUncovered && <View collapsable={false} style={StyleSheet.absoluteFill} />}
       {openSheet && (
         <TaskSheet
