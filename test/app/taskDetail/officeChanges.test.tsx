@@ -26,7 +26,7 @@ async function causeFieldConflict() {
   await screen.findByText(/not sent to the office yet$/);
   await updateRow('tasks', context.task, { fields: { serviceability: 'serviceable', hazards: 'Wasps' } });
   context.app.goOnline();
-  await screen.findByText("Complete task wasn't saved");
+  await screen.findByText("“Complete task” wasn't saved");
   return context;
 }
 
@@ -142,7 +142,7 @@ describe('a failed completion', () => {
     await pressButton('Edit');
     await pressButton('Cancel');
 
-    expect(await screen.findByText("Complete task wasn't saved")).toBeOnTheScreen();
+    expect(await screen.findByText("“Complete task” wasn't saved")).toBeOnTheScreen();
   });
 
   it('returns its input to the form after Discard', async () => {
