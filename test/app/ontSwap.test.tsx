@@ -116,6 +116,34 @@ it('resumes at the confirmation, with its note, after an app kill', async () => 
   expect(screen.getByText(NEW_ONT_SERIAL)).toBeOnTheScreen();
 });
 
+it('leaves no unfinished form when it is abandoned before a replacement is chosen', async () => {
+  const { app } = await openSwapTask();
+  await openReplacementStep();
+  await screen.findByText('Find a device');
+
+  app.restart();
+  fireEvent.press(await screen.findByRole('tab', { name: /^More/ }));
+  await screen.findByText('Everything is sent');
+  await pressButton('Sign out');
+
+  expect(await screen.findByText('Sign out?')).toBeOnTheScreen();
+});
+
+it('asks before leaving a swap that could not be stored', async () => {
+  const { app } = await openSwapTask();
+  await openReplacementStep();
+  await typeSearch(NEW_ONT_SERIAL);
+  app.disk.isFull = true;
+  await pressButton(NEW_ONT_SERIAL);
+  await screen.findByText(/^Your phone couldn't save what you entered/);
+  await pressButton('Back');
+  await pressButton('Back');
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Leave and lose what you entered?')).toBeOnTheScreen();
+});
+
 it('assigns an ONT to a subscriber who has none', async () => {
   const { newOnt } = await openSwapTask([]);
   await pressButton('Assign an ONT');

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DraftLoader } from '@/components/forms/DraftLoader';
 import { runQueueAction } from '@/components/queue/runQueueAction';
+import { LeaveHandler } from '@/components/taskDetail/LeaveHandler';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useOntSwapForm, type OntSwapFormOptions } from '@/hooks/swap/useOntSwapForm';
 import { useStepBack } from '@/hooks/swap/useStepBack';
@@ -15,7 +16,8 @@ import { joinNoteBodies } from '@/services/queue/definitions/noteInput';
 import { canResend } from '@/services/queue/queueRules';
 import type { RecordView } from '@/services/queue/recordViews';
 import type { Task } from '@/types/api';
-import { isReplacementRefused } from '@/utils/swap/swapSteps';
+import { isEmptySwapDraft, isReplacementRefused } from '@/utils/swap/swapSteps';
+import { isFinalTask } from '@/utils/taskDetail/taskAccess';
 import { ConfirmSwapStep } from './ConfirmSwapStep';
 import { CurrentOntStep } from './CurrentOntStep';
 import { ReplacementStep } from './ReplacementStep';
@@ -42,7 +44,14 @@ function SwapSteps({ onClose, ...options }: SwapStepsProps): ReactElement {
     void runQueueAction(() => queue.enqueueProcess({ kind: 'task_note', recordId: task.id, payload }));
   }
 
-  if (form.step === 'current') return <CurrentOntStep task={task} form={form} onClose={onClose} />;
+  if (form.step === 'current') {
+    return (
+      <>
+        <CurrentOntStep task={task} form={form} onClose={onClose} />
+        <LeaveHandler hasUnstoredInput={formDraft.hasStorageFailed && !isEmptySwapDraft(form.draft)} />
+      </>
+    );
+  }
   if (form.step === 'confirm' && form.replacement) {
     return (
       <ConfirmSwapStep
@@ -91,7 +100,7 @@ export function OntSwapFlow({ view, editedSequenceNumber, onClose }: OntSwapFlow
   const outcome = listSwapOutcomes(view).find(({ id, status }) => id === swapId || status !== 'done');
   if (outcome && !isEditing) return <SwapOutcomeStep task={task} swap={outcome} onClose={onClose} />;
 
-  const isClosed = task.status === 'completed' || task.cancelledAt !== null;
+  const isClosed = isFinalTask(task);
   if (isClosed || (blockingChange && !isEditing)) {
     const cause = isClosed ? 'closed' : 'blocked';
     return (

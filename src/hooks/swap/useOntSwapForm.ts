@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAvailabilityRules } from '@/hooks/devices/useAvailabilityRules';
 import { useAccount, useProfile } from '@/hooks/useAccount';
 import { useDraftForm } from '@/hooks/useDraftForm';
@@ -11,7 +10,13 @@ import type { Task } from '@/types/api';
 import type { DeviceSelection, OntSwapDraft } from '@/types/drafts';
 import type { UnsentChange } from '@/types/queue';
 import { getUnavailableReason, type AvailabilityRules } from '@/utils/devices/deviceAvailability';
-import { isOldOntCurrent, isReplacementRefused, type SwapInputStep } from '@/utils/swap/swapSteps';
+import { buildFormErrors, findLengthError } from '@/utils/forms/formErrors';
+import {
+  isEmptySwapDraft,
+  isOldOntCurrent,
+  isReplacementRefused,
+  type SwapInputStep,
+} from '@/utils/swap/swapSteps';
 
 export interface OntSwapFormOptions {
   task: Task;
@@ -54,18 +59,14 @@ export function useOntSwapForm({
   formDraft,
   runAction,
 }: OntSwapFormOptions): OntSwapForm {
-  const { t } = useTranslation();
   const { noteLength } = useProfile().tenant.limits;
   const { queue } = useAccount();
   const { generateId } = useServices();
   const rules = useAvailabilityRules(task.id, { isOntRequired: true });
   const form = useDraftForm<OntSwapDraft>({
     initialValues: formDraft.initialDraft ?? buildInitialDraft(editedProcess),
-    validateValues: ({ note }) =>
-      note.trim().length > noteLength
-        ? { note: { type: 'maxLength', message: t('swap.confirm.noteTooLong', { limit: noteLength }) } }
-        : {},
-    storeValues: formDraft.storeDraft,
+    validateValues: ({ note }) => buildFormErrors<OntSwapDraft>({ note: findLengthError(note, noteLength) }),
+    storeValues: (values) => formDraft.storeDraft(isEmptySwapDraft(values) && !editedProcess ? null : values),
   });
   const draft = form.values;
   const [requestedStep, goToStep] = useState<SwapInputStep>(

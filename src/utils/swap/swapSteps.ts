@@ -16,6 +16,11 @@ export function listCurrentOnts(task: Task): Device[] {
   return task.subscriberDevices.filter((device) => device.kind === 'ONT');
 }
 
+/** The old ONT alone is not input: the first step selects it from the subscriber's devices. */
+export function isEmptySwapDraft({ newDevice, note }: OntSwapDraft): boolean {
+  return newDevice === null && note === '';
+}
+
 /** False if the server would refuse the draft's old ONT, because the subscriber's ONTs are different. */
 export function isOldOntCurrent({ oldDevice }: OntSwapDraft, task: Task): boolean {
   const currentOnts = listCurrentOnts(task);
