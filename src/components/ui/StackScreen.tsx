@@ -2,7 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { SPACING } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/useBottomInset';
@@ -12,6 +12,9 @@ import { IconButton } from './IconButton';
 import { Screen } from './Screen';
 import { SplitRow } from './SplitRow';
 import { Text } from './Text';
+
+/** Above it, a long word of a full-size title no longer fits the line of a narrow screen. */
+const MAX_FULL_TITLE_FONT_SCALE = 1.5;
 
 interface StackScreenProps {
   title: string;
@@ -38,6 +41,8 @@ export function StackScreen({
   const styles = useStyles();
   const bottomInset = useBottomInset();
   const isNarrowScreen = useIsNarrowScreen();
+  const { fontScale } = useWindowDimensions();
+  const isTitleCompact = isNarrowScreen && (Boolean(trailing) || fontScale > MAX_FULL_TITLE_FONT_SCALE);
   const [footerHeight, setFooterHeight] = useState(0);
   const footerLayout = footer ? { footerHeight, bottomPadding: SPACING.page } : {};
 
@@ -50,13 +55,7 @@ export function StackScreen({
           onPress={onBack}
         />
         <SplitRow trailing={trailing}>
-          <Text
-            variant="title"
-            role="heading"
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.5}
-            style={isNarrowScreen && trailing ? styles.narrowTitle : null}
-          >
+          <Text variant="title" role="heading" numberOfLines={2} style={isTitleCompact && styles.narrowTitle}>
             {title}
           </Text>
           {subtitle ? (

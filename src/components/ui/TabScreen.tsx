@@ -25,7 +25,7 @@ export function TabScreen({ title, kicker, trailing, children }: TabScreenProps)
               {kicker}
             </Text>
           ) : null}
-          <Text variant="tabTitle" role="heading" maxFontSizeMultiplier={1.5}>
+          <Text variant="tabTitle" role="heading" numberOfLines={1} adjustsFontSizeToFit>
             {title}
           </Text>
         </SplitRow>
