@@ -5,6 +5,9 @@ import { Toaster } from 'sonner-native';
 import { DURATIONS_MS, SPACING } from '@/constants/theme';
 import { useTabBarClearance } from '@/hooks/useTabBarClearance';
 
+/** A footer's buttons are as tall as the tab bar, and may have a caption above them. */
+const FOOTER_CAPTION_HEIGHT = 24;
+
 const ANIMATION = {
   enter: FadeInDown.duration(DURATIONS_MS.transition),
   exit: FadeOut.duration(DURATIONS_MS.transition),
@@ -13,8 +16,7 @@ const ANIMATION = {
 /** Mount once, after the navigator, inside the gesture, safe area, keyboard and theme providers. */
 export function ToastHost(): ReactElement {
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-  // A one-row footer is as tall as the tab bar, so one offset clears both.
-  const offset = useTabBarClearance() + keyboardHeight;
+  const offset = useTabBarClearance() + FOOTER_CAPTION_HEIGHT + keyboardHeight;
   return (
     <Toaster
       position="bottom-center"
