@@ -46,8 +46,9 @@ export function formatDate(date: string, formatName: Exclude<FormatName, 'time' 
   return formatInstant(`${date}T12:00:00Z`, 'UTC', formatName);
 }
 
+/** Joins the time to AM or PM with a no-break space, whichever space the platform's ICU uses. */
 export function formatTime(instant: string, timeZone: string): string {
-  return formatInstant(instant, timeZone, 'time');
+  return formatInstant(instant, timeZone, 'time').replace(/\s/g, '\u00a0');
 }
 
 /** Formats as "Today", "Tomorrow", "Yesterday", "Fri" within a week, else "Jan 6" or "Jan 6, 2026". */

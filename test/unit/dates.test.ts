@@ -11,7 +11,7 @@ import {
 
 const CHICAGO = 'America/Chicago';
 
-/** Some ICU versions put a narrow no-break space before AM and PM. */
+/** Formatted times have a no-break space before AM and PM. */
 function normalizeSpaces(text) {
   return text.replace(/\s/g, ' ');
 }
