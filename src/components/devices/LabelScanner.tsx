@@ -122,8 +122,8 @@ export function LabelScanner({ target, onTypeSerial, onClose }: LabelScannerProp
         <View style={styles.aimFrame} />
       </View>
       <ScreenScrollView>
-        <LabelResultList results={results} target={target} />
         {skippedCode && <Banner tone="info" icon={Info} message={t(`devices.label.${skippedCode}`)} />}
+        <LabelResultList results={results} target={target} />
       </ScreenScrollView>
     </StackScreen>
   );
