@@ -75,6 +75,21 @@ describe('one action is one process', () => {
 
     expect(await app.findDraft('task-1', 'note')).toBeNull();
   });
+
+  it('deletes the drafts of the other forms that held the input', async () => {
+    await app.account.database.write('drafts', (sql) =>
+      saveDraft(sql, { recordId: 'task-1', formName: 'escalation' }, { reason: null, note: 'typed' }),
+    );
+
+    await app.enqueueProcess(
+      'task_note',
+      'task-1',
+      { id: 'note-1', body: 'typed' },
+      { otherFormNames: ['escalation'] },
+    );
+
+    expect(await app.findDraft('task-1', 'escalation')).toBeNull();
+  });
 });
 
 describe('a record view', () => {

@@ -91,19 +91,12 @@ export function useLeftoverInput(task: Task): LeftoverInput {
     return database.write('drafts', (sql) => deleteTaskDrafts(sql, recordId));
   }
 
-  async function sendToOffice(): Promise<EnqueueResult> {
+  function sendToOffice(): Promise<EnqueueResult> {
     const payload = {
       ...buildUnsentWorkPayload(inputLines.join('\n'), limits.noteLength, generateId),
       ticketId,
     };
-    const result = await queue.enqueueProcess({
-      kind: 'task_escalation',
-      recordId,
-      payload,
-      formName: 'task',
-    });
-    if (result !== 'blocked') await clearInput();
-    return result;
+    return queue.enqueueProcess({ kind: 'task_escalation', recordId, payload, otherFormNames: FORM_NAMES });
   }
 
   return { inputLines, sendToOffice, clearInput };

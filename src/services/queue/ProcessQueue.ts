@@ -18,6 +18,8 @@ export interface NewProcess<Kind extends ProcessKind, Name extends FormName = Fo
   /** The form that held the input. Its draft becomes `remainingDraft`, or is deleted, in the same transaction. */
   formName?: Name;
   remainingDraft?: FormDrafts[Name] | null;
+  /** Further forms of the record that held the input. Their drafts are deleted in the same transaction. */
+  otherFormNames?: readonly FormName[];
 }
 
 /** `duplicate`: the record already shows the change. `blocked`: it has a failed or unconfirmed change. */
@@ -39,7 +41,7 @@ export class ProcessQueue {
     process: NewProcess<Kind, Name>,
   ): Promise<EnqueueResult> {
     const { profile, generateId } = this.dependencies;
-    const { kind, recordId, payload, formName, remainingDraft = null } = process;
+    const { kind, recordId, payload, formName, remainingDraft = null, otherFormNames = [] } = process;
     const definition = getDefinition(kind);
     const { recordType, payloadVersion } = definition;
     const createdAt = new Date().toISOString();
@@ -63,6 +65,7 @@ export class ProcessQueue {
         createdAt,
       });
       if (formName) await saveDraft(sql, { recordId, formName }, remainingDraft);
+      for (const name of otherFormNames) await saveDraft(sql, { recordId, formName: name }, null);
       return 'enqueued';
     });
   }
