@@ -44,6 +44,9 @@ export interface ProcessDefinition<
   describeInput(payload: Payload, record: Records[Type] | undefined): ProcessDescription;
   /** Returns the payload for a retry after `problem`. */
   rebasePayload?(payload: Payload, problem: Problem): Payload;
-  /** Merges the input of a discarded process into its form's draft. Input already in the draft is newer. */
-  restoreDraft?(sql: Sql, recordId: string, payload: Payload): Promise<void>;
+  /**
+   * Merges the input of a discarded process into its form's draft. An unsent edit of the process, which is stored
+   * under `sequenceNumber`, replaces `payload`. Input already in the draft is newer than both.
+   */
+  restoreDraft?(sql: Sql, recordId: string, payload: Payload, sequenceNumber: number): Promise<void>;
 }

@@ -41,8 +41,9 @@ export async function discardChange(sql: Sql, change: UnsentChange): Promise<voi
   const dependents = listDependents(await listUnsentChanges(sql), change);
   // Newest first, because `restoreDraft` treats the input already in a draft as newer.
   for (const discarded of [change, ...dependents].reverse()) {
-    await findDefinition(discarded)?.restoreDraft?.(sql, discarded.recordId, discarded.payload);
-    await deleteUnsentChange(sql, discarded.sequenceNumber);
+    const { recordId, payload, sequenceNumber } = discarded;
+    await findDefinition(discarded)?.restoreDraft?.(sql, recordId, payload, sequenceNumber);
+    await deleteUnsentChange(sql, sequenceNumber);
   }
   await deleteEditDrafts(sql, change.sequenceNumber);
 }

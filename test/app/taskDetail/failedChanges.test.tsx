@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getRow, listRows, updateRow } from '../../support/factories';
 import {
   chooseOption,
@@ -49,6 +49,41 @@ it('replaces a failed escalation with its edited reason and keeps its note', asy
     { subject: "Can't finish: no access" },
   ]);
   expect(await listNoteBodies({ ticketId: ticket.id })).toEqual(['Gate is locked.']);
+});
+
+describe('Discard after an edit that was not sent', () => {
+  async function discardChange() {
+    await pressButton('Discard');
+    await screen.findByText('Discard this change?');
+    fireEvent.press(screen.getAllByRole('button', { name: 'Discard' }).at(-1));
+  }
+
+  it("returns the edited completion to the task's form", async () => {
+    const { app } = await renderTaskDetail();
+    await typeText('Note', 'Link is up.');
+    await refuseAndEdit(app, 'Complete');
+    await screen.findByDisplayValue('Link is up.');
+    await typeText('Note', 'Link is up at 940 Mbps.');
+    await pressButton('Cancel');
+
+    await discardChange();
+
+    expect(await screen.findByLabelText('Note')).toHaveDisplayValue('Link is up at 940 Mbps.');
+  });
+
+  it('returns the edited note to its sheet', async () => {
+    const { app } = await renderTaskDetail();
+    await pressButton('Add note');
+    await typeText('Your note', 'Gate is locked.');
+    await refuseAndEdit(app, 'Save note');
+    await typeText('Your note', 'Side gate is locked.');
+    await pressButton('Close');
+
+    await discardChange();
+
+    await pressButton('Add note');
+    expect(await screen.findByLabelText('Your note')).toHaveDisplayValue('Side gate is locked.');
+  });
 });
 
 describe('a field update that conflicts', () => {

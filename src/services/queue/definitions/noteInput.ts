@@ -22,8 +22,14 @@ export function buildNote(
   return { ...parent, ...input, authorId: user.id, authorName: user.name, createdAt };
 }
 
-export async function restoreNoteDraft(sql: Sql, recordId: string, { body }: NoteInput): Promise<void> {
+export async function restoreNoteDraft(
+  sql: Sql,
+  recordId: string,
+  payload: NoteInput,
+  editedSequenceNumber: number,
+): Promise<void> {
   const key = { recordId, formName: 'note' } as const;
+  const { body } = (await findDraft(sql, { ...key, editedSequenceNumber })) ?? payload;
   const draft = await findDraft(sql, key);
   await saveDraft(sql, key, { body: joinNoteBodies(body, draft?.body) });
 }

@@ -53,13 +53,17 @@ export const ontSwap: ProcessDefinition<OntSwapPayload, 'task', Task> = {
       ...describeNote(note?.body),
     ],
   }),
-  async restoreDraft(sql, recordId, { oldDevice, newDevice, note }) {
+  async restoreDraft(sql, recordId, payload, editedSequenceNumber) {
     const key = { recordId, formName: 'ontSwap' } as const;
+    const { oldDevice, newDevice, note } = (await findDraft(sql, { ...key, editedSequenceNumber })) ?? {
+      ...payload,
+      note: payload.note?.body,
+    };
     const draft = await findDraft(sql, key);
     await saveDraft(sql, key, {
       oldDevice,
       newDevice: draft?.newDevice ?? newDevice,
-      note: joinNoteBodies(note?.body, draft?.note),
+      note: joinNoteBodies(note, draft?.note),
     });
   },
 };

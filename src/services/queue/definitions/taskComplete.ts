@@ -50,8 +50,8 @@ function defineCompletion(
       inputLines: describeTaskFormInput({ ...payload, note: payload.note?.body }, task),
     }),
     rebasePayload: rebaseFieldChanges,
-    restoreDraft: (sql, recordId, payload) =>
-      restoreTaskFormDraft(sql, recordId, { ...payload, note: payload.note?.body }),
+    restoreDraft: (sql, recordId, payload, sequenceNumber) =>
+      restoreTaskFormDraft(sql, recordId, { ...payload, note: payload.note?.body }, sequenceNumber),
   };
 }
 

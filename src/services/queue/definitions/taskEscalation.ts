@@ -35,12 +35,16 @@ export const taskEscalation: ProcessDefinition<Schemas['EscalateTaskRequest'], '
       ...notes.flatMap((note) => describeNote(note.body)),
     ],
   }),
-  async restoreDraft(sql, recordId, { reason, notes }) {
+  async restoreDraft(sql, recordId, payload, editedSequenceNumber) {
     const key = { recordId, formName: 'escalation' } as const;
+    const { reason, note } = (await findDraft(sql, { ...key, editedSequenceNumber })) ?? {
+      reason: payload.reason,
+      note: joinNoteBodies(...payload.notes.map(({ body }) => body)),
+    };
     const draft = await findDraft(sql, key);
     await saveDraft(sql, key, {
       reason: draft?.reason ?? (reason === 'unsent_work' ? 'other' : reason),
-      note: joinNoteBodies(...notes.map((note) => note.body), draft?.note),
+      note: joinNoteBodies(note, draft?.note),
     });
   },
 };

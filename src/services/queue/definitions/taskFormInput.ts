@@ -35,8 +35,14 @@ export function describeTaskFormInput(
   return [...fieldLines, ...deviceLines, ...describeNote(note)];
 }
 
-export async function restoreTaskFormDraft(sql: Sql, recordId: string, input: TaskFormInput): Promise<void> {
+export async function restoreTaskFormDraft(
+  sql: Sql,
+  recordId: string,
+  payload: TaskFormInput,
+  editedSequenceNumber: number,
+): Promise<void> {
   const key = { recordId, formName: 'task' } as const;
+  const input = (await findDraft(sql, { ...key, editedSequenceNumber })) ?? payload;
   const draft = await findDraft(sql, key);
   await saveDraft(sql, key, {
     fields: { ...input.fields, ...draft?.fields },
