@@ -1,5 +1,6 @@
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.js';
+import { definePreparedQuery } from '../../database/prepared-query.js';
 import { CURRENT_TIME } from '../../database/schema/columns.js';
 import { sessions, tenants, userGroups, users } from '../../database/schema/index.js';
 
@@ -12,8 +13,8 @@ export interface Actor {
   tenant: typeof tenants.$inferSelect;
 }
 
-export async function findActor(database: Executor, tokenHash: string): Promise<Actor | undefined> {
-  const [actor] = await database
+const prepareActorQuery = definePreparedQuery((database) =>
+  database
     .select({
       session: { tokenHash: sessions.tokenHash, expiresAt: sessions.expiresAt },
       user: {
@@ -29,8 +30,17 @@ export async function findActor(database: Executor, tokenHash: string): Promise<
     .innerJoin(users, and(eq(users.tenantId, sessions.tenantId), eq(users.id, sessions.userId)))
     .innerJoin(tenants, eq(tenants.id, sessions.tenantId))
     .where(
-      and(eq(sessions.tokenHash, tokenHash), gt(sessions.expiresAt, CURRENT_TIME), eq(users.isActive, true)),
-    );
+      and(
+        eq(sessions.tokenHash, sql.placeholder('tokenHash')),
+        gt(sessions.expiresAt, CURRENT_TIME),
+        eq(users.isActive, true),
+      ),
+    )
+    .prepare('find_actor'),
+);
+
+export async function findActor(database: Executor, tokenHash: string): Promise<Actor | undefined> {
+  const [actor] = await prepareActorQuery(database).execute({ tokenHash });
   return actor;
 }
 

@@ -1,5 +1,6 @@
-import { and, eq, gte, inArray, isNull, lt, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gte, inArray, isNull, lt, or, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.js';
+import { definePreparedQuery } from '../../database/prepared-query.js';
 import {
   devices,
   notes,
@@ -23,7 +24,7 @@ export interface TaskWindow {
   includesOverdue: boolean;
 }
 
-function matchTask(tenantId: string, id: string): SQL | undefined {
+function matchTask(tenantId: string | Placeholder, id: string | Placeholder): SQL | undefined {
   return and(eq(tasks.tenantId, tenantId), eq(tasks.id, id));
 }
 
@@ -37,8 +38,8 @@ function matchWindow({ assigneeId, start, end, includesOverdue }: TaskWindow): S
   );
 }
 
-async function selectTasks(database: Executor, condition: SQL | undefined): Promise<Task[]> {
-  const rows = await database.query.tasks.findMany({
+function selectTasks(database: Executor, condition: SQL | undefined) {
+  return database.query.tasks.findMany({
     where: condition,
     orderBy: [tasks.dueAt, tasks.id],
     with: {
@@ -52,7 +53,10 @@ async function selectTasks(database: Executor, condition: SQL | undefined): Prom
       tickets: { orderBy: tickets.createdAt },
     },
   });
-  return rows.map((row) => ({
+}
+
+function convertTaskRow(row: Awaited<ReturnType<typeof selectTasks>>[number]): Task {
+  return {
     ...row,
     assigneeName: row.assignee.name,
     orderNumber: row.order?.number ?? null,
@@ -61,25 +65,41 @@ async function selectTasks(database: Executor, condition: SQL | undefined): Prom
     assignedDevices: row.taskDevices.map(({ device }) => device),
     subscriberDevices: row.subscriber.devices,
     notes: row.notes.map(convertNoteRow),
-  }));
+  };
 }
 
+const TASK_KEY_CONDITION = matchTask(sql.placeholder('tenantId'), sql.placeholder('id'));
+
+const prepareTaskQuery = definePreparedQuery((database) =>
+  selectTasks(database, TASK_KEY_CONDITION).prepare('find_task'),
+);
+
+const prepareTaskLock = definePreparedQuery((database) =>
+  database
+    .select({ id: tasks.id })
+    .from(tasks)
+    .where(TASK_KEY_CONDITION)
+    .for('no key update')
+    .prepare('lock_task'),
+);
+
 export async function findTask(database: Executor, tenantId: string, id: string): Promise<Task | undefined> {
-  const [task] = await selectTasks(database, matchTask(tenantId, id));
-  return task;
+  const [row] = await prepareTaskQuery(database).execute({ tenantId, id });
+  return row && convertTaskRow(row);
 }
 
 /** Lists the tasks in `window` and those in `extraTaskIds`, by due time. */
-export function listTasks(
+export async function listTasks(
   database: Executor,
   tenantId: string,
   window: TaskWindow,
   extraTaskIds: string[],
 ): Promise<Task[]> {
-  return selectTasks(
+  const rows = await selectTasks(
     database,
     and(eq(tasks.tenantId, tenantId), or(matchWindow(window), inArray(tasks.id, extraTaskIds))),
   );
+  return rows.map(convertTaskRow);
 }
 
 export async function listTaskSummaries(
@@ -114,7 +134,7 @@ export async function findTaskStatus(
 
 /** Locks the task until the transaction ends, then reads it. */
 export async function lockTask(database: Executor, tenantId: string, id: string): Promise<Task | undefined> {
-  await database.select({ id: tasks.id }).from(tasks).where(matchTask(tenantId, id)).for('no key update');
+  await prepareTaskLock(database).execute({ tenantId, id });
   return findTask(database, tenantId, id);
 }
 
