@@ -1,28 +1,11 @@
-import { execFile } from 'node:child_process';
-import { fileURLToPath } from 'node:url';
 import { expect, it, onTestFinished } from 'vitest';
+import { runAdmin } from './support/admin-cli.js';
 import { createTemporaryDatabase } from './support/databases.js';
 import { createTenant, createUser } from './support/factories.js';
 import { writeTemporaryFile } from './support/imports.js';
 import { anonymousClient, context, createClient } from './support/test-server.js';
 
-const SERVER_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
-const SAMPLES_DIRECTORY = fileURLToPath(new URL('../../docs/samples', import.meta.url));
-
 const tenant = await createTenant();
-
-/** Runs `npm run admin` from the samples directory. `commandLine` is split at spaces. */
-function runAdmin(commandLine, { input = '', databaseUrl = context.settings.DATABASE_URL } = {}) {
-  return new Promise((resolve) => {
-    const child = execFile(
-      'npm',
-      ['run', '--silent', '--prefix', SERVER_DIRECTORY, 'admin', '--', ...commandLine.split(' ')],
-      { cwd: SAMPLES_DIRECTORY, env: { ...process.env, DATABASE_URL: databaseUrl } },
-      (error, stdout, stderr) => resolve({ exitCode: error?.code ?? 0, stdout, stderr }),
-    );
-    child.stdin.end(input);
-  });
-}
 
 function logIn(email, password) {
   return anonymousClient.post('/auth/login').send({ email, password });

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { createOrder, createSubscriber } from '../support/factories.js';
+import { createUploader } from '../support/attachments.js';
+import { buildNote, createOrder, createSubscriber, createTask } from '../support/factories.js';
+import { buildPdf } from '../support/media-files.js';
 import { createProviderClient } from '../support/provider-client.js';
 
 const INSTANT = '2027-01-11T16:00:00Z';
@@ -69,4 +71,18 @@ export async function upsertProviderTasks({ tenant, technician }) {
 export async function updateProviderMessaging({ tenant }) {
   const { token } = await createProviderClient(tenant);
   return { token, body: { messagingEnabled: true, messagingSenderNumber: '+12025550100' } };
+}
+
+export async function listProviderChanges({ tenant, technician, client }) {
+  const task = await createTask(technician, { status: 'open' });
+  await client.post(`/tasks/${task.id}/start`).expect(200);
+  await client.post(`/tasks/${task.id}/complete`, { note: buildNote() }).expect(200);
+  const { token } = await createProviderClient(tenant);
+  return { token };
+}
+
+export async function getProviderAttachmentContent(sampleUser) {
+  const { id } = await createUploader(sampleUser).uploadFile(buildPdf());
+  const { token } = await createProviderClient(sampleUser.tenant);
+  return { token, params: { id } };
 }

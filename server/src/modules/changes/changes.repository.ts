@@ -1,6 +1,6 @@
 import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.js';
-import { changes, users } from '../../database/schema/index.js';
+import { changes, subscribers, users } from '../../database/schema/index.js';
 import type { WriteScope } from '../../http/write-route.js';
 
 type NewChange = Pick<
@@ -64,4 +64,16 @@ export async function listChanges(
     .orderBy(changes.feedIndex)
     .limit(limit);
   return rows.map(({ change, user }) => ({ ...change, user }));
+}
+
+export async function findAccountNo(
+  database: Executor,
+  tenantId: string,
+  subscriberId: string,
+): Promise<string | undefined> {
+  const [subscriber] = await database
+    .select({ accountNo: subscribers.accountNo })
+    .from(subscribers)
+    .where(and(eq(subscribers.tenantId, tenantId), eq(subscribers.id, subscriberId)));
+  return subscriber?.accountNo;
 }

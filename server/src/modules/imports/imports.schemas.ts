@@ -19,7 +19,8 @@ const keySchema = buildTextSchema(LIMITS.searchLength)
 const labelSchema = buildTextSchema(200).trim().min(1);
 const instantInputSchema = z.iso
   .datetime({ offset: true })
-  .overwrite((text) => new Date(text).toJSON() ?? text);
+  .overwrite((text) => new Date(text).toJSON() ?? text)
+  .refine((text) => text >= '1900' && text < '9999', 'Expected a year from 1900 to 9998');
 
 const macAddressSchema = z
   .string()

@@ -1,6 +1,11 @@
 import { z } from 'zod';
-import { defineProviderRoute } from '../../http/provider-route.js';
+import { authenticateProvider, defineProviderRoute } from '../../http/provider-route.js';
 import type { Route } from '../../http/route.js';
+import { idParamsSchema, parseInput } from '../../http/schemas.js';
+import { rangeHeadersSchema } from '../attachments/attachments.schemas.js';
+import { sendAttachmentContent } from '../attachments/downloads.js';
+import { changePageSchema, changeQuerySchema } from '../changes/changes.schemas.js';
+import { getChangePage } from '../changes/changes.service.js';
 import { groupRecordSchema, upsertGroup } from '../groups/groups.service.js';
 import type { ImportScope, UpsertResult } from '../imports/batch-upsert.js';
 import { upsertDevices } from '../imports/device-upsert.service.js';
@@ -94,4 +99,33 @@ export const providerRoutes: Route[] = [
       return { ...tenant, ...body };
     },
   ),
+  defineProviderRoute(
+    {
+      operationId: 'listProviderChanges',
+      summary: 'Read the field work that followed a cursor, oldest first.',
+      method: 'get',
+      path: '/provider/changes',
+      query: changeQuerySchema,
+      response: changePageSchema,
+    },
+    (scope, { query }) => getChangePage(scope, query),
+  ),
+  {
+    declaration: {
+      operationId: 'getProviderAttachmentContent',
+      summary: 'Download an attachment that the change feed reported.',
+      method: 'get',
+      path: '/provider/attachments/{id}/content',
+      params: idParamsSchema,
+      headers: rangeHeadersSchema,
+      rawResponseType: '*/*',
+      response: z.unknown(),
+    },
+    security: 'apiKey',
+    async handleRequest(request, response, context) {
+      const tenant = await authenticateProvider(context.database, request);
+      const { id } = parseInput(idParamsSchema, request.params, 'path');
+      await sendAttachmentContent(context, { tenantId: tenant.id, id }, request, response);
+    },
+  },
 ];
