@@ -1,4 +1,6 @@
 import { checkPrerequisites } from './prerequisites';
 import { runInServerDirectory } from './runInServerDirectory';
 
-void checkPrerequisites().then(() => runInServerDirectory('npm test'));
+const [scriptName = 'test'] = process.argv.slice(2);
+
+void checkPrerequisites().then(() => runInServerDirectory(`npm run ${scriptName}`));

@@ -19,7 +19,12 @@ export interface ServerContext {
 
 export function createServerContext(settings: Settings): ServerContext {
   const logger = createLogger(settings.LOG_LEVEL);
-  const database = connectDatabase(settings.DATABASE_URL, logger);
+  const database = connectDatabase(settings.DATABASE_URL, logger, {
+    max: settings.DATABASE_POOL_SIZE,
+    statement_timeout: settings.STATEMENT_TIMEOUT_MS,
+    // Releases the locks of an instance that vanished without closing its connections.
+    idle_in_transaction_session_timeout: 3 * settings.STATEMENT_TIMEOUT_MS,
+  });
   return {
     settings,
     logger,

@@ -1,17 +1,54 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { readFileSync } from 'node:fs';
+import { createServer as createHttpServer, type RequestListener, type Server } from 'node:http';
+import { createServer as createHttpsServer } from 'node:https';
 import type { AddressInfo } from 'node:net';
-import { promisify } from 'node:util';
 import type { RequestHandler } from 'express';
 import type { ServerContext } from './context.js';
 import { createApp } from './http/app.js';
+import { createMetrics } from './http/metrics.js';
 import { attachRealtimeServer } from './integrations/realtime/realtime-server.js';
 import { startJobRunner } from './jobs/job-runner.js';
+import type { Settings } from './settings.js';
+
+const SHUTDOWN_TIMEOUT_MS = 20_000;
+const IDLE_CLOSE_INTERVAL_MS = 100;
+
+const SERVER_TIMEOUTS = {
+  headersTimeout: 20_000,
+  /** The time to receive one request, which may be an upload chunk on a slow link. */
+  requestTimeout: 300_000,
+  /** Longer than a proxy's, so that the proxy never reuses a connection that is being closed. */
+  keepAliveTimeout: 75_000,
+};
 
 export interface RunningServer {
   port: number;
-  /** Stops accepting connections, waits for open requests, and closes the database pool. */
+  metricsPort: number | undefined;
+  /** Stops accepting connections, waits for open requests and jobs, and closes the database pool. */
   close(): Promise<void>;
+}
+
+function createApiServer({ TLS_CERTIFICATE_FILE, TLS_KEY_FILE }: Settings, app: RequestListener): Server {
+  if (!TLS_CERTIFICATE_FILE || !TLS_KEY_FILE) return createHttpServer(SERVER_TIMEOUTS, app);
+  return createHttpsServer(
+    { ...SERVER_TIMEOUTS, cert: readFileSync(TLS_CERTIFICATE_FILE), key: readFileSync(TLS_KEY_FILE) },
+    app,
+  );
+}
+
+async function listenOnPort(server: Server, port: number, host: string): Promise<number> {
+  await once(server.listen(port, host), 'listening');
+  return (server.address() as AddressInfo).port;
+}
+
+async function closeServer(server: Server): Promise<void> {
+  // `close` ends only the connections that are idle at that moment.
+  const idleTimer = setInterval(() => server.closeIdleConnections(), IDLE_CLOSE_INTERVAL_MS);
+  const deadlineTimer = setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+  await once(server.close(), 'close');
+  clearInterval(idleTimer);
+  clearTimeout(deadlineTimer);
 }
 
 /** Listens on `HOST` and `PORT`. `middleware` runs before every route. */
@@ -19,20 +56,32 @@ export async function startServer(
   context: ServerContext,
   middleware: RequestHandler[] = [],
 ): Promise<RunningServer> {
-  const server = createServer(createApp(context, middleware));
-  const realtimeServer = await attachRealtimeServer(server, context);
+  const { settings, database, logger } = context;
+  const metrics = settings.METRICS_PORT === undefined ? undefined : createMetrics(database.$client);
+  const apiServer = createApiServer(
+    settings,
+    createApp(context, metrics ? [metrics.middleware, ...middleware] : middleware),
+  );
+  const metricsServer = metrics && createHttpServer(metrics.app);
+  const realtimeServer = await attachRealtimeServer(apiServer, context);
   const jobRunner = await startJobRunner(context);
-  server.listen(context.settings.PORT, context.settings.HOST);
-  await once(server, 'listening');
-  const { port } = server.address() as AddressInfo;
-  context.logger.info({ host: context.settings.HOST, port }, 'Server is listening');
+
+  const port = await listenOnPort(apiServer, settings.PORT, settings.HOST);
+  const metricsPort =
+    metricsServer && (await listenOnPort(metricsServer, settings.METRICS_PORT ?? 0, settings.METRICS_HOST));
+  logger.info({ host: settings.HOST, port, metricsPort }, 'Server is listening');
 
   return {
     port,
+    metricsPort,
     async close() {
-      await realtimeServer.close();
-      await Promise.all([promisify(server.close.bind(server))(), jobRunner.stop()]);
-      await context.database.$client.end();
+      await Promise.all([
+        closeServer(apiServer),
+        metricsServer && closeServer(metricsServer),
+        realtimeServer.close(),
+        jobRunner.stop(),
+      ]);
+      await database.$client.end();
     },
   };
 }

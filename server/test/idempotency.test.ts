@@ -110,7 +110,7 @@ describe('a write', () => {
 
     const response = await send();
 
-    expect([failedResponse.body.code, response.status]).toEqual(['internal_error', 200]);
+    expect([failedResponse.body.code, response.status]).toEqual(['service_unavailable', 200]);
   });
 });
 

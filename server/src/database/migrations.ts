@@ -1,10 +1,17 @@
 import { fileURLToPath } from 'node:url';
+import { sql } from 'drizzle-orm';
+import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { Logger as WorkerLogger, runMigrations as migrateJobTables } from 'graphile-worker';
 import pg from 'pg';
+import type { Executor } from './connection.js';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
+
+const LATEST_MIGRATION_TIME = readMigrationFiles({ migrationsFolder: MIGRATIONS_DIRECTORY }).at(
+  -1,
+)?.folderMillis;
 
 /** Applies the pending migrations. An advisory lock serializes instances that start together. */
 export async function migrateDatabase(databaseUrl: string): Promise<void> {
@@ -20,4 +27,16 @@ export async function migrateDatabase(databaseUrl: string): Promise<void> {
   } finally {
     await client.end();
   }
+}
+
+/** A newer schema also counts, so that instances of the previous release stay ready during an upgrade. */
+export async function isDatabaseMigrated(database: Executor): Promise<boolean> {
+  const {
+    rows: [table],
+  } = await database.execute(sql`select to_regclass('drizzle.__drizzle_migrations') as name`);
+  if (!table?.name) return false;
+  const { rowCount } = await database.execute(
+    sql`select from drizzle.__drizzle_migrations where created_at >= ${LATEST_MIGRATION_TIME}`,
+  );
+  return Boolean(rowCount);
 }

@@ -8,13 +8,18 @@ import { pinoHttp } from 'pino-http';
 import type { ServerContext } from '../context.js';
 import { JSON_BODY_LIMIT_BYTES } from '../limits.js';
 import { routes } from '../routes.js';
+import { createApiReferenceRouter } from './api-reference.js';
 import { handleError, handleUnknownRoute } from './error-handler.js';
 
 /** Logs no header and no query string: they hold tokens and subscriber data. */
 function createRequestLogger(logger: Logger): RequestHandler {
   return pinoHttp({
     logger,
-    genReqId: () => randomUUID(),
+    genReqId(_request, response) {
+      const requestId = randomUUID();
+      response.setHeader('X-Request-Id', requestId);
+      return requestId;
+    },
     serializers: {
       req: ({ id, method, url }: SerializedRequest) => ({ id, method, path: url.split('?')[0] }),
       res: ({ statusCode }: SerializedResponse) => ({ statusCode }),
@@ -54,6 +59,7 @@ export function createApp(context: ServerContext, middleware: RequestHandler[] =
     );
   }
 
+  app.use('/docs', createApiReferenceRouter());
   app.use(handleUnknownRoute, handleError);
   return app;
 }

@@ -1,5 +1,6 @@
 import type { NextFunction, Request, Response } from 'express';
 import { z } from 'zod';
+import { isTransientDatabaseError } from '../database/errors.js';
 import { buildProblem, ProblemError, type Problem } from './problems.js';
 
 /** The errors that Express and its body parser raise for an unreadable request. */
@@ -23,6 +24,8 @@ function convertToProblem(error: unknown, request: Request): Problem {
   if (requestError) return buildProblem('malformed_request', 'The path or the JSON body cannot be decoded.');
 
   request.log.error({ error }, 'Request failed');
+  if (isTransientDatabaseError(error))
+    return buildProblem('service_unavailable', 'The database is busy or restarting; retry the request.');
   return buildProblem('internal_error', 'The server could not handle the request.');
 }
 

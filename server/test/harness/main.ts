@@ -6,9 +6,12 @@ import { migrateDatabase } from '../../src/database/migrations.js';
 import { startServer } from '../../src/server.js';
 import { readSettings } from '../../src/settings.js';
 import { createTemporaryDatabase } from '../support/databases.js';
+import { createMediaDirectory } from '../support/media-directory.js';
 import { createTestDataRouter } from './test-data-router.js';
 
 const temporaryDatabase = await createTemporaryDatabase();
+const mediaDirectory = createMediaDirectory();
+process.once('exit', mediaDirectory.remove);
 process.once('disconnect', () => temporaryDatabase.drop().finally(() => process.exit()));
 // Ctrl-C also reaches the test runner, whose exit closes the channel.
 process.on('SIGINT', () => undefined);
@@ -17,6 +20,7 @@ await migrateDatabase(temporaryDatabase.url);
 const context = createServerContext(
   readSettings({
     DATABASE_URL: temporaryDatabase.url,
+    MEDIA_DIRECTORY: mediaDirectory.path,
     PORT: '0',
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',
   }),

@@ -1,3 +1,7 @@
 export function getHealth() {
   return {};
 }
+
+export function getReadiness() {
+  return {};
+}

@@ -6,12 +6,15 @@ import { createSession } from '../../src/modules/accounts/accounts.service.js';
 import { startServer } from '../../src/server.js';
 import { readSettings } from '../../src/settings.js';
 import { createTemporaryDatabase } from './databases.js';
+import { createMediaDirectory } from './media-directory.js';
 
 // Vitest evaluates this module once per test file, so each file has its own server and database.
 const temporaryDatabase = await createTemporaryDatabase(inject('templateDatabaseName'));
+const mediaDirectory = createMediaDirectory();
 export const context = createServerContext(
   readSettings({
     DATABASE_URL: temporaryDatabase.url,
+    MEDIA_DIRECTORY: mediaDirectory.path,
     PORT: '0',
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',
   }),
@@ -25,6 +28,7 @@ export const anonymousClient = supertest(serverUrl);
 afterAll(async () => {
   await server.close();
   await temporaryDatabase.drop();
+  mediaDirectory.remove();
 });
 
 /** Returns a client with a session of `user`. Each write gets a new `Idempotency-Key` unless `key` is given. */
