@@ -1,5 +1,7 @@
+import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
 import { describe, expect, it, vi } from 'vitest';
+import { changes } from '../src/database/schema/index.js';
 import { ProblemError } from '../src/http/problems.js';
 import { getAttachment } from '../src/modules/attachments/attachments.repository.js';
 import { createUploader, DOCUMENT, PHOTO, VIDEO } from './support/attachments.js';
@@ -13,7 +15,9 @@ const WEBP = await buildNoiseImage().webp().toBuffer();
 const PDF = buildPdf();
 const HTML = Buffer.from('<!doctype html><script>alert(1)</script>');
 const SVG = Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="8" height="8"/>');
-const OVERSIZED_IMAGE = await sharp({ create: { width: 8001, height: 8000, channels: 3, background: 'white' } })
+const OVERSIZED_IMAGE = await sharp({
+  create: { width: 8001, height: 8000, channels: 3, background: 'white' },
+})
   .jpeg({ quality: 1 })
   .toBuffer();
 
@@ -47,7 +51,13 @@ it.each([
   ['a truncated WebP', 'file_damaged', /truncated/, PHOTO, truncateFile(WEBP)],
   ['a truncated PDF', 'file_damaged', /truncated/, DOCUMENT, truncateFile(PDF)],
   ['a video truncated before its index', 'file_damaged', /truncated/, VIDEO, truncateFile(buildVideo())],
-  ['a video truncated after its index', 'file_damaged', /truncated/, VIDEO, truncateFile(buildVideo({ isIndexFirst: true }))],
+  [
+    'a video truncated after its index',
+    'file_damaged',
+    /truncated/,
+    VIDEO,
+    truncateFile(buildVideo({ isIndexFirst: true })),
+  ],
   ['a video of 181 seconds', 'video_too_long', /181 seconds.*180/, VIDEO, buildVideo({ seconds: 181 })],
   ['an image over the pixel limit', 'file_too_large', /8001 x 8000/, PHOTO, OVERSIZED_IMAGE],
 ])('refuses %s with %s', async (_description, code, detailPattern, values, bytes) => {
@@ -56,7 +66,10 @@ it.each([
   const { body } = await uploader.confirmUpload(attachment);
 
   expect(body).toMatchObject({ code, detail: expect.stringMatching(detailPattern) });
-  expect(await uploader.readAttachment(attachment)).toMatchObject({ uploadState: 'failed', failureCode: code });
+  expect(await uploader.readAttachment(attachment)).toMatchObject({
+    uploadState: 'failed',
+    failureCode: code,
+  });
 });
 
 describe('after 400 of 1,000 bytes', () => {
@@ -71,7 +84,11 @@ describe('after 400 of 1,000 bytes', () => {
 
     const { body } = await uploader.confirmUpload(attachment);
 
-    expect(body).toMatchObject({ status: 409, code: 'upload_incomplete', detail: expect.stringContaining('400 of 1000') });
+    expect(body).toMatchObject({
+      status: 409,
+      code: 'upload_incomplete',
+      detail: expect.stringContaining('400 of 1000'),
+    });
     expect((await uploader.readAttachment(attachment)).uploadState).toBe('failed');
   });
 
@@ -106,13 +123,28 @@ it.each([
   expect(responses.map((response) => response.status)).toEqual([status, status, status]);
 });
 
+it('records one change for an attachment that is confirmed twice', async () => {
+  const attachment = await uploader.uploadFile(PDF);
+
+  await uploader.confirmUpload(attachment).expect(200);
+
+  expect(
+    await context.database.select().from(changes).where(eq(changes.recordId, attachment.id)),
+  ).toMatchObject([{ type: 'attachment_uploaded', taskId: attachment.parentId, userId: technician.id }]);
+});
+
 it('leaves the attachment pending if its bytes cannot be made durable', async () => {
   const attachment = await uploader.sendFile(PDF);
   const { flushFile } = Object.getPrototypeOf(context.fileStorage);
-  const { fileKey } = await getAttachment(context.database, { tenantId: technician.tenantId, id: attachment.id });
+  const { fileKey } = await getAttachment(context.database, {
+    tenantId: technician.tenantId,
+    id: attachment.id,
+  });
   // Thumbnail jobs of other tests flush their files meanwhile.
   vi.spyOn(context.fileStorage, 'flushFile').mockImplementation((key) =>
-    key === fileKey ? Promise.reject(new ProblemError('storage_full', '')) : flushFile.call(context.fileStorage, key),
+    key === fileKey
+      ? Promise.reject(new ProblemError('storage_full', ''))
+      : flushFile.call(context.fileStorage, key),
   );
 
   const response = await uploader.confirmUpload(attachment);

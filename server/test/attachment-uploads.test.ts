@@ -36,7 +36,10 @@ async function endPatch(request, bytes) {
 }
 
 function waitForOffset(attachment, minOffset) {
-  return vi.waitFor(async () => expect(await uploader.getOffset(attachment)).toBeGreaterThanOrEqual(minOffset), 30_000);
+  return vi.waitFor(
+    async () => expect(await uploader.getOffset(attachment)).toBeGreaterThanOrEqual(minOffset),
+    30_000,
+  );
 }
 
 /** Sends the rest of `file` from the server's offset, as the app does. */
@@ -63,8 +66,13 @@ async function fillDisk({ id }) {
 
 async function runExpiryJobs() {
   const selection = sql`from graphile_worker.jobs where task_identifier = 'expire_upload'`;
-  await database.execute(sql`select graphile_worker.reschedule_jobs(array(select id ${selection}), run_at => now())`);
-  await vi.waitFor(async () => expect((await database.execute(sql`select id ${selection}`)).rows).toEqual([]), 30_000);
+  await database.execute(
+    sql`select graphile_worker.reschedule_jobs(array(select id ${selection}), run_at => now())`,
+  );
+  await vi.waitFor(
+    async () => expect((await database.execute(sql`select id ${selection}`)).rows).toEqual([]),
+    30_000,
+  );
 }
 
 it('answers each chunk with the new offset', async () => {
@@ -116,9 +124,12 @@ it('resumes past a stalled connection to another instance, and refuses its late 
 it('stores each byte once when several requests race from one offset', async () => {
   const attachment = await uploader.createAttachment({ sizeBytes: LARGE_FILE.length });
 
-  await Promise.all(Array.from({ length: 4 }, () => uploader.sendBytes(attachment, LARGE_FILE)));
+  const responses = await Promise.all(
+    Array.from({ length: 4 }, () => uploader.sendBytes(attachment, LARGE_FILE)),
+  );
   await resumeUpload(attachment, LARGE_FILE);
 
+  expect([204, 409]).toEqual(expect.arrayContaining(responses.map(({ status }) => status)));
   expect(await hasContent(attachment, LARGE_FILE)).toBe(true);
 });
 
@@ -155,7 +166,10 @@ it('lets no other user upload or confirm', async () => {
   const attachment = await uploader.createAttachment();
   const colleague = createUploader({ technician, client: await createClient(await createUser(tenant)) });
 
-  const responses = [await colleague.sendBytes(attachment, SMALL_FILE), await colleague.confirmUpload(attachment)];
+  const responses = [
+    await colleague.sendBytes(attachment, SMALL_FILE),
+    await colleague.confirmUpload(attachment),
+  ];
 
   expect(responses.map(({ status }) => status)).toEqual([403, 403]);
 });

@@ -76,7 +76,10 @@ it.each(SIZE_LIMITS)('accepts a $kind at its size limit', async (values) => {
 it.each(SIZE_LIMITS)('refuses a $kind one byte over its size limit, and names the limit', async (values) => {
   const { body } = await postAttachment({ ...values, sizeBytes: values.sizeBytes + 1 });
 
-  expect(body).toMatchObject({ code: 'file_too_large', detail: expect.stringContaining(`${values.sizeBytes}`) });
+  expect(body).toMatchObject({
+    code: 'file_too_large',
+    detail: expect.stringContaining(`${values.sizeBytes}`),
+  });
 });
 
 it('refuses an empty file', async () => {

@@ -3,6 +3,7 @@ import { buildPage, decodeCursor, type Page } from '../../http/pagination.js';
 import { NotFoundError, ProblemError } from '../../http/problems.js';
 import type { UserScope } from '../../http/route.js';
 import type { WriteScope } from '../../http/write-route.js';
+import { LIMITS } from '../../limits.js';
 import { findTaskStatus } from '../tasks/tasks.repository.js';
 import { hasTicket } from '../tickets/tickets.repository.js';
 import { enqueueUploadExpiry } from './attachments.jobs.js';
@@ -14,7 +15,6 @@ import {
 } from './attachments.repository.js';
 import type { Attachment, AttachmentParent, CreateAttachmentRequest } from './attachments.schemas.js';
 import { assertTypeAllowed } from './file-inspection.js';
-import { RULES_BY_KIND } from './file-rules.js';
 
 async function assertParentExists(
   { database, actor }: UserScope,
@@ -26,7 +26,7 @@ async function assertParentExists(
 }
 
 function assertSizeAllowed({ kind, sizeBytes }: CreateAttachmentRequest): void {
-  const { maxBytes } = RULES_BY_KIND[kind];
+  const maxBytes = LIMITS[`${kind}Bytes`];
   if (sizeBytes === 0) throw new ProblemError('file_empty', 'sizeBytes is 0; expected at least 1.');
   if (sizeBytes > maxBytes) {
     throw new ProblemError(

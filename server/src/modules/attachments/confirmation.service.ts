@@ -1,5 +1,6 @@
 import type { Executor } from '../../database/connection.js';
 import type { FileStorage } from '../../integrations/storage/file-storage.js';
+import { insertChange } from '../changes/changes.repository.js';
 import { enqueueThumbnail } from './attachments.jobs.js';
 import {
   updateAttachment,
@@ -15,11 +16,20 @@ async function acceptFile(
   fileStorage: FileStorage,
   attachment: AttachmentRow,
 ): Promise<void> {
-  const { tenantId, id, fileKey } = attachment;
+  const { tenantId, id, fileKey, taskId, ticketId } = attachment;
   const properties = await inspectFile(fileStorage, attachment);
   // The phone deletes its copy when it sees `uploaded`.
   await fileStorage.flushFile(fileKey);
   await updateAttachment(database, attachment, { ...properties, uploadState: 'uploaded' });
+  await insertChange(database, {
+    tenantId,
+    type: 'attachment_uploaded',
+    recordId: id,
+    taskId,
+    ticketId,
+    userId: attachment.uploaderId,
+    occurredAt: attachment.createdAt,
+  });
   if (IMAGE_TYPES.includes(properties.mime)) await enqueueThumbnail(database, { tenantId, id });
 }
 

@@ -7,7 +7,7 @@ import type { FileStorage } from '../../integrations/storage/file-storage.js';
 import { LIMITS } from '../../limits.js';
 import type { AttachmentRow } from './attachments.repository.js';
 import type { Attachment } from './attachments.schemas.js';
-import { IMAGE_TYPES, MAX_PIXEL_COUNT, RULES_BY_KIND } from './file-rules.js';
+import { IMAGE_TYPES, MAX_PIXEL_COUNT, MIME_TYPES_BY_KIND } from './file-rules.js';
 import { renderThumbnail } from './thumbnails.js';
 
 const SIGNATURE_BYTES = 4100;
@@ -30,7 +30,7 @@ export class FileRefusedError extends ProblemError {
 }
 
 export function assertTypeAllowed(kind: Attachment['kind'], mime: string): void {
-  const { mimeTypes } = RULES_BY_KIND[kind];
+  const mimeTypes = MIME_TYPES_BY_KIND[kind];
   if (mimeTypes.includes(mime)) return;
   throw new FileRefusedError(
     'file_type_unsupported',

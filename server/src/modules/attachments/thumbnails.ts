@@ -11,24 +11,30 @@ import {
 import { MAX_PIXEL_COUNT } from './file-rules.js';
 
 const MAX_THUMBNAIL_BYTES = 40_000;
-const MAX_EDGE_PIXELS = 384;
-const JPEG_QUALITIES = [75, 55, 35, 15];
+/** In order of preference. Even noise fits the last. */
+const THUMBNAIL_FORMATS = [
+  { edgePixels: 384, quality: 75 },
+  { edgePixels: 320, quality: 55 },
+  { edgePixels: 160, quality: 55 },
+];
 
 export function getThumbnailKey({ fileKey }: AttachmentRow): string {
   return `${fileKey}.thumbnail`;
 }
 
-/** Returns an upright JPEG without metadata, at the best quality that fits `MAX_THUMBNAIL_BYTES`. */
+/** Returns an upright JPEG without metadata, in the best format that fits `MAX_THUMBNAIL_BYTES`. */
 export async function renderThumbnail(image: Buffer): Promise<Buffer> {
   // The default, 'warning', also refuses the harmless marker errors that some phone cameras write.
-  const resizedImage = sharp(image, { limitInputPixels: MAX_PIXEL_COUNT, autoOrient: true, failOn: 'error' })
-    .resize(MAX_EDGE_PIXELS, MAX_EDGE_PIXELS, { fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: 'white' });
-  for (const quality of JPEG_QUALITIES) {
-    const thumbnail = await resizedImage.clone().jpeg({ quality }).toBuffer();
+  const options = { limitInputPixels: MAX_PIXEL_COUNT, autoOrient: true, failOn: 'error' } as const;
+  for (const { edgePixels, quality } of THUMBNAIL_FORMATS) {
+    const thumbnail = await sharp(image, options)
+      .resize(edgePixels, edgePixels, { fit: 'inside', withoutEnlargement: true })
+      .flatten({ background: 'white' })
+      .jpeg({ quality })
+      .toBuffer();
     if (thumbnail.length <= MAX_THUMBNAIL_BYTES) return thumbnail;
   }
-  throw new Error(`The thumbnail exceeds ${MAX_THUMBNAIL_BYTES} bytes at every JPEG quality.`);
+  throw new Error(`The thumbnail exceeds ${MAX_THUMBNAIL_BYTES} bytes in every format.`);
 }
 
 export async function createThumbnail(

@@ -40,7 +40,8 @@ export class UploadStore extends DataStore {
 
   override async write(stream: Readable, _id: string, startOffset: number): Promise<number> {
     let offset = startOffset;
-    for await (const block of readBlocks(stream)) {
+    // Destroying the stream on an error would make tus report an abort in place of that error.
+    for await (const block of readBlocks(stream.iterator({ destroyOnReturn: false }))) {
       await this.appendBlock(block, offset);
       offset += block.length;
     }
