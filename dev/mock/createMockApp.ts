@@ -1,9 +1,11 @@
 import cors from 'cors';
 import express, { type Express } from 'express';
-import { JSON_BODY_LIMIT_BYTES } from '../../server/src/limits';
+import { JSON_BODY_LIMIT_BYTES, LIMITS } from '../../server/src/limits';
 import { createFaultMiddleware } from '../faults/createFaultMiddleware';
 import { handleError, handleUnknownRoute } from './http/problems';
 import { accountRoutes, seedTenants } from './resources/accounts';
+import { attachmentRoutes } from './resources/attachmentRoutes';
+import { seedAttachments } from './resources/attachments';
 import { deviceRoutes, seedDevices } from './resources/devices';
 import { healthRoutes } from './resources/health';
 import { idempotencyKeyRoutes } from './resources/idempotencyKeys';
@@ -16,11 +18,20 @@ import { seedSubscribers } from './resources/subscribers';
 import { syncRoutes } from './resources/sync';
 import { taskReadRoutes } from './resources/tasks';
 import { taskWriteRoutes } from './resources/taskWrites';
+import { seedTexts, textRoutes } from './resources/texts';
 import { seedTickets } from './resources/tickets';
 import type { ServerState } from './scopes';
 
 /** In dependency order. */
-const RESOURCE_SEEDERS = [seedSubscribers, seedDevices, seedOrders, seedTasks, seedTickets];
+const RESOURCE_SEEDERS = [
+  seedSubscribers,
+  seedDevices,
+  seedOrders,
+  seedTasks,
+  seedTickets,
+  seedAttachments,
+  seedTexts,
+];
 
 const ROUTES = [
   ...healthRoutes,
@@ -31,6 +42,8 @@ const ROUTES = [
   ...taskReadRoutes,
   ...taskWriteRoutes,
   ...noteRoutes,
+  ...textRoutes,
+  ...attachmentRoutes,
   ...deviceRoutes,
   ...idempotencyKeyRoutes,
 ];
@@ -47,11 +60,16 @@ function loadSeed(): ServerState {
 export function createMockApp(): Express {
   const state = loadSeed();
   const app = express().set('etag', false);
-  app.use(cors(), createFaultMiddleware(), express.json({ limit: JSON_BODY_LIMIT_BYTES, type: () => true }));
+  app.use(
+    cors({ exposedHeaders: '*' }),
+    createFaultMiddleware(),
+    express.raw({ limit: LIMITS.videoBytes, type: 'application/offset+octet-stream' }),
+    express.json({ limit: JSON_BODY_LIMIT_BYTES, type: () => true }),
+  );
   for (const { method, path, successStatus, handleRequest } of ROUTES) {
     app[method](path.replaceAll(/\{(\w+)\}/g, ':$1'), (request, response) => {
-      const result = handleRequest(request, state);
-      response.status(successStatus).json(result);
+      const result = handleRequest(request, state, response);
+      if (!response.writableEnded) response.status(successStatus).json(result);
     });
   }
   return app.use(handleUnknownRoute, handleError);

@@ -5,7 +5,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { addDaysToDate, getDateInZone } from '@/utils/dates';
 import type { SeedScope } from './scopes';
 
-const SEED_DIRECTORY = path.resolve(__dirname, '../seed');
+export const SEED_DIRECTORY = path.resolve(__dirname, '../seed');
 
 /** A time in the tenant's zone, `day` days from today. */
 function isRelativeTime(value: unknown): value is { day: number; time: string } {

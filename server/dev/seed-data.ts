@@ -5,7 +5,7 @@ import type { WriteScope } from '../src/http/write-route.js';
 import type { ImportScope, UpsertResult } from '../src/modules/imports/batch-upsert.js';
 import { getUserByEmail } from '../src/modules/users/users.service.js';
 
-const SEED_DIRECTORY = new URL('../../dev/seed/', import.meta.url);
+export const SEED_DIRECTORY = new URL('../../dev/seed/', import.meta.url);
 
 /** A time in the tenant's zone, `day` days from today. */
 const relativeTimeSchema = z.strictObject({ day: z.int(), time: z.iso.time() });

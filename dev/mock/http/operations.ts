@@ -19,7 +19,7 @@ export interface OperationInput<Id extends OperationId> {
 }
 
 export interface Operation<Id extends OperationId> {
-  method: 'get' | 'post' | 'patch' | 'put';
+  method: 'get' | 'head' | 'post' | 'patch' | 'put';
   /** In OpenAPI syntax: `/tasks/{id}`. */
   path: string;
   successStatus: number;
@@ -30,7 +30,7 @@ export interface Operation<Id extends OperationId> {
 interface OperationDeclaration {
   operationId: string;
   parameters?: { name: string; required: boolean; schema: object }[];
-  requestBody?: { content: { 'application/json': { schema: object } } };
+  requestBody?: { content: Record<string, { schema: object }> };
   responses: object;
 }
 
@@ -68,14 +68,14 @@ function createInputParser<Id extends OperationId>({
     required: parameters.filter(({ required }) => required).map(({ name }) => name),
   };
   const bodySchema = {
-    ...requestBody?.content['application/json'].schema,
+    ...requestBody?.content['application/json']?.schema,
     components: openApiDocument.components,
   };
 
   return ({ headers, query, params, body = {} }) => ({
     params: { ...params } as OperationInput<Id>['params'],
     query: parseValue(parameterValidator, parameterSchema, { ...headers, ...query, ...params }),
-    body: parseValue(bodyValidator, bodySchema, body),
+    body: parseValue(bodyValidator, bodySchema, Buffer.isBuffer(body) ? {} : body),
   });
 }
 

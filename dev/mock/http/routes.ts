@@ -1,4 +1,4 @@
-import type { Request } from 'express';
+import type { Request, Response } from 'express';
 import type { ServerState, UserScope } from '../scopes';
 import {
   getOperation,
@@ -10,8 +10,8 @@ import {
 import { ProblemError } from './problems';
 
 export interface Route extends Omit<Operation<OperationId>, 'parseInput'> {
-  /** Returns the response body. It is synchronous, so requests cannot interleave. */
-  handleRequest(request: Request, state: ServerState): unknown;
+  /** Returns the JSON body, or sends `response` itself. It is synchronous, so requests cannot interleave. */
+  handleRequest(request: Request, state: ServerState, response: Response): unknown;
 }
 
 export function getBearerToken(request: Request): string {
@@ -47,5 +47,21 @@ export function defineUserRoute<Id extends OperationId>(
     ...operation,
     handleRequest: (request, state) =>
       handle(authenticateRequest(request, state), parseInput(request), { request, state, successStatus }),
+  };
+}
+
+/** Defines a route for a signed-in user that reads or writes bytes, and sends its own response. */
+export function defineFileRoute(
+  operationId: OperationId,
+  handle: (scope: UserScope, id: string, request: Request, response: Response) => void,
+): Route {
+  const { parseInput, ...operation } = getOperation(operationId);
+  return {
+    ...operation,
+    handleRequest(request, state, response) {
+      const scope = authenticateRequest(request, state);
+      parseInput(request);
+      handle(scope, String(request.params.id), request, response.status(operation.successStatus));
+    },
   };
 }
