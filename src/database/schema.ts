@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import type { Device, Problem } from '@/types/api';
+import type { AttachmentKind, AttachmentParent, UploadErrorCode } from '@/types/attachments';
 import type { FormName } from '@/types/drafts';
 import type { RecordType } from '@/types/records';
 
@@ -41,6 +42,25 @@ export const unconfirmedChanges = sqliteTable('unconfirmed_changes', {
   sequenceNumber: integer().primaryKey(),
   ...processColumns,
 });
+
+/** An `uploaded` row caches the server's list. Any other row is a file that this phone still has to send. */
+export const attachments = sqliteTable(
+  'attachments',
+  {
+    id: text().primaryKey(),
+    parentType: text().$type<AttachmentParent['type']>().notNull(),
+    parentId: text().notNull(),
+    kind: text().$type<AttachmentKind>().notNull(),
+    mime: text().notNull(),
+    sizeBytes: integer().notNull(),
+    fileName: text().notNull(),
+    createdAt: text().notNull(),
+    state: text({ enum: ['pending', 'failed', 'uploaded'] }).notNull(),
+    sentBytes: integer().notNull().default(0),
+    errorCode: text().$type<UploadErrorCode>(),
+  },
+  (table) => [index('attachments_parent_index').on(table.parentId)],
+);
 
 export const formDrafts = sqliteTable(
   'form_drafts',

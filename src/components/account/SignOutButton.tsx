@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { showToast } from '@/components/ui/showToast';
+import { useUploads } from '@/hooks/attachments/useUploads';
 import { useUnsentChanges } from '@/hooks/queue/useUnsentChanges';
 import { useProfile } from '@/hooks/useAccount';
 import { useDraftKeys } from '@/hooks/useDraftKeys';
@@ -21,7 +22,9 @@ export function SignOutButton(): ReactElement {
   const { sessionManager } = useServices();
   const { user } = useProfile();
   const [isConfirming, setIsConfirming] = useState(false);
-  const work = describeUnsentWork(t, useUnsentChanges()?.length ?? 0, useDraftKeys().length);
+  const changeCount = useUnsentChanges()?.length ?? 0;
+  const uploadCount = useUploads().data?.length ?? 0;
+  const work = describeUnsentWork(t, changeCount + uploadCount, useDraftKeys().length);
 
   function signOut(): void {
     setIsConfirming(false);

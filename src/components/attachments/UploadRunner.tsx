@@ -1,5 +1,68 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '@/components/ui/showToast';
+import type { ToastCardProps } from '@/components/ui/ToastCard';
+import { useUnsentChanges } from '@/hooks/queue/useUnsentChanges';
+import { useAccount, useProfile } from '@/hooks/useAccount';
+import type { ImportResult } from '@/services/uploads/AttachmentImporter';
+import type { AttachmentParent, AttachmentView } from '@/types/attachments';
+import { describeRefusals, formatUploadTitle } from '@/utils/attachments/describeAttachment';
+import { openAttachments } from '@/utils/attachments/openAttachments';
 
-export function UploadRunner(): ReactElement | null {
+/** Recovers an interrupted capture, removes discarded files, and announces a failed upload on any screen. */
+export function UploadRunner(): null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { attachmentImporter, uploadWorker } = useAccount();
+  const { limits } = useProfile().tenant;
+  const changeCount = useUnsentChanges()?.length;
+
+  function buildOpenAction(parent: AttachmentParent): ToastCardProps['action'] {
+    return { label: t('queue.action.open'), onPress: () => openAttachments(navigation, parent) };
+  }
+
+  const announceRecovery = useEffectEvent((result: ImportResult | undefined) => {
+    if (!result) return;
+    const { parent, addedCount, refusals } = result;
+    const action = buildOpenAction(parent);
+    if (addedCount > 0)
+      showToast({ icon: CircleCheck, message: t('attachments.recovered', { count: addedCount }), action });
+    if (refusals.length > 0)
+      showToast({ icon: TriangleAlert, message: describeRefusals(refusals, limits), action });
+  });
+
+  const announceFailure = useEffectEvent((upload: AttachmentView) => {
+    void notificationAsync(NotificationFeedbackType.Error);
+    // These screens show the failure themselves.
+    const routeName = navigation.getState()?.routes.at(-1)?.name;
+    if (routeName === 'OfflineQueue' || routeName === 'TaskAttachments') return;
+    showToast({
+      icon: TriangleAlert,
+      message: t('attachments.failure.toast', { title: formatUploadTitle(upload) }),
+      action: { label: t('queue.action.open'), onPress: () => navigation.navigate('OfflineQueue') },
+    });
+  });
+
+  const announcePickFailure = useEffectEvent(() =>
+    showToast({ icon: TriangleAlert, message: t('attachments.pickFailed') }),
+  );
+
+  useEffect(() => {
+    attachmentImporter.recoverFiles().then(
+      (result) => announceRecovery(result),
+      () => announcePickFailure(),
+    );
+    return uploadWorker.failures.subscribe((upload) => announceFailure(upload));
+  }, [attachmentImporter, uploadWorker]);
+
+  useEffect(() => {
+    // A Discard changes `changeCount`. A file that cannot be deleted now is tried again at the next change.
+    attachmentImporter.removeUnreferencedFiles().catch(() => undefined);
+  }, [attachmentImporter, changeCount]);
+
   return null;
 }

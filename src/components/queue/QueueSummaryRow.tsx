@@ -5,18 +5,25 @@ import { useTranslation } from 'react-i18next';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { ListRow } from '@/components/ui/ListRow';
 import type { Tone } from '@/constants/theme';
+import { useUploads } from '@/hooks/attachments/useUploads';
 import { useUnsentChanges } from '@/hooks/queue/useUnsentChanges';
 import { i18n } from '@/locales/i18n';
 import { isBlocking } from '@/services/queue/queueRules';
+import type { AttachmentView } from '@/types/attachments';
 import type { UnsentChange } from '@/types/queue';
 import { joinDetails } from '@/utils/queue/joinDetails';
 
-function describeQueue(changes: UnsentChange[] | undefined): { subtitle: string; tone: Tone } {
-  if (!changes) return { subtitle: i18n.t('common.loading'), tone: 'neutral' };
-  if (changes.length === 0) return { subtitle: i18n.t('queue.empty.title'), tone: 'neutral' };
+function describeQueue(
+  changes: UnsentChange[] | undefined,
+  uploads: AttachmentView[] | undefined,
+): { subtitle: string; tone: Tone } {
+  if (!changes || !uploads) return { subtitle: i18n.t('common.loading'), tone: 'neutral' };
+  const unsentCount = changes.length + uploads.length;
+  if (unsentCount === 0) return { subtitle: i18n.t('queue.empty.title'), tone: 'neutral' };
 
-  const blockingCount = changes.filter(isBlocking).length;
-  const waitingCount = changes.length - blockingCount;
+  const blockingCount =
+    changes.filter(isBlocking).length + uploads.filter(({ state }) => state === 'failed').length;
+  const waitingCount = unsentCount - blockingCount;
   return {
     subtitle: joinDetails(
       blockingCount > 0 && i18n.t('queue.count.blocked', { count: blockingCount }),
@@ -30,7 +37,7 @@ function describeQueue(changes: UnsentChange[] | undefined): { subtitle: string;
 export function QueueSummaryRow(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { subtitle, tone } = describeQueue(useUnsentChanges());
+  const { subtitle, tone } = describeQueue(useUnsentChanges(), useUploads().data);
   return (
     <ListRow
       leading={<IconBadge icon={RefreshCw} tone={tone} />}

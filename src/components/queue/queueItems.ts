@@ -1,4 +1,5 @@
 import type { ChangeStatus, ChangeSummary } from '@/hooks/queue/changeSummaries';
+import type { AttachmentView } from '@/types/attachments';
 
 export type WaitingStatus = Exclude<ChangeStatus, 'failed' | 'unconfirmed'>;
 
@@ -24,10 +25,20 @@ export interface WaitingItem {
   isLast: boolean;
 }
 
+export interface UploadItem {
+  type: 'upload';
+  key: string;
+  upload: AttachmentView;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
 export type QueueItem =
-  | { type: 'header'; key: Section; processCount: number }
+  | { type: 'header'; key: Section | 'uploads'; processCount: number }
   | { type: 'failed'; key: string; summary: ChangeSummary }
-  | WaitingItem;
+  | { type: 'failedUpload'; key: string; upload: AttachmentView }
+  | WaitingItem
+  | UploadItem;
 
 function buildProcessItem(summary: ChangeSummary, index: number, section: ChangeSummary[]): QueueItem {
   const { status, change } = summary;
@@ -42,11 +53,29 @@ function buildProcessItem(summary: ChangeSummary, index: number, section: Change
   };
 }
 
+function buildUploadItems(uploads: AttachmentView[]): QueueItem[] {
+  if (uploads.length === 0) return [];
+  const failedItems = uploads
+    .filter(({ state }) => state === 'failed')
+    .map((upload): QueueItem => ({ type: 'failedUpload', key: upload.id, upload }));
+  const pendingItems = uploads
+    .filter(({ state }) => state === 'pending')
+    .map((upload, index, section): QueueItem => ({
+      type: 'upload',
+      key: upload.id,
+      upload,
+      isFirst: index === 0,
+      isLast: index === section.length - 1,
+    }));
+  return [{ type: 'header', key: 'uploads', processCount: uploads.length }, ...failedItems, ...pendingItems];
+}
+
 /** Flattens the queue into section headers and rows, each section in sequence. */
-export function buildQueueItems(summaries: ChangeSummary[]): QueueItem[] {
-  return SECTIONS.flatMap((key): QueueItem[] => {
+export function buildQueueItems(summaries: ChangeSummary[], uploads: AttachmentView[]): QueueItem[] {
+  const processItems = SECTIONS.flatMap((key): QueueItem[] => {
     const section = summaries.filter(({ status }) => SECTION_BY_STATUS[status] === key);
     if (section.length === 0) return [];
     return [{ type: 'header', key, processCount: section.length }, ...section.map(buildProcessItem)];
   });
+  return [...processItems, ...buildUploadItems(uploads)];
 }

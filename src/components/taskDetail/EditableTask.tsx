@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { TaskAttachmentsRow } from '@/components/attachments/TaskAttachmentsRow';
 import { StorageFailureBanner } from '@/components/forms/StorageFailureBanner';
 import { AddNoteButton } from '@/components/notes/AddNoteButton';
 import { runQueueAction } from '@/components/queue/runQueueAction';
@@ -142,6 +143,7 @@ export function EditableTask({
           <TaskActivity task={task} />
           {!editedChange && (
             <ListCard>
+              <TaskAttachmentsRow taskId={task.id} />
               <ListRow
                 leading={<IconBadge icon={Flag} />}
                 title={t('taskDetail.escalation.open')}

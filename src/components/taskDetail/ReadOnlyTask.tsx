@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { TaskAttachmentsRow } from '@/components/attachments/TaskAttachmentsRow';
 import { BlockingChangeBanner } from '@/components/queue/BlockingChangeBanner';
+import { ListCard } from '@/components/ui/ListCard';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import type { RecordView } from '@/services/queue/recordViews';
 import type { Task } from '@/types/api';
@@ -43,6 +45,9 @@ export function ReadOnlyTask({
         <TaskOverview task={task} />
         <ReadOnlyFields view={view} />
         <TaskActivity task={task} />
+        <ListCard>
+          <TaskAttachmentsRow taskId={task.id} />
+        </ListCard>
       </ScreenScrollView>
     </TaskFrame>
   );

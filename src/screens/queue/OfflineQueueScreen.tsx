@@ -13,6 +13,7 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { SPACING } from '@/constants/theme';
+import { useUploads } from '@/hooks/attachments/useUploads';
 import { useChangeSummaries } from '@/hooks/queue/useChangeSummaries';
 import { useLastSyncLabel } from '@/hooks/queue/useLastSyncLabel';
 import { useIsOffline } from '@/hooks/useAccount';
@@ -22,13 +23,22 @@ export function OfflineQueueScreen({ navigation }: RootScreenProps<'OfflineQueue
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const lastSyncLabel = useLastSyncLabel();
-  const { data: summaries = [], isPending, isError, refetch } = useChangeSummaries();
+  const summariesQuery = useChangeSummaries();
+  const uploadsQuery = useUploads();
+  const queries = [summariesQuery, uploadsQuery];
+  const summaries = summariesQuery.data ?? [];
   const unconfirmedCount = summaries.filter(({ status }) => status === 'unconfirmed').length;
   const hasBanner = isOffline || unconfirmedCount > 0;
 
   function renderEmptyState(): ReactElement {
-    if (isPending) return <SkeletonRows />;
-    if (isError) return <ErrorState message={t('queue.loadFailed')} onRetry={() => void refetch()} />;
+    if (queries.some((query) => query.isPending)) return <SkeletonRows />;
+    if (queries.some((query) => query.isError))
+      return (
+        <ErrorState
+          message={t('queue.loadFailed')}
+          onRetry={() => queries.forEach((query) => void query.refetch())}
+        />
+      );
     if (unconfirmedCount > 0)
       return (
         <EmptyState
@@ -50,7 +60,7 @@ export function OfflineQueueScreen({ navigation }: RootScreenProps<'OfflineQueue
   return (
     <StackScreen title={t('queue.title')} subtitle={lastSyncLabel} onBack={navigation.goBack}>
       <QueueList
-        items={buildQueueItems(summaries)}
+        items={buildQueueItems(summaries, uploadsQuery.data ?? [])}
         emptyState={renderEmptyState()}
         header={
           <View style={hasBanner && styles.banners}>

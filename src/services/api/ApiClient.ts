@@ -13,6 +13,19 @@ export interface RequestOptions {
   signal?: AbortSignal;
 }
 
+interface BytesRequest {
+  method: 'GET' | 'HEAD' | 'PATCH';
+  path: string;
+  headers?: Record<string, string>;
+  body?: Uint8Array<ArrayBuffer>;
+}
+
+interface BytesResponse {
+  status: number;
+  headers: Headers;
+  bytes: Uint8Array<ArrayBuffer>;
+}
+
 interface Credentials {
   getToken(): string;
   /** Called when the server answers 401 to a request that carried `token`. */
@@ -32,21 +45,16 @@ function isProblem(body: unknown): body is Problem {
 }
 
 /** Fetches the whole response, so that `signal` also covers a body that stalls. */
-async function fetchText(
-  request: Request,
-  signal: AbortSignal,
-): Promise<{ response: Response; text: string }> {
-  const body = (await request.text()) || undefined;
+async function fetchWhole<Body>(
+  url: string,
+  options: RequestInit,
+  readBody: (response: Response) => Promise<Body>,
+): Promise<{ response: Response; body: Body }> {
   try {
-    const response = await fetch(request.url, {
-      method: request.method,
-      headers: request.headers,
-      body,
-      signal,
-    });
-    return { response, text: await response.text() };
+    const response = await fetch(url, options);
+    return { response, body: await readBody(response) };
   } catch (cause) {
-    throw new ConnectivityError(`${request.method} request got no complete response.`, { cause });
+    throw new ConnectivityError(`${options.method} request got no complete response.`, { cause });
   }
 }
 
@@ -60,10 +68,42 @@ export class ApiClient {
     private readonly credentials?: Credentials,
   ) {}
 
-  async request<Data>(
-    call: ApiCall<Data>,
+  request<Data>(call: ApiCall<Data>, options?: RequestOptions): Promise<Data> {
+    return this.runAbortable(async (signal) => {
+      const client = createClient<paths>({
+        baseUrl: this.baseUrl,
+        fetch: (request) => this.fetchJson(request, signal),
+      });
+      return (await call(client)).data as Data;
+    }, options);
+  }
+
+  /** Sends or receives file bytes. A HEAD response has no problem document, so its status is returned as it is. */
+  requestBytes({ path, ...request }: BytesRequest, options?: RequestOptions): Promise<BytesResponse> {
+    return this.runAbortable(async (signal) => {
+      const headers = new Headers(request.headers);
+      const token = this.authorize(headers);
+      const { response, body } = await fetchWhole(
+        this.baseUrl + path,
+        { ...request, headers, signal },
+        (received) => received.arrayBuffer(),
+      );
+      if (!response.ok && request.method !== 'HEAD')
+        throw this.buildError(response, parseJson(new TextDecoder().decode(body)), token);
+      return { status: response.status, headers: response.headers, bytes: new Uint8Array(body) };
+    }, options);
+  }
+
+  /** Aborts the open requests and refuses new ones. */
+  close(): void {
+    this.isClosed = true;
+    for (const controller of this.openRequests) controller.abort();
+  }
+
+  private async runAbortable<Result>(
+    run: (signal: AbortSignal) => Promise<Result>,
     { timeoutMs = DEFAULT_TIMEOUT_MS, signal }: RequestOptions = {},
-  ): Promise<Data> {
+  ): Promise<Result> {
     if (this.isClosed || signal?.aborted)
       throw new ConnectivityError('The request was aborted before it was sent.');
 
@@ -74,11 +114,7 @@ export class ApiClient {
     signal?.addEventListener('abort', abortRequest);
     this.openRequests.add(controller);
     try {
-      const client = createClient<paths>({
-        baseUrl: this.baseUrl,
-        fetch: (request) => this.fetchJson(request, controller.signal),
-      });
-      return (await call(client)).data as Data;
+      return await run(controller.signal);
     } finally {
       clearTimeout(timer);
       signal?.removeEventListener('abort', abortRequest);
@@ -86,23 +122,27 @@ export class ApiClient {
     }
   }
 
-  /** Aborts the open requests and refuses new ones. */
-  close(): void {
-    this.isClosed = true;
-    for (const controller of this.openRequests) controller.abort();
+  private async fetchJson(request: Request, signal: AbortSignal): Promise<Response> {
+    const { url, method, headers } = request;
+    const token = this.authorize(headers);
+    const options = { method, headers, body: (await request.text()) || undefined, signal };
+    const { response, body: text } = await fetchWhole(url, options, (received) => received.text());
+    const body = parseJson(text);
+    if (!response.ok || body === undefined) throw this.buildError(response, body, token);
+    return new Response(text, { status: response.status });
   }
 
-  private async fetchJson(request: Request, signal: AbortSignal): Promise<Response> {
+  /** Adds the session token to `headers`, and returns it. */
+  private authorize(headers: Headers): string | undefined {
     const token = this.credentials?.getToken();
-    if (token) request.headers.set('Authorization', `Bearer ${token}`);
+    if (token) headers.set('Authorization', `Bearer ${token}`);
+    return token;
+  }
 
-    const { response, text } = await fetchText(request, signal);
-    const body = parseJson(text);
-    if (response.ok && body !== undefined) return new Response(text, { status: response.status });
+  private buildError(response: Response, body: unknown, token: string | undefined): Error {
     if (!isProblem(body))
-      throw new UnexpectedResponseError(`The ${response.status} response is not from the API.`);
-
+      return new UnexpectedResponseError(`The ${response.status} response is not from the API.`);
     if (token && body.code === 'unauthenticated') this.credentials?.onTokenRejected(token);
-    throw new ApiError(body);
+    return new ApiError(body);
   }
 }

@@ -50,7 +50,8 @@ async function storeSendResult(
 
   const inconclusiveCount = process.inconclusiveCount + (result.type === 'inconclusive' ? 1 : 0);
   const isConnectivityFailure = result.type === 'connectivity_failure' && !isInterrupted;
-  if (isConnectivityFailure || inconclusiveCount >= MAX_INCONCLUSIVE_COUNT) {
+  const isUnconfirmed = isConnectivityFailure || inconclusiveCount >= MAX_INCONCLUSIVE_COUNT;
+  if (isUnconfirmed && !findDefinition(process)?.staysPendingOffline) {
     const change: UnsentChange = { ...process, state: 'unconfirmed', errorClass: 'connectivity' };
     await saveUnsentChange(sql, change);
     return { type: 'unconfirmed', change };
@@ -181,7 +182,8 @@ export class QueueProcessor {
         storeSendResult(sql, process, result, send.isInterrupted),
       );
 
-      if (event?.type === 'unconfirmed') connection.isOffline.setValue(true);
+      const hasLostConnection = result.type === 'connectivity_failure' && !send.isInterrupted;
+      if (hasLostConnection || event?.type === 'unconfirmed') connection.isOffline.setValue(true);
       if (event) this.events.emit(event);
       return result.type === 'success' || result.type === 'rejection';
     });

@@ -12,6 +12,13 @@ export type SendResult =
   | { type: 'unauthenticated' }
   | { type: 'connectivity_failure' };
 
+/** True if sending the same request again would be refused again. */
+export function isRejection({ code, status }: Problem): boolean {
+  return (
+    code === 'write_failed' || code === 'storage_full' || (status < 500 && status !== 401 && status !== 429)
+  );
+}
+
 function classifyError(error: unknown): SendResult {
   if (error instanceof ConnectivityError) return { type: 'connectivity_failure' };
   if (error instanceof UnexpectedResponseError) return { type: 'inconclusive' };
@@ -19,8 +26,7 @@ function classifyError(error: unknown): SendResult {
 
   const { problem } = error;
   if (problem.status === 401) return { type: 'unauthenticated' };
-  const isRejection = problem.code === 'write_failed' || (problem.status < 500 && problem.status !== 429);
-  return isRejection ? { type: 'rejection', problem } : { type: 'inconclusive' };
+  return isRejection(problem) ? { type: 'rejection', problem } : { type: 'inconclusive' };
 }
 
 function isRecord(response: unknown): boolean {

@@ -3,18 +3,23 @@ import { listUnsentChanges } from '@/database/queueQueries';
 import { ApiClient } from '@/services/api/ApiClient';
 import { ConnectionMonitor } from '@/services/api/ConnectionMonitor';
 import { isUnreachableError } from '@/services/api/errors';
+import type { PlatformServices } from '@/services/platform/PlatformServices';
 import { ProcessQueue } from '@/services/queue/ProcessQueue';
 import { QueueProcessor } from '@/services/queue/QueueProcessor';
 import { findNextProcess } from '@/services/queue/queueRules';
 import { SendGuard } from '@/services/sync/SendGuard';
 import { Synchronizer } from '@/services/sync/Synchronizer';
+import { AttachmentDownloader } from '@/services/uploads/AttachmentDownloader';
+import { AttachmentImporter } from '@/services/uploads/AttachmentImporter';
+import { AttachmentPaths } from '@/services/uploads/AttachmentPaths';
+import { UploadWorker } from '@/services/uploads/UploadWorker';
 import type { Profile } from '@/types/api';
 import { Observable } from '@/utils/Observable';
 
 const RETRY_INTERVAL_MS = 10_000;
 const SYNC_INTERVAL_MS = 60_000;
 
-export interface AccountOptions {
+export interface AccountOptions extends Pick<PlatformServices, 'fileStorage' | 'mediaPicker'> {
   /** Identifies the server and the user in storage names. */
   storageKey: string;
   apiUrl: string;
@@ -35,11 +40,22 @@ export class Account {
   readonly queue: ProcessQueue;
   readonly processor: QueueProcessor;
   readonly synchronizer: Synchronizer;
+  readonly attachmentImporter: AttachmentImporter;
+  readonly attachmentDownloader: AttachmentDownloader;
+  readonly uploadWorker: UploadWorker;
   readonly hasRefreshFailed = new Observable(false);
   private timer: ReturnType<typeof setInterval> | undefined;
   private lastSyncTime = 0;
 
-  constructor({ storageKey, apiUrl, database, generateId, ...options }: AccountOptions) {
+  constructor({
+    storageKey,
+    apiUrl,
+    database,
+    generateId,
+    fileStorage,
+    mediaPicker,
+    ...options
+  }: AccountOptions) {
     const profile = new Observable(options.profile);
     const api = new ApiClient(apiUrl, options);
     const sendGuard = new SendGuard(database);
@@ -53,9 +69,25 @@ export class Account {
       database,
       profile,
       generateId,
-      onProcessReady: () => void this.sendChanges(),
+      onProcessReady: () => {
+        // On a slow link, a chunk in flight would make the health check time out.
+        void this.uploadWorker.pauseUploads();
+        void this.sendChanges();
+      },
     });
     this.synchronizer = new Synchronizer({ api, database, sendGuard, profile });
+
+    const files = { database, fileStorage, paths: new AttachmentPaths(storageKey) };
+    this.attachmentImporter = new AttachmentImporter({
+      ...files,
+      storageKey,
+      profile,
+      queue: this.queue,
+      mediaPicker,
+      generateId,
+    });
+    this.attachmentDownloader = new AttachmentDownloader({ ...files, api });
+    this.uploadWorker = new UploadWorker({ ...files, api });
 
     this.processor.events.subscribe(({ type }) => {
       // A rejection means that the phone's copy is out of date.
@@ -70,6 +102,8 @@ export class Account {
 
   handleNetworkChange(): void {
     this.connection.abortHealthCheck();
+    // The socket of an open chunk may be dead.
+    void this.uploadWorker.pauseUploads();
     void this.refreshRecords();
   }
 
@@ -91,6 +125,7 @@ export class Account {
     this.api.close();
     await Promise.allSettled([
       this.processor.drainQueue(),
+      this.uploadWorker.pauseUploads(),
       this.synchronizer.syncRecords(),
       this.synchronizer.syncStock(),
     ]);
@@ -103,11 +138,13 @@ export class Account {
   }
 
   /** After a storage failure the process is still queued, and the timer tries again. */
-  private drainQueue(): Promise<boolean> {
-    return this.processor.drainQueue().catch(() => {
+  private async drainQueue(): Promise<boolean> {
+    const isOnline = await this.processor.drainQueue().catch(() => {
       this.hasRefreshFailed.setValue(true);
       return false;
     });
+    if (isOnline) void this.uploadWorker.sendUploads();
+    return isOnline;
   }
 
   private async syncRecords(): Promise<void> {
@@ -127,5 +164,6 @@ export class Account {
     const changes = await this.database.read(listUnsentChanges).catch(() => []);
     if (findNextProcess(changes) || this.connection.isOffline.getValue()) await this.sendChanges();
     else if (Math.abs(Date.now() - this.lastSyncTime) >= SYNC_INTERVAL_MS) await this.refreshRecords();
+    else await this.uploadWorker.sendUploads();
   }
 }

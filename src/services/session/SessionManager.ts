@@ -1,10 +1,12 @@
 import { Mutex } from 'async-mutex';
+import { evictUploadedAttachments } from '@/database/attachmentQueries';
 import { LocalDatabase } from '@/database/LocalDatabase';
 import { evictRecords } from '@/database/recordQueries';
 import { clearStock } from '@/database/stockQueries';
 import { clearSyncState, findSyncState, saveSyncState } from '@/database/syncStateQueries';
 import { ApiClient } from '@/services/api/ApiClient';
 import type { PlatformServices } from '@/services/platform/PlatformServices';
+import { AttachmentPaths } from '@/services/uploads/AttachmentPaths';
 import type { Profile, Schemas } from '@/types/api';
 import { Observable } from '@/utils/Observable';
 import { Account } from './Account';
@@ -30,7 +32,7 @@ export type SessionState =
 
 type Dependencies = Pick<
   PlatformServices,
-  'apiUrl' | 'generateId' | 'openSqliteConnection' | 'secureStorage'
+  'apiUrl' | 'generateId' | 'openSqliteConnection' | 'secureStorage' | 'fileStorage' | 'mediaPicker'
 >;
 
 /** Owns the session token, and opens and closes the signed-in user's `Account`. */
@@ -88,7 +90,7 @@ export class SessionManager {
     });
   }
 
-  /** Removes the token and the cache. Unsent changes and drafts stay in this user's database. */
+  /** Removes the token and the cache. This user's unsent changes, drafts and unsent files stay. */
   signOut(): Promise<void> {
     return this.transitionMutex.runExclusive(() =>
       this.closeAccount({ status: 'signed_out' }, { clearsCache: true }),
@@ -108,7 +110,7 @@ export class SessionManager {
   }
 
   private async openAccount(credential: Credential, newProfile?: Profile): Promise<void> {
-    const { apiUrl, generateId, openSqliteConnection } = this.services;
+    const { apiUrl, generateId, openSqliteConnection, fileStorage, mediaPicker } = this.services;
     const storageKey = buildStorageKey(apiUrl, credential.userId);
     const database = await LocalDatabase.open(await openSqliteConnection(`${storageKey}.db`));
     if (newProfile) await database.write('records', (sql) => saveSyncState(sql, 'profile', newProfile));
@@ -127,6 +129,8 @@ export class SessionManager {
       database,
       profile,
       generateId,
+      fileStorage,
+      mediaPicker,
       getToken: () => {
         const state = this.state.getValue();
         return state.status === 'signed_in' && state.account === account
@@ -155,9 +159,11 @@ export class SessionManager {
       await clearCachedItems(account.storageKey);
       await account.database.write('records', async (sql) => {
         await evictRecords(sql, {});
+        await evictUploadedAttachments(sql);
         await clearStock(sql);
         await clearSyncState(sql);
       });
+      await this.services.fileStorage.deleteDirectory(new AttachmentPaths(account.storageKey).cacheDirectory);
     } finally {
       await account.database.close();
     }

@@ -6,6 +6,7 @@ import type { Account } from '@/services/session/Account';
 import { SessionManager } from '@/services/session/SessionManager';
 import type { FormName } from '@/types/drafts';
 import { createMemorySecureStorage } from '../../fakes/createMemorySecureStorage';
+import { FakeFileStorage } from '../../fakes/FakeFileStorage';
 import { MemoryDisk } from './MemoryDisk';
 import { NetworkModel } from './NetworkModel';
 import { ServerModel } from './ServerModel';
@@ -63,7 +64,13 @@ export class Simulation {
     await this.disk.startLaunch();
     const { apiUrl, generateId, secureStorage, disk } = this;
     const { openSqliteConnection } = disk;
-    this.sessionManager = new SessionManager({ apiUrl, generateId, secureStorage, openSqliteConnection });
+    this.sessionManager = new SessionManager({
+      apiUrl,
+      generateId,
+      secureStorage,
+      openSqliteConnection,
+      fileStorage: new FakeFileStorage(),
+    });
 
     let mountedAccount: Account | undefined;
     this.sessionManager.state.subscribe((state) => {

@@ -1,0 +1,86 @@
+import Camera from 'lucide-react-native/icons/camera';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Images from 'lucide-react-native/icons/images';
+import Loader from 'lucide-react-native/icons/loader';
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { SPACING } from '@/constants/theme';
+import { useAddAttachments } from '@/hooks/attachments/useAddAttachments';
+import { useProfile } from '@/hooks/useAccount';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
+import type { AttachmentParent } from '@/types/attachments';
+import { describeRefusals } from '@/utils/attachments/describeAttachment';
+import { CameraSheet } from './CameraSheet';
+
+/** The footer under an `AttachmentGrid`. */
+export function AttachmentActions({ parent }: { parent: AttachmentParent }): ReactElement {
+  const { t } = useTranslation();
+  const { height } = useWindowDimensions();
+  const isNarrowScreen = useIsNarrowScreen();
+  const { limits } = useProfile().tenant;
+  const adder = useAddAttachments(parent);
+  const { busySource, preparingCount, refusals } = adder;
+
+  return (
+    <>
+      {preparingCount > 0 && (
+        <Banner tone="info" icon={Loader} message={t('attachments.adding', { count: preparingCount })} />
+      )}
+      {adder.hasFailed && <Banner tone="danger" icon={CircleAlert} message={t('attachments.pickFailed')} />}
+      {refusals.length > 0 && (
+        <ScrollView alwaysBounceVertical={false} style={{ maxHeight: height / 2 }}>
+          <Banner
+            tone="danger"
+            icon={CircleAlert}
+            title={t('attachments.refusal.title', { count: refusals.length })}
+            message={describeRefusals(refusals, limits)}
+          >
+            <Button
+              variant="secondary"
+              size="compact"
+              label={t('attachments.action.dismiss')}
+              onPress={adder.clearOutcome}
+            />
+          </Banner>
+        </ScrollView>
+      )}
+      <ButtonRow>
+        <Button
+          icon={Camera}
+          label={t('attachments.action.camera')}
+          loading={busySource === 'photo' || busySource === 'video'}
+          onPress={() => adder.setCameraSheet('choosing')}
+          style={styles.button}
+        />
+        <Button
+          variant="secondary"
+          icon={isNarrowScreen ? undefined : Images}
+          label={t('attachments.action.gallery')}
+          loading={busySource === 'gallery'}
+          onPress={() => adder.addFiles('gallery')}
+          style={styles.button}
+        />
+        <Button
+          variant="secondary"
+          icon={isNarrowScreen ? undefined : Paperclip}
+          label={t('attachments.action.file')}
+          loading={busySource === 'file'}
+          onPress={() => adder.addFiles('file')}
+          style={styles.button}
+        />
+      </ButtonRow>
+      <CameraSheet
+        state={adder.cameraSheet}
+        onSelect={adder.addFiles}
+        onClose={() => adder.setCameraSheet('closed')}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ button: { paddingHorizontal: SPACING.card } });

@@ -1,0 +1,23 @@
+import { useVideoPlayer, VideoView } from 'expo-video';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useBottomInset } from '@/hooks/useBottomInset';
+
+/** `uri` is a local file: a player that streamed from the server could bypass the key pin. */
+export function VideoPreview({ uri, label }: { uri: string; label: string }): ReactElement {
+  const bottomInset = useBottomInset();
+  const player = useVideoPlayer(uri, (newPlayer) => newPlayer.play());
+  return (
+    <View style={[styles.frame, { paddingBottom: bottomInset }]}>
+      <VideoView
+        testID="video"
+        aria-label={label}
+        player={player}
+        contentFit="contain"
+        style={styles.video}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { flex: 1 }, video: { width: '100%', height: '100%' } });

@@ -1,0 +1,52 @@
+import { eq, ne, type SQL } from 'drizzle-orm';
+import type { Attachment, AttachmentView } from '@/types/attachments';
+import { splitIntoChunks } from '@/utils/collections';
+import type { Sql } from './LocalDatabase';
+import { attachments } from './schema';
+
+const ROWS_PER_STATEMENT = 80;
+
+type UploadChanges = Partial<Pick<AttachmentView, 'state' | 'sentBytes' | 'errorCode'>>;
+
+async function listAttachments(sql: Sql, condition: SQL): Promise<AttachmentView[]> {
+  const rows = await sql.select().from(attachments).where(condition).orderBy(attachments.createdAt);
+  return rows.map(({ parentType, parentId, ...row }) => ({
+    ...row,
+    parent: { type: parentType, id: parentId },
+    isQueued: false,
+  }));
+}
+
+export function listStoredAttachments(sql: Sql, parentId: string): Promise<AttachmentView[]> {
+  return listAttachments(sql, eq(attachments.parentId, parentId));
+}
+
+/** Lists the attachments that the server expects from this phone and has not confirmed, oldest first. */
+export function listUploads(sql: Sql): Promise<AttachmentView[]> {
+  return listAttachments(sql, ne(attachments.state, 'uploaded'));
+}
+
+/** Leaves an existing row as it is, so that a stale list cannot change the state of an upload. */
+export async function insertAttachments(
+  sql: Sql,
+  items: Attachment[],
+  state: AttachmentView['state'],
+): Promise<void> {
+  for (const chunk of splitIntoChunks(items, ROWS_PER_STATEMENT))
+    await sql
+      .insert(attachments)
+      .values(chunk.map((item) => ({ ...item, state, errorCode: null })))
+      .onConflictDoNothing();
+}
+
+export async function updateUpload(sql: Sql, id: string, changes: UploadChanges): Promise<void> {
+  await sql.update(attachments).set(changes).where(eq(attachments.id, id));
+}
+
+export async function deleteUpload(sql: Sql, id: string): Promise<void> {
+  await sql.delete(attachments).where(eq(attachments.id, id));
+}
+
+export async function evictUploadedAttachments(sql: Sql): Promise<void> {
+  await sql.delete(attachments).where(eq(attachments.state, 'uploaded'));
+}

@@ -1,0 +1,150 @@
+import { Mutex } from 'async-mutex';
+import { listStoredAttachments } from '@/database/attachmentQueries';
+import type { FileStorage } from '@/services/platform/FileStorage';
+import type { MediaPicker, MediaSource, PickedFile } from '@/services/platform/MediaPicker';
+import type { Account } from '@/services/session/Account';
+import type { AttachmentFile, AttachmentParent, Refusal } from '@/types/attachments';
+import { findFileKind, findLimitViolation } from '@/utils/attachments/fileRules';
+import type { AttachmentPaths } from './AttachmentPaths';
+import { buildUnsentIdTest } from './attachmentViews';
+import { clearOpenPick, findOpenPick, saveOpenPick, type IdentifiedFile } from './openPick';
+
+const MAX_PHOTO_PIXELS = 2_560;
+const THUMBNAIL_PIXELS = 400;
+const MAX_FILE_NAME_LENGTH = 100;
+
+export interface ImportResult {
+  parent: AttachmentParent;
+  addedCount: number;
+  refusals: Refusal[];
+}
+
+interface Dependencies extends Pick<Account, 'storageKey' | 'database' | 'profile' | 'queue'> {
+  fileStorage: FileStorage;
+  mediaPicker: MediaPicker;
+  paths: AttachmentPaths;
+  generateId(): string;
+}
+
+function buildFileName(original: PickedFile, converted: PickedFile): string {
+  const fileName =
+    original.mime === converted.mime ? original.fileName : `${original.fileName.replace(/\.\w+$/, '')}.jpg`;
+  return [...fileName].slice(-MAX_FILE_NAME_LENGTH).join('');
+}
+
+/** Takes files from the camera or a picker, checks them, copies them to app storage and queues them. */
+export class AttachmentImporter {
+  /** Keeps `removeUnreferencedFiles` away from a file that has been copied and is about to be queued. */
+  private readonly mutex = new Mutex();
+
+  constructor(private readonly dependencies: Dependencies) {}
+
+  /** Opens the camera or a picker, after noting what it is for in case the app is killed meanwhile. */
+  async pickFiles(parent: AttachmentParent, source: MediaSource): Promise<IdentifiedFile[]> {
+    const { storageKey, mediaPicker, profile } = this.dependencies;
+    await saveOpenPick({ storageKey, parent });
+    const files = this.identifyFiles(
+      await mediaPicker.pickFiles(source, profile.getValue().tenant.limits.videoSeconds),
+    );
+    await saveOpenPick({ storageKey, parent, files });
+    return files;
+  }
+
+  async importFiles(parent: AttachmentParent, files: IdentifiedFile[]): Promise<ImportResult> {
+    const refusals: Refusal[] = [];
+    for (const file of files) {
+      const refusal = await this.mutex.runExclusive(() => this.importFile(parent, file));
+      if (refusal) refusals.push({ ...refusal, fileName: file.fileName });
+    }
+    await clearOpenPick(files);
+    return { parent, addedCount: files.length - refusals.length, refusals };
+  }
+
+  /** Imports what this user had picked, or was picking, when the app was killed. */
+  async recoverFiles(): Promise<ImportResult | undefined> {
+    const { storageKey, mediaPicker, database } = this.dependencies;
+    const openPick = await findOpenPick();
+    if (openPick?.storageKey !== storageKey) return undefined;
+    // Cleared first, so that a file that crashes the app does not do so at every launch.
+    await clearOpenPick(openPick.files);
+
+    const { parent, files = this.identifyFiles(await mediaPicker.recoverFiles()) } = openPick;
+    const newFiles = await database.read(async (sql) => {
+      const isUnsent = await buildUnsentIdTest(sql);
+      const stored = await listStoredAttachments(sql, parent.id);
+      return files.filter(({ id }) => !isUnsent(id) && !stored.some((attachment) => attachment.id === id));
+    });
+    return this.importFiles(parent, newFiles);
+  }
+
+  /** Deletes the files that a Discard, or a kill between the copy and the enqueue, left behind. */
+  removeUnreferencedFiles(): Promise<void> {
+    const { database, fileStorage, paths } = this.dependencies;
+    return this.mutex.runExclusive(async () => {
+      const fileNames = await fileStorage.listFileNames(paths.unsentDirectory);
+      const isUnsent = await database.read(buildUnsentIdTest);
+      for (const fileName of fileNames)
+        if (!isUnsent(fileName.replace(/\..*/, '')))
+          await fileStorage.deleteFile(`${paths.unsentDirectory}/${fileName}`);
+    });
+  }
+
+  private identifyFiles(files: PickedFile[]): IdentifiedFile[] {
+    return files.map((file) => ({ ...file, id: this.dependencies.generateId() }));
+  }
+
+  private async importFile(
+    parent: AttachmentParent,
+    original: IdentifiedFile,
+  ): Promise<Omit<Refusal, 'fileName'> | undefined> {
+    const { mediaPicker, profile } = this.dependencies;
+    if (original.sizeBytes === 0) return { reason: 'empty' };
+    // A JPEG is converted too: its name and type may misstate its content.
+    const file = original.mime.startsWith('image/')
+      ? await mediaPicker.renderJpeg(original, MAX_PHOTO_PIXELS).catch(() => undefined)
+      : original;
+    if (!file) return { reason: 'unreadable' };
+
+    try {
+      const kind = findFileKind(file.mime);
+      if (!kind) return { reason: 'unsupported' };
+      const reason = findLimitViolation(kind, file, profile.getValue().tenant.limits);
+      if (reason) return { reason, kind };
+
+      const { mime, sizeBytes } = file;
+      const payload = { id: original.id, kind, mime, sizeBytes, fileName: buildFileName(original, file) };
+      await this.storeAndEnqueue(parent, file, payload);
+      return undefined;
+    } catch {
+      return { reason: 'storageFailed' };
+    } finally {
+      mediaPicker.releaseFile(file);
+      mediaPicker.releaseFile(original);
+    }
+  }
+
+  private async storeAndEnqueue(
+    parent: AttachmentParent,
+    file: PickedFile,
+    payload: AttachmentFile,
+  ): Promise<void> {
+    const { fileStorage, paths, queue } = this.dependencies;
+    const path = paths.getUnsentPath(payload);
+    try {
+      await fileStorage.importFile(file.uri, path);
+      // A tile with no thumbnail shows an icon.
+      if (payload.kind !== 'document') await this.storeThumbnail(file, payload).catch(() => undefined);
+      await queue.enqueueProcess({ kind: `${parent.type}_attachment`, recordId: parent.id, payload });
+    } catch (error) {
+      await fileStorage.deleteFile(path);
+      throw error;
+    }
+  }
+
+  private async storeThumbnail(file: PickedFile, payload: AttachmentFile): Promise<void> {
+    const { mediaPicker, fileStorage, paths } = this.dependencies;
+    const thumbnail = await mediaPicker.renderJpeg(file, THUMBNAIL_PIXELS);
+    await fileStorage.importFile(thumbnail.uri, paths.getThumbnailPath(payload));
+    mediaPicker.releaseFile(thumbnail);
+  }
+}

@@ -1,0 +1,34 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { PickedFile } from '@/services/platform/MediaPicker';
+import type { AttachmentParent } from '@/types/attachments';
+
+/** One key for all users: the system holds one result, and it belongs to whoever opened a picker last. */
+const OPEN_PICK_KEY = 'openPick';
+
+/** A picked file with the id of the attachment that it becomes, so that a recovery never adds it twice. */
+export interface IdentifiedFile extends PickedFile {
+  id: string;
+}
+
+/** A use of the camera or a picker whose files have not all been queued. */
+interface OpenPick {
+  storageKey: string;
+  parent: AttachmentParent;
+  /** Undefined until the picker returns. */
+  files?: IdentifiedFile[];
+}
+
+export function saveOpenPick(openPick: OpenPick): Promise<void> {
+  return AsyncStorage.setItem(OPEN_PICK_KEY, JSON.stringify(openPick));
+}
+
+export async function findOpenPick(): Promise<OpenPick | undefined> {
+  const json = await AsyncStorage.getItem(OPEN_PICK_KEY);
+  return json === null ? undefined : (JSON.parse(json) as OpenPick);
+}
+
+/** Clears the pick that holds `files`, and leaves one that the user has opened since. */
+export async function clearOpenPick(files: IdentifiedFile[] | undefined): Promise<void> {
+  const openPick = await findOpenPick();
+  if (JSON.stringify(openPick?.files) === JSON.stringify(files)) await AsyncStorage.removeItem(OPEN_PICK_KEY);
+}
