@@ -19,6 +19,7 @@ import { syncRoutes } from './resources/sync';
 import { taskReadRoutes } from './resources/tasks';
 import { taskWriteRoutes } from './resources/taskWrites';
 import { seedTexts, textRoutes } from './resources/texts';
+import { ticketRoutes } from './resources/ticketRoutes';
 import { seedTickets } from './resources/tickets';
 import type { ServerState } from './scopes';
 
@@ -41,6 +42,7 @@ const ROUTES = [
   ...orderRoutes,
   ...taskReadRoutes,
   ...taskWriteRoutes,
+  ...ticketRoutes,
   ...noteRoutes,
   ...textRoutes,
   ...attachmentRoutes,

@@ -9,6 +9,8 @@ interface SyncState {
   stockCursor: string;
   /** The accounts that the user opened, latest first. */
   openedAccountIds: string[];
+  /** The tickets that the user listed, opened or changed, latest first. */
+  recentTicketIds: string[];
 }
 
 export async function findSyncState<Key extends keyof SyncState>(

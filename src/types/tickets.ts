@@ -5,6 +5,12 @@ export type TicketSummary = Schemas['TicketSummary'];
 export type TicketStatus = Ticket['status'];
 export type TicketPriority = Ticket['priority'];
 
+export interface TicketFilter {
+  searchText: string;
+  /** Undefined selects every status. */
+  status: TicketStatus | undefined;
+}
+
 export interface NewTicketDraft {
   subscriber: Ticket['subscriber'] | null;
   subject: string;

@@ -7,6 +7,8 @@ const PATHS = [
   '/me',
   '/sync',
   '/tasks',
+  '/tickets',
+  '/tickets?q=LIGHT&status=open',
   '/devices?state=stock',
   '/devices?state=installed',
   '/devices?state=returned',

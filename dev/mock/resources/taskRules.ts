@@ -1,12 +1,8 @@
 import type { Schemas, Task } from '@/types/api';
-import {
-  findFieldValueError,
-  getFieldValue,
-  listMissingFields,
-  type FieldValues,
-} from '@/utils/tasks/fieldValues';
+import { findFieldValueError, listMissingFields, type FieldValues } from '@/utils/tasks/fieldValues';
 import { ProblemError, ValidationError } from '../http/problems';
 import type { UserScope } from '../scopes';
+import { assertNoFieldConflict } from './fieldConflicts';
 import { getTask } from './tasks';
 
 /** Returns the task, or throws if the user may not write to it or it is final. */
@@ -44,14 +40,7 @@ export function mergeFieldChanges(
   { fields = {}, baseFields = {} }: Partial<Schemas['UpdateTaskRequest']>,
 ): FieldValues {
   assertValidFieldValues(task, fields);
-  const conflicts = Object.entries(fields).flatMap(([field, submittedValue]) => {
-    const serverValue = getFieldValue(task.fields, field);
-    const isConflict = ![baseFields[field] ?? serverValue, submittedValue].includes(serverValue);
-    return isConflict ? [{ field, serverValue, submittedValue }] : [];
-  });
-  if (conflicts.length > 0) {
-    throw new ProblemError(409, 'field_conflict', `Task ${task.id} has newer field values.`, { conflicts });
-  }
+  assertNoFieldConflict(task.fields, { fields, baseFields });
   return Object.fromEntries(Object.entries({ ...task.fields, ...fields }).filter(([, value]) => value));
 }
 

@@ -1,37 +1,30 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
 import { ListCard } from '@/components/ui/ListCard';
-import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 import { useTenantClock } from '@/hooks/useTenantClock';
 import type { Note } from '@/types/api';
 import { joinDetails } from '@/utils/queue/joinDetails';
 
-export function NoteThread({ notes }: { notes: Note[] }): ReactElement | null {
-  const { t } = useTranslation();
+export function NoteThread({ notes }: { notes: Note[] }): ReactElement {
   const { formatDateTime } = useTenantClock();
-  if (notes.length === 0) return null;
 
   return (
-    <>
-      <SectionHeader title={t('taskDetail.notes.title')} count={notes.length} />
-      <ListCard>
-        {notes.map(({ id, authorName, createdAt, body }) => (
-          <View key={id} style={styles.note}>
-            <Avatar name={authorName} />
-            <View style={styles.text}>
-              <Text variant="metadata" color="textMuted">
-                {joinDetails(authorName, formatDateTime(createdAt))}
-              </Text>
-              <Text selectable>{body}</Text>
-            </View>
+    <ListCard>
+      {notes.map(({ id, authorName, createdAt, body }) => (
+        <View key={id} style={styles.note}>
+          <Avatar name={authorName} />
+          <View style={styles.text}>
+            <Text variant="metadata" color="textMuted">
+              {joinDetails(authorName, formatDateTime(createdAt))}
+            </Text>
+            <Text selectable>{body}</Text>
           </View>
-        ))}
-      </ListCard>
-    </>
+        </View>
+      ))}
+    </ListCard>
   );
 }
 

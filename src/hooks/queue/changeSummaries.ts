@@ -5,6 +5,7 @@ import { i18n } from '@/locales/i18n';
 import type { ProcessDescription } from '@/services/queue/ProcessDefinition';
 import { findDefinition } from '@/services/queue/processDefinitions';
 import { isBlocking } from '@/services/queue/queueRules';
+import { buildCreatedRecords } from '@/services/queue/recordViews';
 import type { UnsentChange } from '@/types/queue';
 import type { Records, RecordType } from '@/types/records';
 import { describeProblem, type ProblemDescription } from '@/utils/queue/describeProblem';
@@ -45,7 +46,10 @@ function summarizeChange(
 
 /** Summarizes the change of a queue event, which may have left the queue. */
 export async function readChangeSummary(sql: Sql, change: UnsentChange): Promise<ChangeSummary> {
-  return summarizeChange(change, await findRecord(sql, change.recordType, change.recordId), false);
+  const { recordType, recordId } = change;
+  const record =
+    (await findRecord(sql, recordType, recordId)) ?? buildCreatedRecords([change], recordType)[0];
+  return summarizeChange(change, record, false);
 }
 
 export async function listChangeSummaries(sql: Sql): Promise<ChangeSummary[]> {
@@ -53,7 +57,8 @@ export async function listChangeSummaries(sql: Sql): Promise<ChangeSummary[]> {
   const blockedRecordIds = new Set(changes.filter(isBlocking).map((change) => change.recordId));
   const recordsById = new Map<string, Records[RecordType]>();
   for (const type of new Set(changes.map((change) => change.recordType))) {
-    for (const record of await listRecords(sql, type)) recordsById.set(record.id, record);
+    const records = [...buildCreatedRecords(changes, type), ...(await listRecords(sql, type))];
+    for (const record of records) recordsById.set(record.id, record);
   }
   return changes.map((change) =>
     summarizeChange(change, recordsById.get(change.recordId), blockedRecordIds.has(change.recordId)),

@@ -41,6 +41,8 @@ export interface ProcessDefinition<
   /** True if `record` already shows the change. Such a process is not enqueued, and not applied a second time. */
   isApplied(record: Records[Type], payload: Payload): boolean;
   applyOptimistically(record: Records[Type], payload: Payload, action: UserAction): Records[Type];
+  /** Builds the record that the process creates. It stands in for the confirmed record until one is stored. */
+  buildRecord?(payload: Payload, createdAt: string): Records[Type];
   describeInput(payload: Payload, record: Records[Type] | undefined): ProcessDescription;
   /** Returns the payload for a retry after `problem`. */
   rebasePayload?(payload: Payload, problem: Problem): Payload;

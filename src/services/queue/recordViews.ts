@@ -5,7 +5,7 @@ import type { User } from '@/types/api';
 import type { UnsentChange } from '@/types/queue';
 import type { Records, RecordType } from '@/types/records';
 import { findDefinition } from './processDefinitions';
-import { isBlocking } from './queueRules';
+import { isBlocking, isWaiting } from './queueRules';
 
 /** What a screen shows of a record. */
 export interface RecordView<Data> {
@@ -42,14 +42,30 @@ function buildRecordView<Type extends RecordType>(
   return { record, unsentChanges, blockingChange };
 }
 
+/** Builds the records that `changes` create. */
+export function buildCreatedRecords<Type extends RecordType>(
+  changes: UnsentChange[],
+  type: Type,
+): Records[Type][] {
+  return changes
+    .filter((change) => change.recordType === type)
+    .flatMap(
+      (change) => findDefinition(change)?.buildRecord?.(change.payload, change.createdAt) ?? [],
+    ) as Records[Type][];
+}
+
+/** Returns null for a record that is not stored, unless a waiting process creates it. */
 export async function findRecordView<Type extends RecordType>(
   sql: Sql,
   user: User,
   type: Type,
   id: string,
 ): Promise<RecordView<Records[Type]> | null> {
-  const confirmed = await findRecord(sql, type, id);
-  return confirmed ? buildRecordView<Type>(confirmed, await listUnsentChanges(sql), user) : null;
+  const changes = await listUnsentChanges(sql);
+  const base =
+    (await findRecord(sql, type, id)) ??
+    buildCreatedRecords(changes.filter(isWaiting), type).find((record) => record.id === id);
+  return base ? buildRecordView<Type>(base, changes, user) : null;
 }
 
 export async function listRecordViews<Type extends RecordType>(
@@ -58,5 +74,9 @@ export async function listRecordViews<Type extends RecordType>(
   type: Type,
 ): Promise<RecordView<Records[Type]>[]> {
   const changes = await listUnsentChanges(sql);
-  return (await listRecords(sql, type)).map((confirmed) => buildRecordView<Type>(confirmed, changes, user));
+  const confirmed = await listRecords(sql, type);
+  const created = buildCreatedRecords(changes.filter(isWaiting), type).filter(
+    (record) => !confirmed.some(({ id }) => id === record.id),
+  );
+  return [...confirmed, ...created].map((base) => buildRecordView<Type>(base, changes, user));
 }

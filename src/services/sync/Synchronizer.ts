@@ -10,6 +10,7 @@ import type { Observable } from '@/utils/Observable';
 import { storeOpenedAccount, storeTaskAccounts } from './accountCache';
 import type { SendGuard } from './SendGuard';
 import { syncStock } from './syncStock';
+import { storeTaskTickets } from './ticketCache';
 
 /** The server's limit on `taskIds`. */
 const MAX_EXTRA_TASK_COUNT = 100;
@@ -40,20 +41,25 @@ export class Synchronizer {
 
   readonly syncStock = coalesceRuns(() => syncStock(this.dependencies.api, this.dependencies.database));
 
+  /** Fetches with `call` and stores the response, in order with sends and other stored reads. */
+  fetchAndStore<Data>(
+    call: ApiCall<Data>,
+    storeData: (sql: Sql, data: Data) => Promise<void>,
+    signal?: AbortSignal,
+  ): Promise<Data> {
+    const { api, sendGuard } = this.dependencies;
+    return sendGuard.runRead(() => api.request(call, { signal }), storeData);
+  }
+
   /** Fetches one record and stores it. */
   fetchRecord<Type extends RecordType>(type: Type, call: ApiCall<Records[Type]>): Promise<Records[Type]> {
-    const { api, sendGuard } = this.dependencies;
-    return sendGuard.runRead(
-      () => api.request(call),
-      (sql, record) => saveRecords(sql, type, [record]),
-    );
+    return this.fetchAndStore(call, (sql, record) => saveRecords(sql, type, [record]));
   }
 
   /** Fetches one account and stores it. Only the returned value holds its financial fields. */
   fetchAccount(id: string): Promise<Subscriber> {
-    const { api, sendGuard } = this.dependencies;
-    return sendGuard.runRead(
-      () => api.request((client) => client.GET('/subscribers/{id}', { params: { path: { id } } })),
+    return this.fetchAndStore(
+      (client) => client.GET('/subscribers/{id}', { params: { path: { id } } }),
       storeOpenedAccount,
     );
   }
@@ -72,10 +78,11 @@ export class Synchronizer {
   }
 
   private async storeSnapshot(sql: Sql, snapshot: Schemas['SyncSnapshot']): Promise<void> {
-    const { user, tenant, tasks, subscribers } = snapshot;
+    const { user, tenant, tasks, subscribers, tickets } = snapshot;
     await evictRecords(sql, { type: 'task', retainedIds: this.openRecordIds });
     await saveRecords(sql, 'task', tasks);
     await storeTaskAccounts(sql, subscribers, this.openRecordIds);
+    await storeTaskTickets(sql, tickets, this.openRecordIds);
     await saveSyncState(sql, 'profile', { user, tenant });
     await saveSyncState(sql, 'lastSyncedAt', new Date().toISOString());
   }

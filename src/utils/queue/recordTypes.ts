@@ -19,7 +19,7 @@ const RECORD_TYPES: { [Type in RecordType]: RecordPresentation<Records[Type]> } 
     openRecord: (navigation, subscriberId) => navigation.navigate('TextSubscriber', { subscriberId }),
   },
   ticket: {
-    getName: (ticket) => ticket.subject,
+    getName: (ticket) => ticket.subscriber.name,
     listFields: listTicketFields,
     openRecord: (navigation, ticketId) => navigation.navigate('TicketDetail', { ticketId }),
   },

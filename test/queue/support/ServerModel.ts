@@ -119,7 +119,7 @@ export class ServerModel {
     if (path === '/auth/logout') return { status: 200, body: this.userIdsByToken.delete(token) };
     if (path === '/sync/stock') return { status: 200, body: { items: [], cursor: '0', hasMore: false } };
     const tasks = [...this.tasks.values()].filter((task) => task.assigneeId === userId);
-    return { status: 200, body: { ...buildProfile(userId), tasks, subscribers: [] } };
+    return { status: 200, body: { ...buildProfile(userId), tasks, subscribers: [], tickets: [] } };
   }
 
   private readOutcome(outcomeKey: string, cancelsUnknownKey: boolean): ModelResponse {

@@ -3,6 +3,7 @@ import { buildPage, decodeCursor, type Page } from '../../http/pagination.js';
 import { NotFoundError, ProblemError } from '../../http/problems.js';
 import type { UserScope } from '../../http/route.js';
 import type { WriteScope } from '../../http/write-route.js';
+import { recordChange } from '../changes/changes.repository.js';
 import { findTaskStatus } from '../tasks/tasks.repository.js';
 import { hasTicket } from '../tickets/tickets.repository.js';
 import { findNote, insertNote, listNotes } from './notes.repository.js';
@@ -31,8 +32,9 @@ async function resolveParent(
 /** Adds a note. Every user of the tenant may add one, whatever the parent's status. */
 export async function addNote(scope: WriteScope, parent: NoteParent, { id, body }: NoteInput): Promise<void> {
   const { database, actor, actionTime } = scope;
+  const parentColumns = await resolveParent(scope, parent);
   const isInserted = await insertNote(database, {
-    ...(await resolveParent(scope, parent)),
+    ...parentColumns,
     tenantId: actor.tenant.id,
     id,
     authorId: actor.user.id,
@@ -40,6 +42,8 @@ export async function addNote(scope: WriteScope, parent: NoteParent, { id, body 
     createdAt: actionTime,
   });
   if (!isInserted) throw new ProblemError('duplicate_record', `Note ${id} already exists.`);
+  const { taskId, ticketId } = parentColumns;
+  await recordChange(scope, { type: 'note_added', recordId: id, taskId, ticketId });
 }
 
 export async function getNote({ database, actor }: UserScope, id: string): Promise<Note> {

@@ -8,6 +8,8 @@ import { subscriberAccountSchema } from '../subscribers/subscriber-account.schem
 import { listAccounts } from '../subscribers/subscribers.repository.js';
 import { taskSchema } from '../tasks/tasks.schemas.js';
 import { listOfflineTasks } from '../tasks/tasks.service.js';
+import { listOfflineTickets } from '../tickets/tickets.repository.js';
+import { ticketSchema } from '../tickets/tickets.schemas.js';
 
 const syncQuerySchema = z.object({
   taskIds: z
@@ -25,6 +27,7 @@ const syncSnapshotSchema = z
     subscribers: z
       .array(subscriberAccountSchema)
       .describe('The accounts of `tasks`, without financial fields.'),
+    tickets: z.array(ticketSchema).describe('The tickets that `tasks` and `subscribers` list.'),
   })
   .meta({ id: 'SyncSnapshot' });
 
@@ -33,7 +36,7 @@ export const syncRoutes: Route[] = [
     {
       operationId: 'getSyncSnapshot',
       summary:
-        "Read the user's offline data: tasks from overdue to seven days ahead, with their accounts and orders.",
+        "Read the user's offline data: tasks from overdue to seven days ahead, with their accounts, orders and tickets.",
       method: 'get',
       path: '/sync',
       query: syncQuerySchema,
@@ -46,7 +49,8 @@ export const syncRoutes: Route[] = [
       ]);
       const subscriberIds = tasks.map((task) => task.subscriberId);
       const subscribers = await listAccounts(scope.database, scope.actor.tenant.id, subscriberIds);
-      return { ...profile, tasks, subscribers };
+      const tickets = await listOfflineTickets(scope.database, scope.actor.tenant.id, tasks);
+      return { ...profile, tasks, subscribers, tickets };
     },
   ),
 ];

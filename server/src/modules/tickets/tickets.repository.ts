@@ -23,7 +23,7 @@ export async function selectTickets(
     with: {
       subscriber: true,
       creator: { columns: { name: true } },
-      task: { columns: { id: true, type: true, status: true, dueAt: true, cancelledAt: true } },
+      task: { columns: { id: true, type: true, dueAt: true } },
       notes: { with: NOTE_RELATIONS, orderBy: notes.sequenceNumber },
     },
   });

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { taskStatus, taskType, ticketPriority, ticketStatus } from '../../database/schema/index.js';
+import { taskType, ticketPriority, ticketStatus } from '../../database/schema/index.js';
 import {
   buildTextSchema,
   idInputSchema,
@@ -37,9 +37,7 @@ export const ticketSchema = z
       .object({
         id: idSchema,
         type: z.enum(taskType.enumValues),
-        status: z.enum(taskStatus.enumValues),
         dueAt: instantSchema,
-        cancelledAt: instantSchema.nullable(),
       })
       .nullable()
       .describe('The task from which the ticket was raised.'),

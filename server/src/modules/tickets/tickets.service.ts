@@ -5,6 +5,7 @@ import { NotFoundError, ProblemError } from '../../http/problems.js';
 import type { UserScope } from '../../http/route.js';
 import { instantInputSchema } from '../../http/schemas.js';
 import type { WriteScope } from '../../http/write-route.js';
+import { recordChange } from '../changes/changes.repository.js';
 import type { NoteInput } from '../notes/notes.schemas.js';
 import { addNote } from '../notes/notes.service.js';
 import { searchTickets } from './ticket-search.repository.js';
@@ -55,17 +56,27 @@ export async function createTicket(scope: WriteScope, { notes, ...ticket }: NewT
     createdAt: actionTime,
   });
   if (!isInserted) throw new ProblemError('duplicate_record', `Ticket ${ticket.id} already exists.`);
+  await recordChange(scope, {
+    type: 'ticket_created',
+    recordId: ticket.id,
+    ticketId: ticket.id,
+    taskId: ticket.taskId,
+  });
   for (const note of notes) await addNote(scope, { parentType: 'ticket', parentId: ticket.id }, note);
 }
 
 /** Changes the status or the priority. Every user of the tenant may, and a closed ticket can be reopened. */
 export async function updateTicket(
-  { database, actor }: UserScope,
+  scope: WriteScope,
   id: string,
   request: UpdateTicketRequest,
 ): Promise<void> {
+  const { database, actor } = scope;
   const storedFields = await lockTicketFields(database, actor.tenant.id, id);
   if (!storedFields) throw new NotFoundError('Ticket', id);
   assertNoFieldConflict(`Ticket ${id}`, request, (field) => storedFields[field] ?? '');
-  await updateTicketFields(database, actor.tenant.id, id, { ...storedFields, ...request.fields });
+  if (Object.entries(request.fields).every(([field, value]) => storedFields[field] === value)) return;
+
+  await updateTicketFields(database, actor.tenant.id, id, request.fields);
+  await recordChange(scope, { type: 'ticket_updated', recordId: id, ticketId: id });
 }

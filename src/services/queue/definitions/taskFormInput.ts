@@ -1,7 +1,7 @@
 import { findDraft, saveDraft } from '@/database/draftQueries';
 import type { Sql } from '@/database/LocalDatabase';
 import { i18n } from '@/locales/i18n';
-import type { Problem, Task } from '@/types/api';
+import type { Problem, Task, TemplateField } from '@/types/api';
 import type { FieldChanges, TaskFormDraft } from '@/types/drafts';
 import { getSelectionSerial } from '@/utils/devices/deviceSelection';
 import { formatFieldValue } from '@/utils/tasks/formatFieldValue';
@@ -18,17 +18,21 @@ export function rebaseFieldChanges<Payload extends FieldChanges>(
   return { ...payload, baseFields: { ...payload.baseFields, ...serverValues } };
 }
 
-export function describeTaskFormInput(
-  { fields, devices = [], note }: TaskFormInput,
-  task: Task | undefined,
-): string[] {
-  const fieldLines = Object.entries(fields).map(([key, value]) => {
-    const field = task?.template.fields.find((candidate) => candidate.key === key);
+export function describeFields(values: Record<string, string>, fields: TemplateField[]): string[] {
+  return Object.entries(values).map(([key, value]) => {
+    const field = fields.find((candidate) => candidate.key === key);
     return i18n.t('processes.input.field', {
       label: field?.label ?? key,
       value: formatFieldValue(field, value),
     });
   });
+}
+
+export function describeTaskFormInput(
+  { fields, devices = [], note }: TaskFormInput,
+  task: Task | undefined,
+): string[] {
+  const fieldLines = describeFields(fields, task?.template.fields ?? []);
   const deviceLines = devices.map((device) =>
     i18n.t('processes.input.device', { serial: getSelectionSerial(device) }),
   );

@@ -1,0 +1,20 @@
+import type { Task } from '@/types/api';
+import type { StoredAccount } from '@/types/subscribers';
+import type { Ticket, TicketSummary } from '@/types/tickets';
+import { mergeOpenTickets, replaceTickets } from '@/utils/tickets/ticketRules';
+import { useTicketViews } from './useTicketViews';
+
+function useChangedTickets(): Ticket[] {
+  const { data: views = [] } = useTicketViews();
+  return views.filter(({ unsentChanges }) => unsentChanges.length > 0).map(({ record }) => record);
+}
+
+/** Lists the account's open and pending tickets, with unsent tickets and changes applied. */
+export function useOpenTickets(account: StoredAccount): TicketSummary[] {
+  return mergeOpenTickets(account, useChangedTickets());
+}
+
+/** Lists the tickets that were raised from the task, with unsent changes applied. */
+export function useTaskTickets(task: Task): TicketSummary[] {
+  return replaceTickets(task.tickets, useChangedTickets());
+}
