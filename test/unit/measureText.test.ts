@@ -10,6 +10,10 @@ it.each(segmentCases)(
   },
 );
 
+it('counts no segment for a blank body', () => {
+  expect(measureText(' ').segmentCount).toBe(0);
+});
+
 it('counts code points, without outer white space', () => {
   expect(measureText(' a😀\n').characterCount).toBe(2);
 });

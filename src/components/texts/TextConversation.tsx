@@ -106,7 +106,7 @@ export function TextConversation({ view, taskId, onRefresh, onBack }: TextConver
           <EmptyState
             icon={MessageSquare}
             title={t('texts.history.emptyTitle')}
-            message={t('texts.history.emptyMessage', { name: subscriber.name })}
+            message={t('texts.history.emptyMessage')}
           />
         )}
         {blockingChange && <BlockingChangeBanner change={blockingChange} />}

@@ -18,9 +18,7 @@ export function useTextForm({ initialDraft, storeDraft }: FormDraft<NoteDraft>):
   function findBodyError(body: string): string | undefined {
     const { characterCount } = measureText(body);
     if (characterCount === 0) return t('texts.form.blank');
-    return characterCount > limit
-      ? t('texts.form.tooLong', { count: characterCount - limit, limit })
-      : undefined;
+    return characterCount > limit ? t('texts.form.tooLong', { count: characterCount - limit }) : undefined;
   }
 
   const form = useDraftForm<NoteDraft>({

@@ -9,7 +9,8 @@ export interface TextSize {
 }
 
 function countSegments(characterSizes: number[], singleCapacity: number, segmentCapacity: number): number {
-  if (characterSizes.reduce((sum, size) => sum + size, 0) <= singleCapacity) return 1;
+  const totalSize = characterSizes.reduce((sum, size) => sum + size, 0);
+  if (totalSize <= singleCapacity) return Math.ceil(totalSize / singleCapacity);
   let segmentCount = 1;
   let freeCapacity = segmentCapacity;
   for (const size of characterSizes) {
