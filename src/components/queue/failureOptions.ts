@@ -12,9 +12,10 @@ export function canEdit({ change, problem }: ChangeSummary): boolean {
 }
 
 /** Never suggests an action that the process does not offer. */
-function chooseRemedy(summary: ChangeSummary, remedy: Remedy): Remedy | 'noAttemptsLeft' {
+function chooseRemedy(summary: ChangeSummary, remedy: Remedy): Remedy | 'keepValue' | 'noAttemptsLeft' {
   if (canSendToOffice(summary.change)) return 'sendToOffice';
   if (!canResend(summary.change)) return 'noAttemptsLeft';
+  if (remedy === 'chooseValue' && !canEdit(summary)) return 'keepValue';
   return requiresEditing(remedy) && !canEdit(summary) ? 'retry' : remedy;
 }
 
