@@ -12,12 +12,12 @@ import { LIMITS } from '../../limits.js';
 
 const MAX_HISTORY_LENGTH = 100;
 
-const keySchema = buildTextSchema(LIMITS.searchLength)
+export const keySchema = buildTextSchema(LIMITS.searchLength)
   .trim()
   .min(1)
   .regex(/^[^\p{Cc}\p{Cf}]*$/u, 'Expected no line break or invisible character');
-const labelSchema = buildTextSchema(200).trim().min(1);
-const instantInputSchema = z.iso
+export const labelSchema = buildTextSchema(200).trim().min(1);
+export const instantInputSchema = z.iso
   .datetime({ offset: true })
   .overwrite((text) => new Date(text).toJSON() ?? text)
   .refine((text) => text >= '1900' && text < '9999', 'Expected a year from 1900 to 9998');
