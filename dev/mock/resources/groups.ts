@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { Collection } from '../Collection';
 import type { TenantScope } from '../scopes';
 
-const groups = new Collection<{ id: string; name: string }>('Group');
+export const groups = new Collection<{ id: string; name: string }>('Group');
 
 export function getGroupId(scope: TenantScope, name: string): string {
   return groups.getRowBy(scope, 'name', name).id;

@@ -2,19 +2,21 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OutageBanner } from '@/components/events/OutageBanner';
 import { Banner } from '@/components/ui/Banner';
 import { useTenantClock } from '@/hooks/useTenantClock';
 import type { Task } from '@/types/api';
 import { describeDueTime } from '@/utils/taskDetail/describeDueTime';
 import { SubscriberCard } from './SubscriberCard';
 
-/** Who the task is for, its instructions, and a notice if it is rescheduled while on screen. */
+/** Who the task is for, an outage there, its instructions, and a notice if it is rescheduled while on screen. */
 export function TaskOverview({ task }: { task: Task }): ReactElement {
   const { t } = useTranslation();
   const clock = useTenantClock();
   const [initialDueAt] = useState(task.dueAt);
   return (
     <>
+      {task.status !== 'completed' && !task.cancelledAt && <OutageBanner groupId={task.subscriber.groupId} />}
       {task.dueAt !== initialDueAt && (
         <Banner
           tone="warning"

@@ -1,0 +1,82 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useAccount, useIsOffline } from '@/hooks/useAccount';
+import { useStoredValue } from '@/hooks/useStoredValue';
+import { fetchEventPage } from '@/services/realtime/eventQueries';
+import type { NetworkEvent } from '@/types/events';
+import { filterCachedEvents, mergeCachedEvents } from '@/utils/events/eventFeed';
+import { usePollInterval } from './usePollInterval';
+import { useIsInBackground, useIsPushConnected } from './usePushRegistration';
+
+export const EVENTS_QUERY_KEY = ['remote', 'events'];
+
+export interface EventFeed {
+  /** Unless the state is `ready`, the events are the last known ones. */
+  state: 'ready' | 'loading' | 'offline' | 'failed';
+  events: NetworkEvent[];
+  isLive: boolean;
+  isRefreshing: boolean;
+  hasOlderEvents: boolean;
+  isLoadingOlderEvents: boolean;
+  refresh(): void;
+  loadOlderEvents(): void;
+}
+
+/** Lists the events of `groupIds`, or of all groups if it is empty. Nothing is fetched while it is undefined. */
+export function useEventFeed(groupIds: string[] | undefined, now: string): EventFeed {
+  const account = useAccount();
+  const isOffline = useIsOffline();
+  const isConnected = useIsPushConnected();
+  const isFocused = useIsFocused();
+  const isInBackground = useIsInBackground();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const [cachedEvents, storeEvents] = useStoredValue<NetworkEvent[]>({ area: 'cache', name: 'events' });
+
+  const query = useInfiniteQuery({
+    queryKey: [...EVENTS_QUERY_KEY, 'feed', groupIds],
+    queryFn: ({ pageParam, signal }) =>
+      fetchEventPage(account.api, { groupIds: groupIds ?? [], cursor: pageParam }, signal),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    // A query fetches each time that it becomes enabled.
+    enabled: isFocused && !isInBackground && groupIds !== undefined && cachedEvents !== undefined,
+    refetchInterval: usePollInterval(),
+    // The pages of an earlier filter would be older than the stored events.
+    gcTime: 0,
+  });
+  const fetchedEvents = useMemo(() => query.data?.pages.flatMap((page) => page.items), [query.data]);
+
+  const cacheEvents = useEffectEvent((events: NetworkEvent[]) =>
+    storeEvents(mergeCachedEvents(cachedEvents ?? [], events, groupIds ?? [])),
+  );
+  useEffect(() => {
+    if (fetchedEvents) cacheEvents(fetchedEvents);
+  }, [fetchedEvents]);
+
+  function getState(): EventFeed['state'] {
+    if (!groupIds || cachedEvents === undefined) return 'loading';
+    if (isOffline) return 'offline';
+    if (query.isError) return 'failed';
+    return fetchedEvents ? 'ready' : 'loading';
+  }
+
+  async function refreshEvents(): Promise<void> {
+    setIsRefreshing(true);
+    await Promise.all([query.refetch(), isOffline && account.refreshRecords()]);
+    setIsRefreshing(false);
+  }
+
+  const state = getState();
+  return {
+    state,
+    events:
+      fetchedEvents ?? (groupIds && cachedEvents ? filterCachedEvents(cachedEvents, groupIds, now) : []),
+    isLive: isConnected && state === 'ready',
+    isRefreshing,
+    hasOlderEvents: query.hasNextPage && !isOffline,
+    isLoadingOlderEvents: query.isFetchingNextPage,
+    refresh: () => void refreshEvents(),
+    loadOlderEvents: () => void query.fetchNextPage({ cancelRefetch: false }),
+  };
+}

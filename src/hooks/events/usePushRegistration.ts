@@ -1,0 +1,33 @@
+import { useEffect, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import { useSessionState } from '@/hooks/account/useSessionState';
+import { useIsOffline } from '@/hooks/useAccount';
+import { useObservable } from '@/hooks/useObservable';
+import { useServices } from '@/hooks/useServices';
+
+function subscribeToAppState(onChange: () => void): () => void {
+  const subscription = AppState.addEventListener('change', onChange);
+  return () => subscription.remove();
+}
+
+export function useIsInBackground(): boolean {
+  return useSyncExternalStore(subscribeToAppState, () => AppState.currentState === 'background');
+}
+
+export function useIsPushConnected(): boolean {
+  return useObservable(useServices().pushService.isConnected);
+}
+
+/** Registers the current token while the app is open and online, so a returning signal waits for no backoff. */
+export function usePushRegistration(): void {
+  const { pushService } = useServices();
+  const session = useSessionState();
+  const isInBackground = useIsInBackground();
+  const isOffline = useIsOffline();
+  const token = session.status === 'signed_in' ? session.credential.token : undefined;
+
+  useEffect(
+    () => (token && !isInBackground && !isOffline ? pushService.register(token) : undefined),
+    [pushService, token, isInBackground, isOffline],
+  );
+}
