@@ -7,6 +7,7 @@ import { accountRoutes, seedTenants } from './resources/accounts';
 import { attachmentRoutes } from './resources/attachmentRoutes';
 import { seedAttachments } from './resources/attachments';
 import { deviceRoutes, seedDevices } from './resources/devices';
+import { eventRoutes, seedEvents } from './resources/events';
 import { healthRoutes } from './resources/health';
 import { idempotencyKeyRoutes } from './resources/idempotencyKeys';
 import { noteRoutes } from './resources/noteRoutes';
@@ -32,6 +33,7 @@ const RESOURCE_SEEDERS = [
   seedTickets,
   seedAttachments,
   seedTexts,
+  seedEvents,
 ];
 
 const ROUTES = [
@@ -47,6 +49,7 @@ const ROUTES = [
   ...textRoutes,
   ...attachmentRoutes,
   ...deviceRoutes,
+  ...eventRoutes,
   ...idempotencyKeyRoutes,
 ];
 

@@ -6,13 +6,22 @@ import { createTenant } from '../src/modules/tenants/tenants.service.js';
 import { newUserSchema } from '../src/modules/users/users.schemas.js';
 import { createUser } from '../src/modules/users/users.service.js';
 import { readSeedFile } from './seed-data.js';
+import { seedEvents } from './seed-events.js';
 import { seedDevices, seedOrders, seedSubscribers } from './seed-provider-records.js';
 import { seedTasks } from './seed-tasks.js';
 import { seedTexts } from './seed-texts.js';
 import { seedTickets } from './seed-tickets.js';
 
 /** In dependency order. */
-const RESOURCE_SEEDERS = [seedSubscribers, seedDevices, seedOrders, seedTasks, seedTickets, seedTexts];
+const RESOURCE_SEEDERS = [
+  seedSubscribers,
+  seedDevices,
+  seedOrders,
+  seedTasks,
+  seedTickets,
+  seedTexts,
+  seedEvents,
+];
 
 export const SEED_ACCOUNTS = z
   .object({

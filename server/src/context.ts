@@ -1,5 +1,7 @@
+import { EventEmitter } from 'node:events';
 import type { Logger } from 'pino';
 import { connectDatabase, type Database } from './database/connection.js';
+import type { BroadcastEmitter } from './integrations/realtime/broadcasts.js';
 import { createSmsGateway, type SmsGateway } from './integrations/sms/sms-gateway.js';
 import { createFileStorage, type FileStorage } from './integrations/storage/file-storage.js';
 import { createLogger } from './logger.js';
@@ -13,6 +15,7 @@ export interface ServerContext {
   database: Database;
   loginRateLimiter: LoginRateLimiter;
   fileStorage: FileStorage;
+  broadcasts: BroadcastEmitter;
   /** Undefined if the operator runs no gateway. */
   smsGateway: SmsGateway | undefined;
 }
@@ -31,6 +34,7 @@ export function createServerContext(settings: Settings): ServerContext {
     database,
     loginRateLimiter: createLoginRateLimiter(database.$client),
     fileStorage: createFileStorage(settings),
+    broadcasts: new EventEmitter(),
     smsGateway: createSmsGateway(settings),
   };
 }

@@ -7,7 +7,7 @@ import type { RequestHandler } from 'express';
 import type { ServerContext } from './context.js';
 import { createApp } from './http/app.js';
 import { createMetrics } from './http/metrics.js';
-import { attachRealtimeServer } from './integrations/realtime/realtime-server.js';
+import { startRealtimeServer } from './integrations/realtime/realtime-server.js';
 import { startJobRunner } from './jobs/job-runner.js';
 import type { Settings } from './settings.js';
 
@@ -58,12 +58,17 @@ export async function startServer(
 ): Promise<RunningServer> {
   const { settings, database, logger } = context;
   const metrics = settings.METRICS_PORT === undefined ? undefined : createMetrics(database.$client);
+  const realtimeServer = await startRealtimeServer(context);
   const apiServer = createApiServer(
     settings,
-    createApp(context, metrics ? [metrics.middleware, ...middleware] : middleware),
+    // The metrics leave out Socket.IO, whose requests are slow by design.
+    createApp(context, [
+      ...middleware,
+      realtimeServer.handleRequest,
+      ...(metrics ? [metrics.middleware] : []),
+    ]),
   );
   const metricsServer = metrics && createHttpServer(metrics.app);
-  const realtimeServer = await attachRealtimeServer(apiServer, context);
   const jobRunner = await startJobRunner(context);
 
   const port = await listenOnPort(apiServer, settings.PORT, settings.HOST);

@@ -36,7 +36,7 @@ interface OperationDeclaration {
 
 const PATHS: Record<string, Record<string, OperationDeclaration>> = openApiDocument.paths;
 
-const parameterValidator = addFormats(new Ajv({ strict: false, coerceTypes: true, useDefaults: true }));
+const parameterValidator = addFormats(new Ajv({ strict: false, coerceTypes: 'array', useDefaults: true }));
 const bodyValidator = addFormats(new Ajv({ strict: false }));
 
 /** The server trims text before it validates, which OpenAPI cannot express. */

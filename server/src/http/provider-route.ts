@@ -1,5 +1,6 @@
 import type { Request } from 'express';
 import type { Executor } from '../database/connection.js';
+import type { Broadcast } from '../integrations/realtime/broadcasts.js';
 import { findTenantByApiKey } from '../modules/api-keys/api-keys.service.js';
 import type { TenantRow } from '../modules/tenants/tenants.repository.js';
 import { getBearerToken } from './authentication.js';
@@ -9,6 +10,8 @@ import { parseRouteInput, sendResult, type Route, type RouteDeclaration, type Ro
 export interface ProviderScope {
   database: Executor;
   tenant: TenantRow;
+  /** Sends a message to the tenant's sockets, unless the transaction rolls back. */
+  broadcastAfterCommit(name: string, payload: unknown): void;
 }
 
 export async function authenticateProvider(database: Executor, request: Request): Promise<TenantRow> {
@@ -29,7 +32,13 @@ export function defineProviderRoute<Params, Query, Body, Result>(
     async handleRequest(request, response, context) {
       const tenant = await authenticateProvider(context.database, request);
       const input = parseRouteInput(declaration, request);
-      const result = await context.database.transaction((database) => handle({ database, tenant }, input));
+      const broadcasts: Broadcast[] = [];
+      const broadcastAfterCommit = (name: string, payload: unknown): void =>
+        void broadcasts.push({ tenantId: tenant.id, name, payload });
+      const result = await context.database.transaction((database) =>
+        handle({ database, tenant, broadcastAfterCommit }, input),
+      );
+      for (const broadcast of broadcasts) context.broadcasts.emit('broadcast', broadcast);
       sendResult(response, declaration, result);
     },
   };

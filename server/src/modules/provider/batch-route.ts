@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { ValidationError } from '../../http/problems.js';
-import { defineProviderRoute } from '../../http/provider-route.js';
+import { defineProviderRoute, type ProviderScope } from '../../http/provider-route.js';
 import type { Route } from '../../http/route.js';
 import { idSchema } from '../../http/schemas.js';
 import { PROVIDER_BATCH_LIMITS } from '../../limits.js';
@@ -42,7 +42,7 @@ interface BatchResource<Input> {
   acceptsRestock?: boolean;
   /** Returns the provider's key in the form in which two keys are equal. */
   getKey(record: Input): string;
-  upsertRecords(scope: ImportScope, records: Input[]): Promise<UpsertResult[]>;
+  upsertRecords(scope: ImportScope & ProviderScope, records: Input[]): Promise<UpsertResult[]>;
 }
 
 function assertBatchSize(records: unknown): unknown {
