@@ -9,3 +9,9 @@ export async function getSubscriber({ tenant, technician }) {
   await insertText(technician, { subscriberId: subscriber.id });
   return { params: { id: subscriber.id } };
 }
+
+export async function searchSubscribers({ tenant }) {
+  const { accountNo } = await createSubscriber(tenant);
+  await createSubscriber(tenant, { address: `${accountNo} Alder Street` });
+  return { query: { q: accountNo } };
+}

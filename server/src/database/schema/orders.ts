@@ -32,5 +32,10 @@ export const orders = pgTable(
     buildTenantForeignKey('orders_subscriber_fk', [table.tenantId, table.subscriberId], subscribers),
     uniqueIndex('orders_number_key').on(table.tenantId, sql`lower(${table.number})`),
     index('orders_subscriber_index').on(table.tenantId, table.subscriberId),
+    index('orders_number_search_index').using(
+      'gin',
+      table.tenantId,
+      sql`lower(${table.number}) gin_trgm_ops`,
+    ),
   ],
 );

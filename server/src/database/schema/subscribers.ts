@@ -31,6 +31,12 @@ export const subscribers = pgTable(
     groupId: uuid(),
     balanceCents: bigint({ mode: 'number' }).notNull().default(0),
     lastPaymentAt: instant(),
+    /** Every word has a space before it. The migration `search_functions` defines `fold_search_text`. */
+    searchText: text()
+      .notNull()
+      .generatedAlwaysAs(
+        sql`fold_search_text(' ' || name || ' ' || replace(account_no, ' ', '') || ' ' || replace(phone, ' ', '') || ' ' || address)`,
+      ),
   },
   (table) => [
     primaryKey({ columns: [table.tenantId, table.id] }),
@@ -42,5 +48,6 @@ export const subscribers = pgTable(
       sql`length(${table.accountNo})`,
       buildSearchKey(table.accountNo),
     ),
+    index('subscribers_search_index').using('gin', table.tenantId, table.searchText.op('gin_trgm_ops')),
   ],
 );

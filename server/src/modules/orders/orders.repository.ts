@@ -1,17 +1,22 @@
-import { and, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, like, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.js';
+import { escapeLikePattern } from '../../database/like-patterns.js';
 import { orders, subscribers, tasks, type OrderHistoryEntry } from '../../database/schema/index.js';
-import type { Order } from './orders.schemas.js';
+import type { Order, OrderSummary } from './orders.schemas.js';
+
+const MAX_SEARCH_RESULT_COUNT = 20;
+
+const SUBSCRIBER_JOIN = and(
+  eq(subscribers.tenantId, orders.tenantId),
+  eq(subscribers.id, orders.subscriberId),
+);
 
 /** Selects the orders that satisfy `condition`, newest first. */
 async function selectOrders(database: Executor, tenantId: string, condition: SQL): Promise<Order[]> {
   const rows = await database
     .select({ order: orders, subscriber: subscribers, task: tasks })
     .from(orders)
-    .innerJoin(
-      subscribers,
-      and(eq(subscribers.tenantId, orders.tenantId), eq(subscribers.id, orders.subscriberId)),
-    )
+    .innerJoin(subscribers, SUBSCRIBER_JOIN)
     .leftJoin(tasks, and(eq(tasks.tenantId, orders.tenantId), eq(tasks.orderId, orders.id)))
     .where(and(eq(orders.tenantId, tenantId), condition))
     .orderBy(desc(orders.createdAt), desc(orders.number), tasks.dueAt, tasks.id);
@@ -40,6 +45,34 @@ export function listSubscriberOrders(
   subscriberIds: string[],
 ): Promise<Order[]> {
   return selectOrders(database, tenantId, inArray(orders.subscriberId, subscriberIds));
+}
+
+/** Lists the orders whose number contains `query`: an exact match, then the highest numbers. */
+export async function searchOrders(
+  database: Executor,
+  tenantId: string,
+  query: string,
+): Promise<OrderSummary[]> {
+  const numberKey = sql`lower(${orders.number})`;
+  const selectMatches = (condition: SQL) =>
+    database
+      .select({ order: orders, subscriber: subscribers })
+      .from(orders)
+      .innerJoin(subscribers, SUBSCRIBER_JOIN)
+      .where(and(eq(orders.tenantId, tenantId), condition))
+      .orderBy(desc(numberKey))
+      .limit(MAX_SEARCH_RESULT_COUNT);
+  const isExactMatch = eq(numberKey, sql`lower(${query})`);
+  const containsQuery = like(numberKey, sql`lower(${`%${escapeLikePattern(query)}%`})`);
+
+  const matchLists = await Promise.all([
+    selectMatches(isExactMatch),
+    selectMatches(sql`${containsQuery} and not ${isExactMatch}`),
+  ]);
+  return matchLists
+    .flat()
+    .slice(0, MAX_SEARCH_RESULT_COUNT)
+    .map(({ order, subscriber }) => ({ ...order, subscriber }));
 }
 
 /** Moves a new or scheduled order to `in_progress`. An order in another status is left unchanged. */

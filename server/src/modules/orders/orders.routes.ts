@@ -1,10 +1,26 @@
+import { z } from 'zod';
 import { NotFoundError } from '../../http/problems.js';
 import { defineUserRoute, type Route } from '../../http/route.js';
 import { idParamsSchema } from '../../http/schemas.js';
-import { findOrder } from './orders.repository.js';
-import { orderSchema } from './orders.schemas.js';
+import { searchQuerySchema } from '../subscribers/subscribers.schemas.js';
+import { findOrder, searchOrders } from './orders.repository.js';
+import { orderSchema, orderSummarySchema } from './orders.schemas.js';
 
 export const orderRoutes: Route[] = [
+  defineUserRoute(
+    {
+      operationId: 'searchOrders',
+      summary:
+        'Search by any part of the number, ignoring case. Up to 20: an exact match, then the highest numbers.',
+      method: 'get',
+      path: '/orders',
+      query: searchQuerySchema,
+      response: z.object({ items: z.array(orderSummarySchema) }),
+    },
+    async ({ database, actor }, { query }) => ({
+      items: await searchOrders(database, actor.tenant.id, query.q),
+    }),
+  ),
   defineUserRoute(
     {
       operationId: 'getOrder',

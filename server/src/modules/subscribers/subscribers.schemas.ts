@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { subscriberStatus } from '../../database/schema/index.js';
-import { idSchema } from '../../http/schemas.js';
+import { buildTextSchema, idSchema } from '../../http/schemas.js';
+import { LIMITS } from '../../limits.js';
 
 /** Holds no financial field, so every role may receive it and the app may store it. */
 export const subscriberSummarySchema = z
@@ -15,3 +16,6 @@ export const subscriberSummarySchema = z
     groupId: idSchema.nullable(),
   })
   .meta({ id: 'SubscriberSummary' });
+export type SubscriberSummary = z.infer<typeof subscriberSummarySchema>;
+
+export const searchQuerySchema = z.object({ q: buildTextSchema(LIMITS.searchLength).trim().min(1) });

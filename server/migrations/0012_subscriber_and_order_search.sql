@@ -1,0 +1,3 @@
+ALTER TABLE "subscribers" ADD COLUMN "search_text" text GENERATED ALWAYS AS (fold_search_text(' ' || name || ' ' || replace(account_no, ' ', '') || ' ' || replace(phone, ' ', '') || ' ' || address)) STORED NOT NULL;--> statement-breakpoint
+CREATE INDEX "orders_number_search_index" ON "orders" USING gin ("tenant_id",lower("number") gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "subscribers_search_index" ON "subscribers" USING gin ("tenant_id","search_text" gin_trgm_ops);
