@@ -1,8 +1,8 @@
-import { and, eq, inArray, notInArray, sql as sqlTemplate } from 'drizzle-orm';
+import { and, eq, inArray, ne, notInArray, sql as sqlTemplate } from 'drizzle-orm';
 import type { Records, RecordType } from '@/types/records';
 import { splitIntoChunks } from '@/utils/collections';
 import type { Sql } from './LocalDatabase';
-import { formDrafts, queuedProcesses, records, unconfirmedChanges } from './schema';
+import { attachments, formDrafts, queuedProcesses, records, unconfirmedChanges } from './schema';
 
 const ROWS_PER_STATEMENT = 200;
 
@@ -36,13 +36,19 @@ export async function saveRecords<Type extends RecordType>(
   }
 }
 
-/** Lists the ids of the records that have a queued process, an unconfirmed change or a form draft. */
+/** Lists the ids of the records that have a queued process, an unconfirmed change, a form draft or an unsent file. */
 async function listRecordIdsWithInput(sql: Sql): Promise<string[]> {
   const rows = await sql
     .select({ recordId: queuedProcesses.recordId })
     .from(queuedProcesses)
     .union(sql.select({ recordId: unconfirmedChanges.recordId }).from(unconfirmedChanges))
-    .union(sql.select({ recordId: formDrafts.recordId }).from(formDrafts));
+    .union(sql.select({ recordId: formDrafts.recordId }).from(formDrafts))
+    .union(
+      sql
+        .select({ recordId: attachments.parentId })
+        .from(attachments)
+        .where(ne(attachments.state, 'uploaded')),
+    );
   return rows.map((row) => row.recordId);
 }
 

@@ -2,6 +2,7 @@ import type { Schemas } from './api';
 
 export type SubscriberSummary = Schemas['SubscriberSummary'];
 export type Order = Schemas['Order'];
+export type OrderSummary = Schemas['OrderSummary'];
 
 /** The account as the server sends it. It can hold financial fields, so it stays in memory. */
 export type Subscriber = Schemas['Subscriber'];

@@ -1,4 +1,6 @@
-import type { Order } from '@/types/subscribers';
+import type { Order, OrderSummary } from '@/types/subscribers';
+import { rankOrders } from '@/utils/orders/rankOrders';
+import { MAX_RESULT_COUNT } from '@/utils/subscribers/searchText';
 import { compareDueTimes } from '@/utils/tasks/compareDueTimes';
 import { defineUserRoute, type Route } from '../http/routes';
 import type { TenantScope } from '../scopes';
@@ -6,11 +8,18 @@ import { orders, type OrderRow } from './orders';
 import { subscribers } from './subscribers';
 import { buildTaskSummary, tasks } from './tasks';
 
+function buildOrderSummary(
+  scope: TenantScope,
+  { id, number, type, status, subscriberId }: OrderRow,
+): OrderSummary {
+  return { id, number, type, status, subscriberId, subscriber: subscribers.getRow(scope, subscriberId) };
+}
+
 function buildOrder(scope: TenantScope, row: OrderRow): Order {
   const linkedTasks = tasks.listRows(scope).filter((task) => task.orderId === row.id);
   return {
-    ...row,
-    subscriber: subscribers.getRow(scope, row.subscriberId),
+    ...buildOrderSummary(scope, row),
+    history: row.history,
     tasks: linkedTasks.map((task) => buildTaskSummary(scope, task)).sort(compareDueTimes),
   };
 }
@@ -26,5 +35,9 @@ export function listSubscriberOrders(scope: TenantScope, subscriberId: string): 
 }
 
 export const orderRoutes: Route[] = [
+  defineUserRoute('searchOrders', (scope, { query }) => {
+    const rows = rankOrders(orders.listRows(scope), query.q.trim()).slice(0, MAX_RESULT_COUNT);
+    return { items: rows.map((row) => buildOrderSummary(scope, row)) };
+  }),
   defineUserRoute('getOrder', (scope, { params }) => buildOrder(scope, orders.getRow(scope, params.id))),
 ];

@@ -1,4 +1,7 @@
 import type { StoredAccount, Subscriber } from '@/types/subscribers';
+import { MAX_RESULT_COUNT } from '@/utils/subscribers/searchText';
+import { hasFinancialAccess } from '@/utils/subscribers/hasFinancialAccess';
+import { rankSubscribers } from '@/utils/subscribers/rankSubscribers';
 import { defineUserRoute, type Route } from '../http/routes';
 import type { TenantScope, UserScope } from '../scopes';
 import { listDevicesBy } from './devices';
@@ -24,11 +27,12 @@ export function getAccount(scope: TenantScope, id: string): StoredAccount {
 }
 
 function getSubscriber(scope: UserScope, id: string): Subscriber {
-  const hasFinancialAccess =
-    scope.user.role !== 'technician' || scope.tenant.technicianFinancialAccessEnabled;
-  return { ...getAccount(scope, id), ...(hasFinancialAccess && subscriberDetails.getRow(scope, id)) };
+  return { ...getAccount(scope, id), ...(hasFinancialAccess(scope) && subscriberDetails.getRow(scope, id)) };
 }
 
 export const subscriberRoutes: Route[] = [
+  defineUserRoute('searchSubscribers', (scope, { query }) => ({
+    items: rankSubscribers(subscribers.listRows(scope), query.q.trim()).slice(0, MAX_RESULT_COUNT),
+  })),
   defineUserRoute('getSubscriber', (scope, { params }) => getSubscriber(scope, params.id)),
 ];

@@ -1,5 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SubscriberPicker } from '@/components/subscribers/SubscriberPicker';
+import { TabScreen } from '@/components/ui/TabScreen';
+import { useProfile } from '@/hooks/useAccount';
 
-export function SubscriberSearchScreen(): ReactElement | null {
-  return null;
+export function SubscriberSearchScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { tenant } = useProfile();
+  return (
+    <TabScreen kicker={tenant.name} title={t('navigation.subscribers')}>
+      <SubscriberPicker
+        onSelect={({ id }) => navigation.navigate('SubscriberAccount', { subscriberId: id })}
+      />
+    </TabScreen>
+  );
 }

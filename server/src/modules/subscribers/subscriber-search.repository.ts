@@ -36,7 +36,8 @@ function buildPattern(term: string): string {
 }
 
 function matchPatterns(patterns: string[]): SQL {
-  if (patterns.length === 0) return sql`false`;
+  // ORDER BY refuses the constant `false`.
+  if (patterns.length === 0) return sql`1 = 0`;
   return sql.join(
     patterns.map((pattern) => sql`search_text like ${pattern}`),
     sql` and `,

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TaskRow } from '@/components/tasks/TaskRow';
+import { Card } from '@/components/ui/Card';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { Text } from '@/components/ui/Text';
+import { useOpenTask } from '@/hooks/orders/useOpenTask';
+import type { TenantClock } from '@/hooks/useTenantClock';
+import type { RecordView } from '@/services/queue/recordViews';
+import type { Task, TaskSummary } from '@/types/api';
+
+interface LinkedTaskListProps {
+  tasks: TaskSummary[];
+  taskViews: RecordView<Task>[];
+  clock: TenantClock;
+}
+
+export function LinkedTaskList({ tasks, taskViews, clock }: LinkedTaskListProps): ReactElement {
+  const { t } = useTranslation();
+  const openTask = useOpenTask();
+  return (
+    <>
+      <SectionHeader title={t('orders.linkedTasks')} count={tasks.length || undefined} />
+      {tasks.length === 0 && (
+        <Card>
+          <Text color="textMuted">{t('orders.noLinkedTasks')}</Text>
+        </Card>
+      )}
+      {tasks.map((task) => (
+        <TaskRow
+          key={task.id}
+          task={task}
+          unsentChanges={taskViews.find(({ record }) => record.id === task.id)?.unsentChanges}
+          clock={clock}
+          onPress={() => openTask(task.id)}
+        />
+      ))}
+    </>
+  );
+}
