@@ -14,11 +14,13 @@ import { noteRoutes } from './resources/noteRoutes';
 import { orderRoutes } from './resources/orderRoutes';
 import { seedOrders } from './resources/orders';
 import { seedTasks } from './resources/seedTasks';
+import { ssoRoutes } from './resources/sso';
 import { subscriberRoutes } from './resources/subscriberRoutes';
 import { seedSubscribers } from './resources/subscribers';
 import { syncRoutes } from './resources/sync';
 import { taskReadRoutes } from './resources/tasks';
 import { taskWriteRoutes } from './resources/taskWrites';
+import { tenantRoutes } from './resources/tenantOverview';
 import { seedTexts, textRoutes } from './resources/texts';
 import { ticketRoutes } from './resources/ticketRoutes';
 import { seedTickets } from './resources/tickets';
@@ -39,6 +41,8 @@ const RESOURCE_SEEDERS = [
 const ROUTES = [
   ...healthRoutes,
   ...accountRoutes,
+  ...ssoRoutes,
+  ...tenantRoutes,
   ...syncRoutes,
   ...subscriberRoutes,
   ...orderRoutes,

@@ -2,6 +2,7 @@ import { EventEmitter } from 'node:events';
 import type { Logger } from 'pino';
 import { connectDatabase, type Database } from './database/connection.js';
 import type { BroadcastEmitter } from './integrations/realtime/broadcasts.js';
+import { createRelyingParty, type RelyingParty } from './integrations/oidc/relying-party.js';
 import { createSmsGateway, type SmsGateway } from './integrations/sms/sms-gateway.js';
 import { createFileStorage, type FileStorage } from './integrations/storage/file-storage.js';
 import { createLogger } from './logger.js';
@@ -18,6 +19,8 @@ export interface ServerContext {
   broadcasts: BroadcastEmitter;
   /** Undefined if the operator runs no gateway. */
   smsGateway: SmsGateway | undefined;
+  /** Undefined if the operator has not set up single sign-on. */
+  relyingParty: RelyingParty | undefined;
 }
 
 export function createServerContext(settings: Settings): ServerContext {
@@ -36,5 +39,6 @@ export function createServerContext(settings: Settings): ServerContext {
     fileStorage: createFileStorage(settings),
     broadcasts: new EventEmitter(),
     smsGateway: createSmsGateway(settings),
+    relyingParty: createRelyingParty(settings),
   };
 }

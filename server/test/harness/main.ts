@@ -1,12 +1,14 @@
 // The server that the app's Jest and Playwright tests fork. It lives for as long as its IPC channel.
 import { createLoggingSmsGateway } from '../../dev/logging-sms-gateway.js';
 import { createDevelopmentMiddleware } from '../../dev/middleware.js';
+import { allowPreviewPopup, startDevelopmentSignOn } from '../../dev/sign-on.js';
 import { createServerContext } from '../../src/context.js';
 import { migrateDatabase } from '../../src/database/migrations.js';
 import { startServer } from '../../src/server.js';
 import { readSettings } from '../../src/settings.js';
 import { createTemporaryDatabase } from '../support/databases.js';
 import { createMediaDirectory } from '../support/media-directory.js';
+import { PROVIDER_PASSWORD } from '../support/sign-on-browser.js';
 import { createTestDataRouter } from './test-data-router.js';
 
 const temporaryDatabase = await createTemporaryDatabase();
@@ -26,8 +28,16 @@ const context = createServerContext(
   }),
 );
 context.smsGateway = createLoggingSmsGateway(context);
+
+let signOnPromise;
+async function enableSignOn(tenantId, domain) {
+  signOnPromise ??= startDevelopmentSignOn(context, server.port, PROVIDER_PASSWORD);
+  return (await signOnPromise).enableTenant(tenantId, domain);
+}
+
 const server = await startServer(context, [
-  createTestDataRouter(context.database),
+  createTestDataRouter(context.database, { enableSignOn }),
+  allowPreviewPopup,
   ...createDevelopmentMiddleware(),
 ]);
 process.send({ serverUrl: `http://127.0.0.1:${server.port}`, databaseUrl: temporaryDatabase.url });

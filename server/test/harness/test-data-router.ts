@@ -16,8 +16,9 @@ function buildCondition(tableName, filter) {
 }
 
 /** `POST /test-data/<operation>` runs an operation with the JSON array in the body as its arguments. */
-export function createTestDataRouter(database) {
+export function createTestDataRouter(database, extraOperations) {
   const operations = {
+    ...extraOperations,
     hashPassword,
     loadSeedCopy: () => loadSeedCopy(database),
     createTenant: (values) => createTenant(database, values),
