@@ -3,11 +3,19 @@ import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 import { THEMES } from './src/constants/theme';
 
-const APPLICATION_ID = 'com.demarc.app';
+const IS_DEVELOPMENT_BUILD = process.env.APP_VARIANT === 'development';
+// A development build has no pins; its own id keeps it from being released as the production app.
+const APPLICATION_ID = IS_DEVELOPMENT_BUILD ? 'com.demarc.app.dev' : 'com.demarc.app';
+const CAPTURE_PERMISSIONS = {
+  cameraPermission:
+    'Demarc uses the camera to scan equipment labels and to add photos and video to tasks and tickets.',
+  microphonePermission:
+    'Demarc uses the microphone to record sound with the videos you add to tasks and tickets.',
+};
 const { light, dark } = THEMES;
 
 const config: ExpoConfig = {
-  name: 'Demarc',
+  name: IS_DEVELOPMENT_BUILD ? 'Demarc Dev' : 'Demarc',
   slug: 'demarc',
   scheme: 'demarc',
   version: '1.0.0',
@@ -20,6 +28,8 @@ const config: ExpoConfig = {
     package: APPLICATION_ID,
     // A restored backup would copy subscriber data and replay another phone's offline queue.
     allowBackup: false,
+    // The system camera records the sound of a video.
+    blockedPermissions: ['android.permission.RECORD_AUDIO'],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       // Android tints the alpha channel, so the one-colour foreground also serves as the themed icon.
@@ -37,18 +47,19 @@ const config: ExpoConfig = {
         dark: { image: './assets/splash-icon.png', backgroundColor: dark.colors.background },
       },
     ],
+    ['expo-camera', { ...CAPTURE_PERMISSIONS, recordAudioAndroid: false }],
     [
-      'expo-camera',
+      'expo-image-picker',
       {
-        cameraPermission: 'Demarc uses the camera to scan the barcodes on equipment labels.',
-        microphonePermission: false,
-        recordAudioAndroid: false,
+        ...CAPTURE_PERMISSIONS,
+        photosPermission: 'Demarc attaches the photos and videos you choose to tasks and tickets.',
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-sqlite',
     'expo-font',
     '@react-native-community/datetimepicker',
+    ...(IS_DEVELOPMENT_BUILD ? [] : ['./plugins/withTransportSecurity.ts']),
   ],
 };
 
