@@ -1,6 +1,7 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SignOnButton } from '@/components/sso/SignOnButton';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { showToast } from '@/components/ui/showToast';
@@ -13,7 +14,7 @@ import { SignInFailureBanner } from './SignInFailureBanner';
 export function SessionRenewalSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const { email } = useProfile().user;
-  const { control, failure, isSubmitting, submit } = useSignInForm(email, () => {
+  const { control, failure, isSubmitting, isSigningOn, submit, signOn } = useSignInForm(email, () => {
     onClose();
     showToast({ icon: ShieldCheck, message: t('account.renewal.done') });
   });
@@ -24,7 +25,12 @@ export function SessionRenewalSheet({ onClose }: { onClose: () => void }): React
       onClose={onClose}
       title={t('account.renewal.title')}
       message={t('account.renewal.message', { email })}
-      footer={<Button label={t('account.renewal.submit')} loading={isSubmitting} onPress={submit} />}
+      footer={
+        <>
+          <Button label={t('account.renewal.submit')} loading={isSubmitting} onPress={submit} />
+          <SignOnButton loading={isSigningOn} onPress={signOn} />
+        </>
+      }
     >
       <PasswordField
         control={control}

@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
@@ -21,6 +22,12 @@ export function SignInFailureBanner({ failure }: { failure: SignInFailure }): Re
       );
     case 'invalid_credentials':
       return <Banner tone="danger" icon={CircleAlert} message={t('account.signIn.invalidCredentials')} />;
+    case 'sign_on':
+      return failure.refusal === 'cancelled' ? (
+        <Banner tone="info" icon={Info} message={t('sso.failure.cancelled')} />
+      ) : (
+        <Banner tone="danger" icon={CircleAlert} message={t(`sso.failure.${failure.refusal}`)} />
+      );
     case 'unknown':
       return <Banner tone="danger" icon={CircleAlert} message={t('account.signIn.failed')} />;
   }

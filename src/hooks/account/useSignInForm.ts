@@ -1,8 +1,14 @@
 import { useNetInfo } from '@react-native-community/netinfo';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { useServices } from '@/hooks/useServices';
 import { hasProblemCode, isUnreachableError } from '@/services/api/errors';
+import {
+  requestSignOnSession,
+  SignOnRefusedError,
+  type SignOnRefusal,
+} from '@/services/sso/requestSignOnSession';
 
 export interface SignInValues {
   email: string;
@@ -11,12 +17,16 @@ export interface SignInValues {
 
 export type SignInFailure =
   | { reason: 'invalid_credentials' | 'offline' | 'unknown' }
-  | { reason: 'rate_limited'; retryAfterMinutes: number };
+  | { reason: 'rate_limited'; retryAfterMinutes: number }
+  | { reason: 'sign_on'; refusal: SignOnRefusal | 'not_configured' };
 
 interface SignInForm extends Pick<UseFormReturn<SignInValues>, 'control' | 'setFocus'> {
   failure: SignInFailure | undefined;
   isSubmitting: boolean;
+  isSigningOn: boolean;
   submit(): void;
+  /** Starts the company's single sign-on, which needs only the email. */
+  signOn(): void;
 }
 
 function classifyError(error: unknown): SignInFailure {
@@ -31,14 +41,30 @@ function classifyError(error: unknown): SignInFailure {
   return { reason: 'unknown' };
 }
 
+function classifySignOnError(error: unknown): SignInFailure {
+  if (error instanceof SignOnRefusedError) return { reason: 'sign_on', refusal: error.refusal };
+  if (hasProblemCode(error, 'sso_not_configured') || hasProblemCode(error, 'validation_failed'))
+    return { reason: 'sign_on', refusal: 'not_configured' };
+  if (hasProblemCode(error, 'sso_provider_unavailable'))
+    return { reason: 'sign_on', refusal: 'provider_error' };
+  if (hasProblemCode(error, 'sso_code_invalid')) return { reason: 'sign_on', refusal: 'expired' };
+  return classifyError(error);
+}
+
 export function useSignInForm(initialEmail = '', onSignedIn?: () => void): SignInForm {
-  const { sessionManager } = useServices();
+  const services = useServices();
+  const { sessionManager } = services;
   const hasNoNetwork = useNetInfo().isConnected === false;
   const [lastAttempt, setLastAttempt] = useState<{ failure: SignInFailure; hadNoNetwork: boolean }>();
-  const { control, setFocus, handleSubmit, formState } = useForm<SignInValues>({
-    defaultValues: { email: initialEmail, password: '' },
-  });
+  const [isSigningOn, setIsSigningOn] = useState(false);
+  const { control, setFocus, handleSubmit, formState, clearErrors, getValues, trigger } =
+    useForm<SignInValues>({
+      // A sign-on validates the email without submitting, and its error must still clear on typing.
+      mode: 'onChange',
+      defaultValues: { email: initialEmail, password: '' },
+    });
   const { isSubmitting } = formState;
+  const isBusy = isSubmitting || isSigningOn;
 
   async function signIn({ email, password }: SignInValues): Promise<void> {
     setLastAttempt(undefined);
@@ -50,15 +76,35 @@ export function useSignInForm(initialEmail = '', onSignedIn?: () => void): SignI
     }
   }
 
+  async function signOn(): Promise<void> {
+    setLastAttempt(undefined);
+    setIsSigningOn(true);
+    clearErrors('password');
+    try {
+      if (!(await trigger('email', { shouldFocus: true }))) return;
+      Keyboard.dismiss();
+      await sessionManager.startSession(await requestSignOnSession(services, getValues('email').trim()));
+      onSignedIn?.();
+    } catch (error) {
+      setLastAttempt({ failure: classifySignOnError(error), hadNoNetwork: hasNoNetwork });
+    } finally {
+      setIsSigningOn(false);
+    }
+  }
+
   // A failure says nothing about the next attempt once the network has come or gone.
   const attemptFailure = lastAttempt?.hadNoNetwork === hasNoNetwork ? lastAttempt.failure : undefined;
   return {
     control,
     setFocus,
     isSubmitting,
+    isSigningOn,
     failure: attemptFailure ?? (hasNoNetwork ? { reason: 'offline' } : undefined),
     submit() {
-      if (!isSubmitting) void handleSubmit(signIn)();
+      if (!isBusy) void handleSubmit(signIn)();
+    },
+    signOn() {
+      if (!isBusy) void signOn();
     },
   };
 }

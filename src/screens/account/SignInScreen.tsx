@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { EmailField } from '@/components/account/EmailField';
 import { PasswordField } from '@/components/account/PasswordField';
 import { SignInFailureBanner } from '@/components/account/SignInFailureBanner';
+import { SignOnButton } from '@/components/sso/SignOnButton';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Logo } from '@/components/ui/Logo';
@@ -21,7 +22,8 @@ const KEYBOARD_CLEARANCE = 150;
 export function SignInScreen({ expiredEmail }: { expiredEmail: string | undefined }): ReactElement {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
-  const { control, failure, isSubmitting, setFocus, submit } = useSignInForm(expiredEmail);
+  const { control, failure, isSubmitting, isSigningOn, setFocus, submit, signOn } =
+    useSignInForm(expiredEmail);
   useHideSplashScreen();
 
   return (
@@ -54,6 +56,7 @@ export function SignInScreen({ expiredEmail }: { expiredEmail: string | undefine
         />
         {failure && <SignInFailureBanner failure={failure} />}
         <Button label={t('account.signIn.submit')} loading={isSubmitting} onPress={submit} />
+        <SignOnButton loading={isSigningOn} onPress={signOn} />
       </ScreenScrollView>
     </Screen>
   );

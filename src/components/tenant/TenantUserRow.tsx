@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CardSegment } from '@/components/queue/CardSegment';
+import { Avatar } from '@/components/ui/Avatar';
+import { ListRow } from '@/components/ui/ListRow';
+import { Pill } from '@/components/ui/Pill';
+import type { TenantUser } from '@/types/tenant';
+
+interface TenantUserRowProps {
+  user: TenantUser;
+  tenantGroupCount: number;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+export function TenantUserRow({ user, tenantGroupCount, isFirst, isLast }: TenantUserRowProps): ReactElement {
+  const { t } = useTranslation();
+  const isInAllGroups = tenantGroupCount > 1 && user.groups.length === tenantGroupCount;
+  const groupNames = user.groups.join(', ') || t('tenant.users.noGroup');
+  return (
+    <CardSegment testID="tenant-user" isFirst={isFirst} isLast={isLast}>
+      <ListRow
+        leading={<Avatar name={user.name} />}
+        title={user.name}
+        subtitle={isInAllGroups ? t('tenant.users.allGroups') : groupNames}
+        trailing={
+          user.isActive ? (
+            <Pill label={t(`account.role.${user.role}`)} tone={user.role === 'admin' ? 'info' : 'neutral'} />
+          ) : (
+            <Pill label={t('tenant.users.inactive')} tone="warning" />
+          )
+        }
+      />
+    </CardSegment>
+  );
+}
