@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { RecordUnavailable } from '@/components/subscribers/RecordUnavailable';
 import { TextConversation } from '@/components/texts/TextConversation';
 import { ComposerSkeleton, HistorySkeleton } from '@/components/texts/TextSkeletons';
-import { ErrorState } from '@/components/ui/ErrorState';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { useSubscriberAccount } from '@/hooks/subscribers/useSubscriberAccount';
@@ -31,7 +31,11 @@ export function TextSubscriberScreen({ route, navigation }: RootScreenProps<'Tex
       footer={!error && <ComposerSkeleton />}
     >
       <ScreenScrollView>
-        {error ? <ErrorState onRetry={() => void refetch()} /> : <HistorySkeleton />}
+        {error ? (
+          <RecordUnavailable subject="subscribers" error={error} onRetry={() => void refetch()} />
+        ) : (
+          <HistorySkeleton />
+        )}
       </ScreenScrollView>
     </StackScreen>
   );
