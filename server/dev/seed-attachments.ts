@@ -42,7 +42,7 @@ async function seedPhoto(
     fileName,
   });
   const attachment = await getOwnAttachment(writeScope, id);
-  await fileStorage.appendBytes(attachment.fileKey, bytes);
+  await fileStorage.appendBytes(attachment.fileKey, [bytes]);
   await confirmUpload(database, fileStorage, attachment);
 }
 

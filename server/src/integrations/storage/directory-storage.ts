@@ -1,4 +1,4 @@
-import { appendFile, mkdir, open, rm, type FileHandle } from 'node:fs/promises';
+import { mkdir, open, rm, writeFile, type FileHandle } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
 import type { Readable } from 'node:stream';
 import { ProblemError } from '../../http/problems.js';
@@ -42,10 +42,10 @@ export class DirectoryStorage implements FileStorage {
     return (await open(this.getPath(key))).createReadStream(range);
   }
 
-  async appendBytes(key: string, bytes: Uint8Array): Promise<void> {
+  async appendBytes(key: string, chunks: Uint8Array[]): Promise<void> {
     const path = this.getPath(key);
     await mkdir(dirname(path), { recursive: true, mode: 0o750 }).catch(rethrowWriteError);
-    await appendFile(path, bytes, { mode: 0o640 }).catch(rethrowWriteError);
+    await writeFile(path, chunks, { flag: 'a', mode: 0o640 }).catch(rethrowWriteError);
   }
 
   async flushFile(key: string): Promise<void> {

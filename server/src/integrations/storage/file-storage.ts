@@ -15,7 +15,7 @@ export interface FileStorage {
   /** Rejects if the file does not exist. */
   openReadStream(key: string, range?: ByteRange): Promise<Readable>;
   /** Creates the file if it does not exist. The caller excludes other writers. */
-  appendBytes(key: string, bytes: Uint8Array): Promise<void>;
+  appendBytes(key: string, chunks: Uint8Array[]): Promise<void>;
   /** Makes the appended bytes survive a power failure. */
   flushFile(key: string): Promise<void>;
   /** Does nothing if the file does not exist. */

@@ -49,7 +49,7 @@ export async function createThumbnail(
     const thumbnailKey = getThumbnailKey(attachment);
     // An interrupted attempt may have left a part.
     await fileStorage.removeFile(thumbnailKey);
-    await fileStorage.appendBytes(thumbnailKey, thumbnail);
+    await fileStorage.appendBytes(thumbnailKey, [thumbnail]);
     await fileStorage.flushFile(thumbnailKey);
     await updateAttachment(transaction, key, { hasThumbnail: true });
   });

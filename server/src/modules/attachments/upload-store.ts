@@ -5,18 +5,22 @@ import { updateAttachment, withAttachmentLock, type AttachmentRow } from './atta
 
 const BLOCK_BYTES = 256 * 1024;
 
-async function* readBlocks(stream: AsyncIterable<Buffer>): AsyncGenerator<Buffer> {
-  let chunks: Buffer[] = [];
-  let byteCount = 0;
+/** The chunks are not joined: each copy of the bytes adds to the memory that awaits garbage collection. */
+interface Block {
+  chunks: Buffer[];
+  byteCount: number;
+}
+
+async function* readBlocks(stream: AsyncIterable<Buffer>): AsyncGenerator<Block> {
+  let block: Block = { chunks: [], byteCount: 0 };
   for await (const chunk of stream) {
-    chunks.push(chunk);
-    byteCount += chunk.length;
-    if (byteCount < BLOCK_BYTES) continue;
-    yield Buffer.concat(chunks);
-    chunks = [];
-    byteCount = 0;
+    block.chunks.push(chunk);
+    block.byteCount += chunk.length;
+    if (block.byteCount < BLOCK_BYTES) continue;
+    yield block;
+    block = { chunks: [], byteCount: 0 };
   }
-  if (byteCount > 0) yield Buffer.concat(chunks);
+  if (block.byteCount > 0) yield block;
 }
 
 /**
@@ -43,19 +47,19 @@ export class UploadStore extends DataStore {
     // Destroying the stream on an error would make tus report an abort in place of that error.
     for await (const block of readBlocks(stream.iterator({ destroyOnReturn: false }))) {
       await this.appendBlock(block, offset);
-      offset += block.length;
+      offset += block.byteCount;
     }
     return offset;
   }
 
-  private appendBlock(block: Buffer, offset: number): Promise<void> {
+  private appendBlock(block: Block, offset: number): Promise<void> {
     const { database, fileStorage } = this.context;
     return withAttachmentLock(database, this.attachment, async (transaction, { uploadState, fileKey }) => {
       if (uploadState === 'uploaded' || (await fileStorage.getSize(fileKey)) !== offset)
         throw ERRORS.INVALID_OFFSET;
       if (uploadState === 'failed')
         await updateAttachment(transaction, this.attachment, { uploadState: 'pending', failureCode: null });
-      await fileStorage.appendBytes(fileKey, block);
+      await fileStorage.appendBytes(fileKey, block.chunks);
     });
   }
 }

@@ -1,4 +1,5 @@
 import { finished, PassThrough } from 'node:stream';
+import { ReadableStream } from 'node:stream/web';
 import { ERRORS, Server as TusServer } from '@tus/server';
 import type { Request as ExpressRequest, Response } from 'express';
 import { z } from 'zod';
@@ -76,7 +77,12 @@ export async function receiveUploadBytes(
     body.end();
   });
   try {
-    await runTusRequest(context, attachment, { method: 'PATCH', headers, body, duplex: 'half' }, response);
+    await runTusRequest(
+      context,
+      attachment,
+      { method: 'PATCH', headers, body: ReadableStream.from(body), duplex: 'half' },
+      response,
+    );
   } finally {
     // A client reads the refusal only after it has sent its whole body.
     request.unpipe(body).resume();
