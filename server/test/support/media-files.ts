@@ -1,6 +1,7 @@
+import { randomBytes } from 'node:crypto';
 import sharp from 'sharp';
 
-const VIDEO_TIMESCALE = 1000;
+const FRAMES_PER_SECOND = 30;
 
 function encodeIntegers(...values: number[]): Buffer {
   const bytes = Buffer.alloc(values.length * 4);
@@ -14,16 +15,17 @@ function buildBox(type: string, ...parts: (Buffer | string)[]): Buffer {
   return Buffer.concat([encodeIntegers(content.length + 8), Buffer.from(type), content]);
 }
 
-function buildMovieBox(duration: number, sampleOffset: number, sampleBytes: number): Buffer {
-  const times = encodeIntegers(0, 0, 0, VIDEO_TIMESCALE, duration);
+function buildMovieBox(frameCount: number, frameBytes: number, dataOffset: number): Buffer {
+  const times = encodeIntegers(0, 0, 0, FRAMES_PER_SECOND, frameCount);
   const sampleEntry = buildBox('jpeg', encodeIntegers(0, 1, 0, 0, 0, 0, (320 << 16) | 240), Buffer.alloc(50));
+  const frameOffsets = Array.from({ length: frameCount }, (_, index) => dataOffset + index * frameBytes);
   const sampleTable = buildBox(
     'stbl',
     buildBox('stsd', encodeIntegers(0, 1), sampleEntry),
-    buildBox('stts', encodeIntegers(0, 1, 1, duration)),
+    buildBox('stts', encodeIntegers(0, 1, frameCount, 1)),
     buildBox('stsc', encodeIntegers(0, 1, 1, 1, 1)),
-    buildBox('stsz', encodeIntegers(0, sampleBytes, 1)),
-    buildBox('stco', encodeIntegers(0, 1, sampleOffset)),
+    buildBox('stsz', encodeIntegers(0, frameBytes, frameCount)),
+    buildBox('stco', encodeIntegers(0, frameCount, ...frameOffsets)),
   );
   const media = buildBox(
     'mdia',
@@ -31,21 +33,18 @@ function buildMovieBox(duration: number, sampleOffset: number, sampleBytes: numb
     buildBox('hdlr', Buffer.alloc(8), 'vide', Buffer.alloc(13)),
     buildBox('minf', buildBox('vmhd', encodeIntegers(1, 0, 0)), sampleTable),
   );
-  const trackHeader = buildBox('tkhd', encodeIntegers(3, 0, 0, 1, 0, duration), Buffer.alloc(60));
+  const trackHeader = buildBox('tkhd', encodeIntegers(3, 0, 0, 1, 0, frameCount), Buffer.alloc(60));
   return buildBox('moov', buildBox('mvhd', times, Buffer.alloc(80)), buildBox('trak', trackHeader, media));
 }
 
-/** Builds an MP4 container with one video sample. A camera writes the index last; an export writes it first. */
-export function buildVideo({
-  seconds = 5,
-  sample = Buffer.alloc(20_000, 1) as Buffer,
-  isIndexFirst = false,
-} = {}): Buffer {
+/** Builds an MP4 container with random frames. A camera writes the index last; an export writes it first. */
+export function buildVideo({ seconds = 5, dataBytes = 100_000, isIndexFirst = false } = {}): Buffer {
+  const frameCount = Math.round(seconds * FRAMES_PER_SECOND);
+  const frameBytes = Math.floor(dataBytes / frameCount);
   const fileType = buildBox('ftyp', 'isom', Buffer.alloc(4), 'isommp42');
-  const data = buildBox('mdat', sample);
-  const duration = seconds * VIDEO_TIMESCALE;
-  const indexBytes = isIndexFirst ? buildMovieBox(0, 0, 0).length : 0;
-  const index = buildMovieBox(duration, fileType.length + indexBytes + 8, sample.length);
+  const data = buildBox('mdat', randomBytes(frameCount * frameBytes));
+  const indexBytes = isIndexFirst ? buildMovieBox(frameCount, 0, 0).length : 0;
+  const index = buildMovieBox(frameCount, frameBytes, fileType.length + indexBytes + 8);
   return Buffer.concat(isIndexFirst ? [fileType, index, data] : [fileType, data, index]);
 }
 
