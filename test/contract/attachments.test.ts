@@ -100,6 +100,16 @@ describe.each(SERVERS)('attachments on the $name server', ({ seedServer }) => {
     expect(body.items).toMatchObject([{ uploadState: 'failed', failureCode: 'file_type_unsupported' }]);
   });
 
+  it('serves a range of the content', async () => {
+    await startUpload(PHOTO);
+    await confirmUpload();
+
+    const response = await fetchResource('GET', 'content', { Range: 'bytes=100-199' });
+
+    expect(response.status).toBe(206);
+    expect(Buffer.from(await response.arrayBuffer())).toEqual(PHOTO.subarray(100, 200));
+  });
+
   it('serves no content before confirmation', async () => {
     await startUpload(PHOTO);
 

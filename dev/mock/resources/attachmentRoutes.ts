@@ -23,16 +23,26 @@ function getOwnAttachment(scope: UserScope, id: string): Attachment {
   throw new ProblemError(403, 'forbidden', `Attachment ${id} was added by another user.`);
 }
 
-/** Sends the whole file, also as a thumbnail and also for a `Range` header. */
+/** An image is its own thumbnail. */
 function defineDownloadRoute(
   operationId: 'getAttachmentContent' | 'getAttachmentThumbnail',
   isAvailable: (attachment: Attachment) => boolean,
 ): Route {
-  return defineFileRoute(operationId, (scope, id, _request, response) => {
+  return defineFileRoute(operationId, (scope, id, request, response) => {
     const attachment = attachments.getRow(scope, id);
     if (!isAvailable(attachment))
       throw new ProblemError(404, 'not_found', `Attachment ${id} has no such file.`);
-    response.attachment(attachment.fileName).type(attachment.mime).send(files.getRow(scope, id).bytes);
+    const { bytes } = files.getRow(scope, id);
+    const ranges = request.range(bytes.length);
+    if (ranges === -1)
+      throw new ProblemError(416, 'range_not_satisfiable', `The file has ${bytes.length} bytes.`);
+    const range = typeof ranges === 'object' ? ranges[0] : undefined;
+
+    if (range) response.status(206).set('Content-Range', `bytes ${range.start}-${range.end}/${bytes.length}`);
+    response
+      .attachment(attachment.fileName)
+      .type(attachment.mime)
+      .send(range ? bytes.subarray(range.start, range.end + 1) : bytes);
   });
 }
 
