@@ -37,6 +37,7 @@ describe('GET /tickets', () => {
     ['filters by status', { status: 'closed' }, ['Red LIGHT']],
     ['matches part of a subject in any case', { q: 'ed li' }, ['Red LIGHT']],
     ["matches part of a subscriber's name", { q: 'marc' }, ['No light', 'Bury the drop']],
+    ['ignores accents and punctuation', { q: 'búry, the' }, ['Bury the drop']],
     ['matches an account number', { q: 'ac-100233' }, ['No light', 'Bury the drop']],
     ['treats a wildcard as text', { q: '%' }, ['5% loss']],
     ['combines a search with a status', { q: 'light', status: 'open' }, ['No light', 'Bury the drop']],

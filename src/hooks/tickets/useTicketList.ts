@@ -1,5 +1,5 @@
-import { useState } from 'react';
 import { useAccount, useIsOffline } from '@/hooks/useAccount';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { isUnreachableError } from '@/services/api/errors';
 import type { TicketFilter } from '@/types/tickets';
 import { mergeTicketEntries, type TicketEntry } from '@/utils/tickets/mergeTicketEntries';
@@ -24,7 +24,9 @@ export function useTicketList(filter: TicketFilter): TicketListResult {
   const isOffline = useIsOffline();
   const storedQuery = useTicketViews();
   const { query, sentRecordIds } = useRemoteTickets(filter);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const { refreshing, onRefresh } = usePullToRefresh(() =>
+    Promise.all([account.refreshRecords(), query.refetch()]),
+  );
 
   function getState(): TicketListState {
     if (isOffline) return storedQuery.isPending ? 'loading' : 'offline';
@@ -36,12 +38,6 @@ export function useTicketList(filter: TicketFilter): TicketListResult {
   function getNextPageState(): TicketListResult['nextPageState'] {
     if (query.isFetchingNextPage) return 'loading';
     return query.isFetchNextPageError ? 'failed' : 'idle';
-  }
-
-  async function refreshTickets(): Promise<void> {
-    setIsRefreshing(true);
-    await Promise.all([account.refreshRecords(), query.refetch()]);
-    setIsRefreshing(false);
   }
 
   const state = getState();
@@ -56,8 +52,8 @@ export function useTicketList(filter: TicketFilter): TicketListResult {
       .filter(({ record }) => matchesFilter(record, filter))
       .sort((left, right) => compareNewestFirst(left.record, right.record)),
     nextPageState: state === 'ready' ? getNextPageState() : 'idle',
-    isRefreshing,
-    refresh: () => void refreshTickets(),
+    isRefreshing: refreshing,
+    refresh: onRefresh,
     loadNextPage() {
       if (state === 'ready' && query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
     },

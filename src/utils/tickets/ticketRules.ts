@@ -1,19 +1,20 @@
 import type { NewTicketDraft, Ticket, TicketFilter, TicketSummary } from '@/types/tickets';
+import { foldText } from '@/utils/subscribers/searchText';
 
 /** True for the tickets that an account lists. */
 export function isUnresolved({ status }: TicketSummary): boolean {
   return status === 'open' || status === 'pending';
 }
 
-/** Matches as the server does: part of the subject or of the subscriber's name, or a whole account number. */
+/** Matches as the server does: part of the subject or of the subscriber's details, without case or accents. */
 export function matchesFilter({ subject, subscriber, status }: Ticket, filter: TicketFilter): boolean {
   if (filter.status && filter.status !== status) return false;
-  const text = filter.searchText.trim().toLowerCase();
-  return (
-    subject.toLowerCase().includes(text) ||
-    subscriber.name.toLowerCase().includes(text) ||
-    subscriber.accountNo.toLowerCase() === text
+  if (filter.searchText === '') return true;
+  const { name, accountNo, phone, address } = subscriber;
+  const subscriberText = ['', name, accountNo.replaceAll(' ', ''), phone.replaceAll(' ', ''), address].join(
+    ' ',
   );
+  return [subject, subscriberText].some((text) => foldText(text).includes(foldText(filter.searchText)));
 }
 
 export function compareNewestFirst(left: TicketSummary, right: TicketSummary): number {

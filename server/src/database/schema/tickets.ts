@@ -15,6 +15,9 @@ export const tickets = pgTable(
     subscriberId: uuid().notNull(),
     taskId: uuid(),
     subject: text().notNull(),
+    searchText: text()
+      .notNull()
+      .generatedAlwaysAs(sql`fold_search_text(subject)`),
     status: ticketStatus().notNull().default('open'),
     priority: ticketPriority().notNull().default('normal'),
     createdBy: uuid().notNull(),
@@ -29,7 +32,7 @@ export const tickets = pgTable(
     index('tickets_subscriber_index').on(table.tenantId, table.subscriberId),
     index('tickets_list_index').on(table.tenantId, table.createdAt, table.id),
     index('tickets_status_list_index').on(table.tenantId, table.status, table.createdAt, table.id),
-    index('tickets_subject_search_index').using('gin', table.subject.op('gin_trgm_ops')),
+    index('tickets_search_index').using('gin', table.tenantId, table.searchText.op('gin_trgm_ops')),
     index('tickets_task_index')
       .on(table.tenantId, table.taskId)
       .where(sql`${table.taskId} is not null`),

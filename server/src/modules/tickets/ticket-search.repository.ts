@@ -1,5 +1,6 @@
-import { and, eq, ilike, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, like, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.js';
+import { escapeLikePattern } from '../../database/like-patterns.js';
 import { subscribers, tickets } from '../../database/schema/index.js';
 import { NEWEST_FIRST, selectTickets } from './tickets.repository.js';
 import type { Ticket } from './tickets.schemas.js';
@@ -9,10 +10,6 @@ interface TicketSearch {
   status: Ticket['status'] | undefined;
   before: [createdAt: string, id: string] | undefined;
   limit: number;
-}
-
-function buildContainsPattern(text: string): string {
-  return `%${text.replaceAll(/[\\%_]/g, '\\$&')}%`;
 }
 
 /** Lists the matching tickets, newest first. */
@@ -36,19 +33,15 @@ export async function searchTickets(
       .limit(limit);
   }
 
-  function matchSubscriber(condition: SQL): SQL {
-    const subscriberIds = database
-      .select({ id: subscribers.id })
-      .from(subscribers)
-      .where(and(eq(subscribers.tenantId, tenantId), condition));
-    return inArray(tickets.subscriberId, subscriberIds);
-  }
-
-  // One limited query per column, because PostgreSQL uses no index for an OR across two tables.
-  const pattern = buildContainsPattern(text);
-  const candidates = await selectIds(ilike(tickets.subject, pattern))
-    .unionAll(selectIds(matchSubscriber(ilike(subscribers.name, pattern))))
-    .unionAll(selectIds(matchSubscriber(sql`lower(${subscribers.accountNo}) = lower(${text})`)));
+  const pattern = sql`fold_search_text(${`%${escapeLikePattern(text)}%`})`;
+  const subscriberIds = database
+    .select({ id: subscribers.id })
+    .from(subscribers)
+    .where(and(eq(subscribers.tenantId, tenantId), like(subscribers.searchText, pattern)));
+  // One limited query per table, because PostgreSQL uses no index for an OR across the two.
+  const candidates = await selectIds(like(tickets.searchText, pattern)).unionAll(
+    selectIds(inArray(tickets.subscriberId, subscriberIds)),
+  );
   const candidateIds = candidates.map(({ id }) => id);
   return selectTickets(database, tenantId, inArray(tickets.id, candidateIds), limit);
 }

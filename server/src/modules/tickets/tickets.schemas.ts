@@ -50,7 +50,7 @@ export const ticketQuerySchema = pageQuerySchema.extend({
   q: buildTextSchema(LIMITS.searchLength)
     .trim()
     .optional()
-    .describe("Part of the subject or of the subscriber's name, or a whole account number."),
+    .describe("Part of the subject, or of the subscriber's name, account number, phone or address."),
   status: statusSchema.optional(),
 });
 export type TicketQuery = z.infer<typeof ticketQuerySchema>;

@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AttachmentActions } from '@/components/attachments/AttachmentActions';
+import { AttachmentGrid } from '@/components/attachments/AttachmentGrid';
+import { DraftLoader } from '@/components/forms/DraftLoader';
+import { NoteSheet } from '@/components/notes/NoteSheet';
+import { BlockingChangeBanner } from '@/components/queue/BlockingChangeBanner';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { useTicketCommands } from '@/hooks/tickets/useTicketCommands';
+import { useIsOffline } from '@/hooks/useAccount';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { useTenantClock } from '@/hooks/useTenantClock';
+import type { RecordView } from '@/services/queue/recordViews';
+import type { Ticket } from '@/types/tickets';
+import { joinDetails } from '@/utils/queue/joinDetails';
+import { TicketDetailsTab } from './TicketDetailsTab';
+import { TicketNotesTab } from './TicketNotesTab';
+import { TicketStatusPill } from './TicketStatusPill';
+import { TicketTabs, type TicketTab } from './TicketTabs';
+
+interface TicketDetailProps {
+  view: RecordView<Ticket>;
+  initialTab: TicketTab;
+  onRefresh: () => Promise<unknown>;
+}
+
+export function TicketDetail({ view, initialTab, onRefresh }: TicketDetailProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDateTime } = useTenantClock();
+  const isOffline = useIsOffline();
+  const { record: ticket, blockingChange, unsentChanges } = view;
+  const { addNote } = useTicketCommands(ticket);
+  const [tab, setTab] = useState(initialTab);
+  const [isNoteSheetOpen, setIsNoteSheetOpen] = useState(false);
+  const refreshProps = usePullToRefresh(onRefresh);
+  // The input of a sheet that must close stays in its draft.
+  if (isNoteSheetOpen && blockingChange) setIsNoteSheetOpen(false);
+
+  const parent = { type: 'ticket', id: ticket.id } as const;
+  const blockingBanner = blockingChange && <BlockingChangeBanner change={blockingChange} />;
+  // The notice is there before the first change too, so that a tap does not move the controls.
+  const offlineNotice = joinDetails(
+    t('queue.home.offline'),
+    unsentChanges.length > 0 && t('queue.home.waiting', { count: unsentChanges.length }),
+  );
+  const footers = {
+    details: null,
+    notes: (
+      <Button icon={NotebookPen} label={t('taskDetail.notes.add')} onPress={() => setIsNoteSheetOpen(true)} />
+    ),
+    attachments: <AttachmentActions parent={parent} />,
+  };
+
+  return (
+    <StackScreen
+      title={ticket.subject}
+      subtitle={joinDetails(ticket.subscriber.name, formatDateTime(ticket.createdAt))}
+      trailing={<TicketStatusPill status={ticket.status} />}
+      onBack={() => navigation.goBack()}
+      footer={blockingChange ? null : footers[tab]}
+    >
+      <TicketTabs ticket={ticket} selectedTab={tab} onSelect={setTab} />
+      {tab === 'attachments' ? (
+        <AttachmentGrid parent={parent} header={blockingBanner} />
+      ) : (
+        <ScreenScrollView key={tab} {...refreshProps}>
+          {blockingBanner ?? (isOffline && <Banner tone="warning" icon={CloudOff} message={offlineNotice} />)}
+          {tab === 'details' ? (
+            <TicketDetailsTab ticket={ticket} isBlocked={blockingChange !== undefined} />
+          ) : (
+            <TicketNotesTab notes={ticket.notes} />
+          )}
+        </ScreenScrollView>
+      )}
+      {isNoteSheetOpen && (
+        <DraftLoader recordId={ticket.id} formName="note">
+          {(formDraft) => (
+            <NoteSheet formDraft={formDraft} onSubmit={addNote} onClose={() => setIsNoteSheetOpen(false)} />
+          )}
+        </DraftLoader>
+      )}
+    </StackScreen>
+  );
+}
