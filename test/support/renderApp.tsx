@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { toast } from 'sonner-native';
 import { App } from '@/App';
 import { SessionManager } from '@/services/session/SessionManager';
 import { createMemorySecureStorage } from '../fakes/createMemorySecureStorage';
@@ -19,6 +20,8 @@ const cleanupFunctions = [];
 
 afterEach(() => {
   for (const cleanUp of cleanupFunctions.splice(0).reverse()) cleanUp();
+  // Toasts and their timers live in a global store, which outlasts the rendered app.
+  toast.dismiss();
 });
 
 /**
