@@ -30,7 +30,7 @@ function listIdentifierKeys(selection: DeviceSelection): string[] {
 }
 
 /** An unresolved label is the same device as anything that shares one of its identifiers. */
-export function isSameDevice(left: DeviceSelection, right: DeviceSelection): boolean {
+function isSameDevice(left: DeviceSelection, right: DeviceSelection): boolean {
   if (isResolvedDevice(left) && isResolvedDevice(right)) return left.id === right.id;
   const leftKeys = listIdentifierKeys(left);
   return listIdentifierKeys(right).some((key) => leftKeys.includes(key));
