@@ -39,6 +39,7 @@ test('a swap that waits, then fails', async ({ page, app, tenant, technician }) 
   await searchReplacement(page, 'HG8');
   await pressButton(page, new RegExp(NEW_ONT_SERIAL));
   await pressButton(page, 'Swap ONT');
+  await expect(page.getByText('Swap queued')).toBeVisible();
   await captureScreen(page, 'swap-4-queued');
 
   await pressButton(page, 'Back to task');
