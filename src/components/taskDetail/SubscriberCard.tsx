@@ -1,48 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
 import Navigation from 'lucide-react-native/icons/navigation';
+import Package from 'lucide-react-native/icons/package';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { showDirections, startCall } from '@/components/tasks/contactActions';
+import { TextButton } from '@/components/texts/TextButton';
+import { TextRefusalNotice } from '@/components/texts/TextRefusalNotice';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
+import { IconBadge } from '@/components/ui/IconBadge';
+import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import type { Task } from '@/types/api';
 import { joinDetails } from '@/utils/queue/joinDetails';
 
-export function SubscriberCard({ subscriber }: { subscriber: Task['subscriber'] }): ReactElement {
+/** Who the task is for, with links to their account and to the task's order. */
+export function SubscriberCard({ task }: { task: Task }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { subscriber, orderId, orderNumber } = task;
   const { name, address, plan, phone } = subscriber;
   return (
-    <Card style={styles.card}>
-      <ListRow leading={<Avatar name={name} />} title={name} subtitle={joinDetails(address, plan)} />
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          size="compact"
-          icon={Navigation}
-          label={t('taskDetail.subscriber.directions')}
-          disabled={address === ''}
-          onPress={() => showDirections(address)}
-          style={styles.action}
+    <>
+      <Card style={styles.card}>
+        <ListRow
+          leading={<Avatar name={name} />}
+          title={name}
+          subtitle={joinDetails(address, plan)}
+          chevron
+          onPress={() => navigation.navigate('SubscriberAccount', { subscriberId: subscriber.id })}
         />
-        <Button
-          variant="secondary"
-          size="compact"
-          icon={Phone}
-          label={t('taskDetail.subscriber.call')}
-          disabled={phone === ''}
-          onPress={() => startCall(phone)}
-          style={styles.action}
-        />
-      </ButtonRow>
-    </Card>
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            size="compact"
+            icon={Navigation}
+            label={t('taskDetail.subscriber.directions')}
+            disabled={address === ''}
+            onPress={() => showDirections(address)}
+          />
+          <Button
+            variant="secondary"
+            size="compact"
+            icon={Phone}
+            label={t('taskDetail.subscriber.call')}
+            disabled={phone === ''}
+            onPress={() => startCall(phone)}
+          />
+          <TextButton variant="secondary" size="compact" subscriber={subscriber} taskId={task.id} />
+        </ButtonRow>
+        <TextRefusalNotice subscriber={subscriber} />
+      </Card>
+      {orderId && (
+        <ListCard>
+          <ListRow
+            leading={<IconBadge icon={Package} />}
+            title={t('orders.taskLink', { number: orderNumber })}
+            chevron
+            onPress={() => navigation.navigate('OrderStatus', { orderId })}
+          />
+        </ListCard>
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   card: { paddingTop: 3 },
-  action: { minWidth: '40%' },
 });

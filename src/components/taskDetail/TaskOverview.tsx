@@ -24,7 +24,7 @@ export function TaskOverview({ task }: { task: Task }): ReactElement {
           message={t('taskDetail.banner.rescheduled', { due: describeDueTime(task.dueAt, clock) })}
         />
       )}
-      <SubscriberCard subscriber={task.subscriber} />
+      <SubscriberCard task={task} />
       {task.instructions ? <Banner tone="info" icon={Info} message={task.instructions} /> : null}
     </>
   );
