@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 import type { TenantClock } from '@/hooks/useTenantClock';
 import { joinDetails } from '@/utils/queue/joinDetails';
+import { formatCreationTime } from '@/utils/tickets/formatCreationTime';
 import type { TicketEntry } from '@/utils/tickets/mergeTicketEntries';
 import { PRIORITY_TONES, STATUS_TONES } from './ticketAppearance';
 import { TicketStatusPill } from './TicketStatusPill';
@@ -38,7 +39,7 @@ export function TicketCard({ entry, clock, onPress }: TicketCardProps): ReactEle
             {subject}
           </Text>
           <Text variant="metadata" color="textMuted" numberOfLines={2}>
-            {joinDetails(subscriber.name, clock.formatDateTime(createdAt))}
+            {joinDetails(subscriber.name, formatCreationTime(createdAt, clock))}
           </Text>
         </View>
       </Card>

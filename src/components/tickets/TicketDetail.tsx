@@ -19,6 +19,7 @@ import { useTenantClock } from '@/hooks/useTenantClock';
 import type { RecordView } from '@/services/queue/recordViews';
 import type { Ticket } from '@/types/tickets';
 import { joinDetails } from '@/utils/queue/joinDetails';
+import { formatCreationTime } from '@/utils/tickets/formatCreationTime';
 import { TicketDetailsTab } from './TicketDetailsTab';
 import { TicketNotesTab } from './TicketNotesTab';
 import { TicketStatusPill } from './TicketStatusPill';
@@ -33,7 +34,7 @@ interface TicketDetailProps {
 export function TicketDetail({ view, initialTab, onRefresh }: TicketDetailProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDateTime } = useTenantClock();
+  const clock = useTenantClock();
   const isOffline = useIsOffline();
   const { record: ticket, blockingChange, unsentChanges } = view;
   const { addNote } = useTicketCommands(ticket);
@@ -61,7 +62,7 @@ export function TicketDetail({ view, initialTab, onRefresh }: TicketDetailProps)
   return (
     <StackScreen
       title={ticket.subject}
-      subtitle={joinDetails(ticket.subscriber.name, formatDateTime(ticket.createdAt))}
+      subtitle={joinDetails(ticket.subscriber.name, formatCreationTime(ticket.createdAt, clock))}
       trailing={<TicketStatusPill status={ticket.status} />}
       onBack={() => navigation.goBack()}
       footer={blockingChange ? null : footers[tab]}

@@ -4,19 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { runQueueAction } from '@/components/queue/runQueueAction';
 import { TYPE_ICONS } from '@/components/tasks/taskAppearance';
 import { Avatar } from '@/components/ui/Avatar';
-import { Field } from '@/components/ui/Field';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { KeyValueRow } from '@/components/ui/KeyValueRow';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useOpenTask } from '@/hooks/orders/useOpenTask';
 import { useTicketCommands } from '@/hooks/tickets/useTicketCommands';
 import { useTenantClock } from '@/hooks/useTenantClock';
 import type { Ticket } from '@/types/tickets';
 import { describeSubscriber } from '@/utils/tickets/describeSubscriber';
 import { listPriorityOptions, listStatusOptions } from '@/utils/tickets/listTicketFields';
+import { ChoiceChips } from './ChoiceChips';
 
 /** A tap on a status or a priority queues that change at once. */
 export function TicketDetailsTab({
@@ -35,24 +34,20 @@ export function TicketDetailsTab({
 
   return (
     <>
-      <Field label={t('tickets.field.status')}>
-        <SegmentedControl
-          label={t('tickets.field.status')}
-          options={listStatusOptions()}
-          value={ticket.status}
-          disabled={isBlocked}
-          onChange={(status) => void runQueueAction(() => changeField('status', status))}
-        />
-      </Field>
-      <Field label={t('tickets.field.priority')}>
-        <SegmentedControl
-          label={t('tickets.field.priority')}
-          options={listPriorityOptions()}
-          value={ticket.priority}
-          disabled={isBlocked}
-          onChange={(priority) => void runQueueAction(() => changeField('priority', priority))}
-        />
-      </Field>
+      <ChoiceChips
+        label={t('tickets.field.status')}
+        options={listStatusOptions()}
+        value={ticket.status}
+        disabled={isBlocked}
+        onChange={(status) => void runQueueAction(() => changeField('status', status))}
+      />
+      <ChoiceChips
+        label={t('tickets.field.priority')}
+        options={listPriorityOptions()}
+        value={ticket.priority}
+        disabled={isBlocked}
+        onChange={(priority) => void runQueueAction(() => changeField('priority', priority))}
+      />
       <SectionHeader title={t('tickets.field.subscriber')} />
       <ListCard>
         <ListRow
@@ -70,7 +65,7 @@ export function TicketDetailsTab({
             <ListRow
               leading={<IconBadge icon={TYPE_ICONS[task.type]} />}
               title={t(`tasks.type.${task.type}`)}
-              subtitle={formatDateTime(task.dueAt)}
+              subtitle={t('tickets.detail.taskDue', { time: formatDateTime(task.dueAt) })}
               chevron
               onPress={() => openTask(task.id)}
             />
