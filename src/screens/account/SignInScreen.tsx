@@ -18,6 +18,8 @@ import { useSignInForm } from '@/hooks/account/useSignInForm';
 
 /** Keeps the password field, an error and the button above the keyboard. */
 const KEYBOARD_CLEARANCE = 150;
+/** On a shorter screen, space above the logo would push the sign-on button out of view. */
+const MIN_TALL_HEIGHT = 700;
 
 export function SignInScreen({ expiredEmail }: { expiredEmail: string | undefined }): ReactElement {
   const { t } = useTranslation();
@@ -29,7 +31,12 @@ export function SignInScreen({ expiredEmail }: { expiredEmail: string | undefine
   return (
     <Screen>
       <ScreenScrollView bottomOffset={KEYBOARD_CLEARANCE}>
-        <View style={[styles.brand, { paddingTop: height * (expiredEmail ? 0.04 : 0.08) }]}>
+        <View
+          style={[
+            styles.brand,
+            { paddingTop: height < MIN_TALL_HEIGHT ? SPACING.small : height * (expiredEmail ? 0.04 : 0.08) },
+          ]}
+        >
           <Logo />
           <Text variant="wordmark" role="heading" maxFontSizeMultiplier={1.5} style={styles.wordmark}>
             {t('account.appName')}
