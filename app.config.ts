@@ -28,8 +28,8 @@ const config: ExpoConfig = {
     package: APPLICATION_ID,
     // A restored backup would copy subscriber data and replay another phone's offline queue.
     allowBackup: false,
-    // The system camera records the sound of a video.
-    blockedPermissions: ['android.permission.RECORD_AUDIO'],
+    // The system camera records the sound of a video, and only Expo's template asks for overlay windows.
+    blockedPermissions: ['android.permission.RECORD_AUDIO', 'android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       // Android tints the alpha channel, so the one-colour foreground also serves as the themed icon.
