@@ -4,7 +4,7 @@ import { SERVERS } from './support/servers';
 
 describe.each(SERVERS)('the tenant on the $name server', ({ seedServer }) => {
   let server;
-  beforeAll(async () => {
+  beforeEach(async () => {
     server = await seedServer();
   });
 

@@ -15,7 +15,8 @@ const PROJECT_FILES = [
   'plugins',
   'src/constants',
 ];
-const PREBUILD_ARGUMENTS = ['prebuild', '--no-install', '--template', 'node_modules/expo/template.tgz'];
+// Absolute, because Expo takes a bare relative path for a GitHub repository.
+const TEMPLATE_PATH = path.join(ROOT_DIRECTORY, 'node_modules/expo/template.tgz');
 const PINS = ['primary', 'backup'].map((key) => createHash('sha256').update(key).digest('base64'));
 const PRODUCTION_SETTINGS = {
   EXPO_PUBLIC_API_URL: 'https://api.example.com:8443',
@@ -56,7 +57,7 @@ async function readGeneratedXml(filePath) {
 describe('a production prebuild', () => {
   let manifest, networkConfig, infoPlist;
   beforeAll(async () => {
-    await runExpo(PREBUILD_ARGUMENTS, PRODUCTION_SETTINGS);
+    await runExpo(['prebuild', '--no-install', '--template', TEMPLATE_PATH], PRODUCTION_SETTINGS);
     manifest = await readGeneratedXml('android/app/src/main/AndroidManifest.xml');
     networkConfig = await readGeneratedXml('android/app/src/main/res/xml/network_security_config.xml');
     infoPlist = await readGeneratedXml('ios/Demarc/Info.plist');
