@@ -3,6 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OutageBanner } from '@/components/events/OutageBanner';
 import { BlockingChangeBanner } from '@/components/queue/BlockingChangeBanner';
 import { MessageHistory } from '@/components/texts/MessageHistory';
 import { TextButton } from '@/components/texts/TextButton';
@@ -31,7 +32,8 @@ interface AccountDetailProps {
 export function AccountDetail({ view, remoteQuery }: AccountDetailProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isNarrowScreen = useIsNarrowScreen();
+  // Regular buttons would stack on a narrow screen and cover a quarter of it.
+  const buttonSize = useIsNarrowScreen() ? 'compact' : 'regular';
   const { record: account, blockingChange } = view;
   const refreshProps = usePullToRefresh(remoteQuery.refetch);
   useRememberSubscriber(account.id);
@@ -47,18 +49,19 @@ export function AccountDetail({ view, remoteQuery }: AccountDetailProps): ReactE
         <ButtonRow>
           <Button
             variant="secondary"
-            // Without this icon, both buttons still fit one line on a narrow screen.
-            icon={isNarrowScreen ? undefined : Plus}
+            size={buttonSize}
+            icon={Plus}
             label={t('subscribers.account.newTicket')}
             onPress={() => navigation.navigate('NewTicket', { subscriberId: account.id })}
           />
-          <TextButton subscriber={account} />
+          <TextButton size={buttonSize} subscriber={account} />
         </ButtonRow>
       }
     >
       <ScreenScrollView {...refreshProps}>
         <StoredCopyBanner hasFetchFailed={remoteQuery.isError} onRetry={refreshProps.onRefresh} />
         {blockingChange && <BlockingChangeBanner change={blockingChange} />}
+        <OutageBanner groupId={account.groupId} />
         <PlanCard plan={account.plan} remoteQuery={remoteQuery} />
         <ContactCard account={account} />
         <TextRefusalNotice subscriber={account} />
