@@ -1,0 +1,127 @@
+import { createOrder, createSubscriber, createTask, insertRow, updateRow } from '../support/factories';
+import { buildPastInstant, createAccountScenario } from '../support/factories/subscribers';
+import { createText } from '../support/factories/texts';
+import { captureScreen, expect, test } from '../support/playwright';
+import { getButton, openTask } from '../support/playwright/taskDetail';
+
+function getRow(page, name) {
+  return page.getByRole('button', { name: new RegExp(name) }).last();
+}
+
+async function searchSubscribers(page, query) {
+  await page.getByRole('tab', { name: 'Subscribers' }).click();
+  await page.getByRole('searchbox').fill(query);
+}
+
+test('subscriber search', async ({ page, app }) => {
+  const { tenant, user } = await createAccountScenario();
+  await createSubscriber(tenant, { name: 'Tomas Alderman', address: '12 Birch Court', status: 'suspended' });
+  await createSubscriber(tenant, { name: 'Mei Chen', address: '90 Alder Street', status: 'cancelled' });
+  await app.signIn(user);
+  await searchSubscribers(page, '');
+  await captureScreen(page, 'subscriber-search-prompt');
+
+  await searchSubscribers(page, 'alder');
+  await getRow(page, 'Tomas Alderman').waitFor();
+  await captureScreen(page, 'subscriber-search');
+
+  await getRow(page, 'Mei Chen').click();
+  await page.getByText('No devices installed').waitFor();
+  await captureScreen(page, 'subscriber-account-cancelled');
+
+  await getButton(page, 'Back').click();
+  await searchSubscribers(page, 'zzyzx');
+  await page.getByText('No subscribers match').waitFor();
+  await captureScreen(page, 'subscriber-search-no-match');
+
+  await app.goOffline();
+  await searchSubscribers(page, '');
+  await page.getByText(/saved on this phone/).waitFor();
+  await captureScreen(page, 'subscriber-search-recent-offline');
+});
+
+test('an account for an office user', async ({ page, app }) => {
+  const { tenant, user, subscriber } = await createAccountScenario({
+    role: 'office',
+    subscriber: { lastPaymentAt: buildPastInstant(27), email: 'dana.okafor@example.com' },
+  });
+  await createText(user, subscriber);
+  await insertRow('tickets', {
+    tenantId: tenant.id,
+    subscriberId: subscriber.id,
+    subject: 'Wi-Fi drops in the back bedroom',
+    createdBy: user.id,
+    createdAt: buildPastInstant(1),
+  });
+  await app.signIn(user);
+  await searchSubscribers(page, 'dana');
+  await getRow(page, '100482').click();
+  await page.getByText('$79.00').waitFor();
+  await captureScreen(page, 'subscriber-account');
+
+  await page.getByTestId('text-message').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'subscriber-account-records');
+
+  await updateRow('subscribers', subscriber, {
+    name: 'Maximiliana Featherstonehaugh-Álvarez',
+    address: '12884 North Saint Bartholomew Reservoir Road, Building C, Apartment 1204',
+    plan: 'Business Fiber 10 Gig with static addresses',
+    phone: '',
+    status: 'suspended',
+    balanceCents: -1_234_567_890,
+  });
+  await getButton(page, 'Back').click();
+  await getRow(page, '100482').click();
+  await page.getByText('Credit').waitFor();
+  await captureScreen(page, 'subscriber-account-long');
+
+  await getButton(page, 'Back').click();
+  await app.goOffline();
+  await searchSubscribers(page, 'maxi');
+  await getRow(page, '100482').click();
+  await page.getByText(/^Connect to see the balance/).waitFor();
+  await captureScreen(page, 'subscriber-account-offline');
+});
+
+test('orders', async ({ page, app }) => {
+  const { tenant, user, subscriber, order } = await createAccountScenario();
+  const link = { subscriberId: subscriber.id, orderId: order.id };
+  const surveyTime = buildPastInstant(5);
+  await createTask(user, {
+    ...link,
+    type: 'survey',
+    status: 'completed',
+    dueAt: surveyTime,
+    completedAt: surveyTime,
+  });
+  await createOrder(await createSubscriber(tenant, { name: 'Mei Chen' }), {
+    number: 'SO-10489',
+    type: 'Move',
+  });
+  await app.signIn(user);
+  await openTask(page);
+  await page.getByRole('button', { name: /^Start/ }).click();
+  await page.getByRole('button', { name: /^Complete/ }).waitFor();
+  await captureScreen(page, 'task-order-link');
+
+  await getButton(page, 'Order SO-10482').click();
+  await expect(page.getByLabel(/^Now: In progress/)).toBeVisible();
+  await captureScreen(page, 'order-status');
+
+  await app.restart();
+  await page.getByRole('tab', { name: /^More/ }).click();
+  await getRow(page, 'Find an order').click();
+  await page.getByRole('searchbox').fill('1048');
+  await getRow(page, 'SO-10489').waitFor();
+  await captureScreen(page, 'order-search');
+
+  await app.setFault('stall');
+  await getRow(page, 'SO-10489').click();
+  await captureScreen(page, 'order-loading');
+
+  await getButton(page, 'Back').click();
+  await app.setFault('offline');
+  await getRow(page, 'SO-10489').click();
+  await page.getByText("This order isn't on your phone").waitFor();
+  await captureScreen(page, 'order-unavailable');
+});
