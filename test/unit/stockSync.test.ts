@@ -3,6 +3,7 @@ import { ApiClient } from '@/services/api/ApiClient';
 import { ConnectionMonitor } from '@/services/api/ConnectionMonitor';
 import { ConnectivityError } from '@/services/api/errors';
 import { lookUpDevice, searchDevices } from '@/services/devices/deviceQueries';
+import { SendGuard } from '@/services/sync/SendGuard';
 import { syncStock } from '@/services/sync/syncStock';
 import { createDevice, createSession, createTenantWithTechnician, updateRow } from '../support/factories';
 import { createInstalledDevice } from '../support/factories/swapTasks';
@@ -34,6 +35,20 @@ describe('stock sync', () => {
     await runSync();
 
     expect(await listCachedSerials()).toEqual(['A']);
+  });
+
+  it('removes a device that a send took from stock while the sync was running', async () => {
+    const { tenant, sources, runSync, listCachedSerials } = await setUpPhone();
+    const device = await createDevice(tenant, { serial: 'A' });
+    const sendGuard = new SendGuard(sources.database);
+    const sync = jest.fn(runSync).mockImplementationOnce(async () => {
+      await runSync();
+      await sendGuard.runSend(() => updateRow('devices', device, { state: 'returned' }));
+    });
+
+    await sendGuard.runIncrementalSync(sync);
+
+    expect(await listCachedSerials()).toEqual([]);
   });
 
   it('adds new stock and removes the devices that left it', async () => {

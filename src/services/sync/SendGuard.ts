@@ -36,4 +36,14 @@ export class SendGuard {
       }
     });
   }
+
+  /** For a sync too large to hold back other reads: runs it again after an overlap, to correct what it stored. */
+  async runIncrementalSync(sync: () => Promise<void>): Promise<void> {
+    let sendCountBeforeSync: number;
+    do {
+      while (this.sendMutex.isLocked()) await this.sendMutex.waitForUnlock();
+      sendCountBeforeSync = this.startedSendCount;
+      await sync();
+    } while (this.startedSendCount !== sendCountBeforeSync);
+  }
 }

@@ -39,7 +39,10 @@ export class Synchronizer {
       profile.setValue({ user, tenant });
   });
 
-  readonly syncStock = coalesceRuns(() => syncStock(this.dependencies.api, this.dependencies.database));
+  readonly syncStock = coalesceRuns(() => {
+    const { api, database, sendGuard } = this.dependencies;
+    return sendGuard.runIncrementalSync(() => syncStock(api, database));
+  });
 
   /** Fetches with `call` and stores the response, in order with sends and other stored reads. */
   fetchAndStore<Data>(
