@@ -10,3 +10,11 @@ export function listDraftKeys(sql: Sql): Promise<DraftKey[]> {
     .from(formDrafts)
     .where(eq(formDrafts.editedSequenceNumber, 0));
 }
+
+export async function hasEditDraft(sql: Sql, sequenceNumber: number): Promise<boolean> {
+  const rows = await sql
+    .select({ recordId: formDrafts.recordId })
+    .from(formDrafts)
+    .where(eq(formDrafts.editedSequenceNumber, sequenceNumber));
+  return rows.length > 0;
+}

@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { showToast } from '@/components/ui/showToast';
 import { formatChangeName, type ChangeSummary } from '@/hooks/queue/changeSummaries';
+import { useHasUnsentEdit } from '@/hooks/queue/useHasUnsentEdit';
 import { useAccount } from '@/hooks/useAccount';
 import { isChangeOfKind } from '@/services/queue/processDefinitions';
 import { canResend } from '@/services/queue/queueRules';
@@ -28,6 +29,8 @@ export function FailureActions({ summary }: { summary: ChangeSummary }): ReactEl
   const navigation = useNavigation();
   const { queue } = useAccount();
   const { change, inputLines, problem } = summary;
+  // Retry would send the original input and delete the edit.
+  const hasUnsentEdit = useHasUnsentEdit(change);
 
   async function sendToOffice(): Promise<void> {
     const isQueued = await runQueueAction(() => queue.sendToOffice(change));
@@ -57,11 +60,12 @@ export function FailureActions({ summary }: { summary: ChangeSummary }): ReactEl
         {canEdit(summary) && (
           <Button
             {...SECONDARY_BUTTON}
-            label={t('queue.action.edit')}
+            label={t(hasUnsentEdit ? 'queue.action.continueEditing' : 'queue.action.edit')}
             onPress={() => getKindPresentation(change).openEditor?.(navigation, change)}
           />
         )}
         {canResend(change) &&
+          !hasUnsentEdit &&
           (isChangeOfKind(change, 'text') && change.payload.channel === 'service' ? (
             <RetryTextButton process={change} recipientName={summary.recordName} />
           ) : (

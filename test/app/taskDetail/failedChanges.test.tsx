@@ -51,6 +51,19 @@ it('replaces a failed escalation with its edited reason and keeps its note', asy
   expect(await listNoteBodies({ ticketId: ticket.id })).toEqual(['Gate is locked.']);
 });
 
+it('offers to continue an unsent edit in place of Retry', async () => {
+  const { app } = await renderTaskDetail();
+  await typeText('Note', 'Link is up.');
+  await refuseAndEdit(app, 'Complete');
+  await screen.findByDisplayValue('Link is up.');
+  await typeText('Note', 'Link is up at 940 Mbps.');
+
+  await pressButton('Cancel');
+
+  expect(await screen.findByRole('button', { name: 'Continue editing' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+});
+
 describe('Discard after an edit that was not sent', () => {
   async function discardChange() {
     await pressButton('Discard');
