@@ -1,26 +1,12 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdir, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
-import { connect, createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { onTestFinished, vi } from 'vitest';
+import { onTestFinished } from 'vitest';
+import { findFreePorts, waitUntilListening } from '../ports.js';
 
 const SAMPLE_CONFIGURATION_URL = new URL('../../../../docs/samples/kannel.conf', import.meta.url);
-
-async function findFreePorts(count) {
-  const servers = Array.from({ length: count }, () => createServer().listen(0, '127.0.0.1'));
-  await Promise.all(servers.map((server) => once(server, 'listening')));
-  const ports = servers.map((server) => server.address().port);
-  await Promise.all(servers.map((server) => once(server.close(), 'close')));
-  return ports;
-}
-
-async function assertListening(port) {
-  const socket = connect(port, '127.0.0.1');
-  await once(socket, 'connect');
-  socket.destroy();
-}
 
 /** Writes the documented configuration with free ports, temporary directories and a carrier on loopback. */
 export async function prepareKannel() {
@@ -45,7 +31,7 @@ export async function prepareKannel() {
 
   async function startBox(name, port) {
     processes.push(spawn(`/usr/sbin/${name}`, [configurationPath], { stdio: 'ignore' }));
-    await vi.waitFor(() => assertListening(port), { timeout: 20_000 });
+    await waitUntilListening(port);
   }
 
   return {
