@@ -1,7 +1,7 @@
 import type { PushMessage, PushService } from '@/services/platform/PushService';
 
 /** A `CustomEvent` on `window`, whose `detail` is delivered as a `PushMessage`. */
-export const PUSH_EVENT = 'preview/push';
+const PUSH_EVENT = 'preview/push';
 
 /** Adds messages from the browser console to those of `pushService`. The mock server sends none. */
 export function withPreviewMessages(pushService: PushService): PushService {

@@ -1,0 +1,116 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createSubscriber, createTask, createTenantWithTechnician, updateRow } from '../support/factories';
+import { createEvent, createGroup } from '../support/factories/events';
+import { findTaskRow, openTab } from '../support/homeSteps';
+import { renderApp } from '../support/renderApp';
+
+let tenant;
+let technician;
+let harbor;
+beforeEach(async () => {
+  ({ tenant, technician } = await createTenantWithTechnician());
+  harbor = await createGroup(tenant, 'Harbor');
+});
+
+const findRow = (name) => screen.findByRole('button', { name });
+const pushEvent = (app, event) => act(() => app.services.pushService.messages.emit({ type: 'event', event }));
+
+async function openEvents(options) {
+  const app = await renderApp({ user: technician, ...options });
+  await openTab('Events');
+  return app;
+}
+
+describe('the feed', () => {
+  it('says that there are no events', async () => {
+    await openEvents();
+
+    expect(await screen.findByText('No events for selected groups')).toBeOnTheScreen();
+  });
+
+  it('asks for a connection when nothing is stored', async () => {
+    await openEvents({ isOffline: true });
+
+    expect(await screen.findByText('Connect to see events')).toBeOnTheScreen();
+  });
+
+  it('shows the stored events after a restart with no signal', async () => {
+    await createEvent(harbor);
+    const app = await openEvents();
+    await findRow(/^Outage, Critical, Harbor/);
+
+    app.goOffline();
+    app.restart();
+    await openTab('Events');
+
+    expect(await screen.findByText('Offline. These events may be out of date.')).toBeOnTheScreen();
+    expect(await findRow(/^Outage, Critical, Harbor/)).toBeOnTheScreen();
+  });
+
+  it('fetches again on focus', async () => {
+    await openEvents();
+    await screen.findByText('No events for selected groups');
+    await openTab('Tasks');
+    await createEvent(harbor);
+
+    await openTab('Events');
+
+    expect(await findRow(/^Outage/)).toBeOnTheScreen();
+  });
+
+  it('fills the gap and becomes live when the socket connects', async () => {
+    const app = await openEvents();
+    await screen.findByText('No events for selected groups');
+    expect(screen.getByText('Last 7 days')).toBeOnTheScreen();
+    await createEvent(harbor);
+
+    act(() => app.services.pushService.isConnected.setValue(true));
+
+    expect(await findRow(/^Outage/)).toBeOnTheScreen();
+    expect(screen.getByText('Live · last 7 days')).toBeOnTheScreen();
+  });
+
+  it('withholds a new event until the finger leaves the list', async () => {
+    await createEvent(harbor);
+    const app = await openEvents();
+    const row = await findRow(/^Outage/);
+    fireEvent(row, 'touchStart');
+
+    pushEvent(app, await createEvent(harbor, { kind: 'alarm' }));
+
+    await findRow('1 new event');
+    expect(screen.queryByText('Alarm')).toBeNull();
+    fireEvent(row, 'touchEnd');
+    expect(await findRow(/^Alarm/)).toBeOnTheScreen();
+  });
+});
+
+it('shows an old outage on a task after a restart with no signal, until it is cleared', async () => {
+  const subscriber = await createSubscriber(tenant, { groupId: harbor.id });
+  await createTask(technician, { subscriberId: subscriber.id });
+  const outage = await createEvent(harbor, { occurredAt: '2020-01-06T18:00:00Z' });
+  const app = await renderApp({ user: technician });
+  fireEvent.press(await findTaskRow('Dana Okafor'));
+  await screen.findByText(/^Outage in Harbor since Jan 6, 2020/);
+
+  app.goOffline();
+  app.restart();
+  fireEvent.press(await findTaskRow('Dana Okafor'));
+  await screen.findByText(/^Outage in Harbor/);
+  await updateRow('networkEvents', outage, { clearedAt: new Date().toISOString() });
+  app.goOnline();
+
+  await waitFor(() => expect(screen.queryByText(/^Outage in Harbor/)).toBeNull());
+});
+
+it('holds no push registration in the background', async () => {
+  const app = await renderApp({ user: technician });
+  const { pushService } = app.services;
+  await waitFor(() => expect(pushService.registeredToken).toBeDefined());
+
+  app.setAppState('background');
+  const backgroundToken = pushService.registeredToken;
+  app.setAppState('active');
+
+  expect([backgroundToken, pushService.registeredToken]).toEqual([undefined, expect.any(String)]);
+});

@@ -1,0 +1,68 @@
+import {
+  applyPinnedOrder,
+  buildFeedItems,
+  filterCachedEvents,
+  mergeCachedEvents,
+} from '@/utils/events/eventFeed';
+import { formatDuration } from '@/utils/events/formatDuration';
+
+const buildEvent = (day, values = {}) => ({
+  id: `id-${day}`,
+  groupId: 'harbor',
+  occurredAt: `2027-01-${day}T03:00:00.000Z`,
+  ...values,
+});
+
+it('updates pinned events in place, appends older ones and withholds the others', () => {
+  const latestEvents = [
+    buildEvent(15),
+    buildEvent(14, { cleared: true }),
+    buildEvent(13),
+    buildEvent(12),
+    buildEvent(11),
+  ];
+
+  const result = applyPinnedOrder([buildEvent(14), buildEvent(12)], latestEvents);
+
+  expect(result).toEqual({
+    events: [buildEvent(14, { cleared: true }), buildEvent(12), buildEvent(11)],
+    withheldCount: 2,
+  });
+});
+
+it('keeps the cached events of groups that a fetch did not cover', () => {
+  const downtownEvent = buildEvent(14, { groupId: 'downtown' });
+
+  const events = mergeCachedEvents([downtownEvent, buildEvent(11)], [buildEvent(12)], ['harbor']);
+
+  expect(events).toEqual([downtownEvent, buildEvent(12)]);
+});
+
+it('hides cached events of other groups and those older than 7 days', () => {
+  const cachedEvents = [buildEvent(19, { groupId: 'downtown' }), buildEvent(14), buildEvent(12)];
+
+  const events = filterCachedEvents(cachedEvents, ['harbor'], '2027-01-20T00:00:00.000Z');
+
+  expect(events).toEqual([buildEvent(14)]);
+});
+
+it("starts a section for each day in the tenant's time zone", () => {
+  const items = buildFeedItems([buildEvent(14), buildEvent(14), buildEvent(12)], 'America/Chicago');
+
+  expect(items.map(({ type, date }) => date ?? type)).toEqual([
+    '2027-01-13',
+    'event',
+    'event',
+    '2027-01-11',
+    'event',
+  ]);
+});
+
+it.each([
+  ['2027-01-09T23:58:00Z', 'Under a minute'],
+  ['2027-01-10T00:45:00Z', '45 min'],
+  ['2027-01-10T02:05:00Z', '2 h 5 min'],
+  ['2027-01-13T04:59:00Z', '3 d 4 h'],
+])('formats the duration until %s as "%s"', (endInstant, expected) => {
+  expect(formatDuration('2027-01-10T00:00:00Z', endInstant)).toBe(expected);
+});
