@@ -4,6 +4,7 @@ import { Banner } from '@/components/ui/Banner';
 import { useOutage } from '@/hooks/events/useOutages';
 import { useTenantClock } from '@/hooks/useTenantClock';
 import type { NetworkEvent } from '@/types/events';
+import { formatTime, getDateInZone, getDayOffset } from '@/utils/dates';
 import { getEventIcon } from './eventAppearance';
 import { EventSheet } from './EventSheet';
 
@@ -17,13 +18,17 @@ function OutageNotice({ outage }: { outage: NetworkEvent }): ReactElement {
   const { t } = useTranslation();
   const clock = useTenantClock();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const time = clock.formatDateTime(outage.occurredAt);
+  const { groupName: group, occurredAt } = outage;
+  const isFromYesterday = getDayOffset(getDateInZone(occurredAt, clock.timeZone), clock.today) === -1;
+  const message = isFromYesterday
+    ? t('events.outageBannerYesterday', { group, time: formatTime(occurredAt, clock.timeZone) })
+    : t('events.outageBanner', { group, time: clock.formatDateTime(occurredAt) });
   return (
     <>
       <Banner
         tone="danger"
         icon={getEventIcon(outage)}
-        message={t('events.outageBanner', { group: outage.groupName, time })}
+        message={message}
         onPress={() => setIsSheetOpen(true)}
       />
       <EventSheet visible={isSheetOpen} event={outage} clock={clock} onClose={() => setIsSheetOpen(false)} />
