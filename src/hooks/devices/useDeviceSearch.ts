@@ -1,9 +1,7 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
 import { useAccount, useIsOffline } from '@/hooks/useAccount';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { searchDevices, type DeviceSearchResult } from '@/services/devices/deviceQueries';
-
-const DEBOUNCE_MS = 150;
 
 /** Searches as the user types. Each query has its own key, so a late response never replaces a newer one. */
 export function useDeviceSearch(
@@ -12,12 +10,7 @@ export function useDeviceSearch(
 ): UseQueryResult<DeviceSearchResult> {
   const account = useAccount();
   const isOffline = useIsOffline();
-  const [query, setQuery] = useState(typedQuery);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setQuery(typedQuery), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [typedQuery]);
+  const query = useDebouncedValue(typedQuery);
 
   return useQuery({
     queryKey: ['remote', 'deviceSearch', query, isStockOnly, isOffline],

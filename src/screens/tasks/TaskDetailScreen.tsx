@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { RecordUnavailable } from '@/components/subscribers/RecordUnavailable';
 import { TaskDetail } from '@/components/taskDetail/TaskDetail';
 import { TaskSkeleton } from '@/components/taskDetail/TaskSkeleton';
-import { TaskUnavailable } from '@/components/taskDetail/TaskUnavailable';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { useTask } from '@/hooks/tasks/useTask';
@@ -19,7 +19,7 @@ export function TaskDetailScreen({ route, navigation }: RootScreenProps<'TaskDet
       <StackScreen title={t('taskDetail.title')} onBack={() => navigation.goBack()}>
         {error ? (
           <ScreenScrollView>
-            <TaskUnavailable error={error} onRetry={() => void refetch()} />
+            <RecordUnavailable subject="taskDetail" error={error} onRetry={() => void refetch()} />
           </ScreenScrollView>
         ) : (
           <TaskSkeleton />
