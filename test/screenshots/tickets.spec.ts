@@ -61,6 +61,7 @@ test('ticket detail and a conflict', async ({ page, app, tenant, technician }) =
   await app.signIn(technician);
   await openTicketsTab(page);
   await getTicketRow(page).click();
+  await page.getByText('Raised from').waitFor();
   await captureScreen(page, 'ticket-details');
 
   await app.goOffline();
