@@ -1,4 +1,4 @@
-import { eq, ne, type SQL } from 'drizzle-orm';
+import { eq, ne, sql as sqlTemplate, type SQL } from 'drizzle-orm';
 import type { Attachment, AttachmentView } from '@/types/attachments';
 import { splitIntoChunks } from '@/utils/collections';
 import type { Sql } from './LocalDatabase';
@@ -6,10 +6,13 @@ import { attachments } from './schema';
 
 const ROWS_PER_STATEMENT = 80;
 
+/** By minute, then as stored: the server's times include latency, which would shuffle the files of one selection. */
+const OLDEST_FIRST = sqlTemplate`substr(${attachments.createdAt}, 1, 16), rowid`;
+
 type UploadChanges = Partial<Pick<AttachmentView, 'state' | 'sentBytes' | 'errorCode'>>;
 
 async function listAttachments(sql: Sql, condition: SQL): Promise<AttachmentView[]> {
-  const rows = await sql.select().from(attachments).where(condition).orderBy(attachments.createdAt);
+  const rows = await sql.select().from(attachments).where(condition).orderBy(OLDEST_FIRST);
   return rows.map(({ parentType, parentId, ...row }) => ({
     ...row,
     parent: { type: parentType, id: parentId },

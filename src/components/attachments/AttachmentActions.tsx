@@ -15,7 +15,7 @@ import { useProfile } from '@/hooks/useAccount';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import type { AttachmentParent } from '@/types/attachments';
 import { describeRefusals } from '@/utils/attachments/describeAttachment';
-import { CameraSheet } from './CameraSheet';
+import { CameraPanel } from './CameraPanel';
 
 /** The footer under an `AttachmentGrid`. */
 export function AttachmentActions({ parent }: { parent: AttachmentParent }): ReactElement {
@@ -24,29 +24,47 @@ export function AttachmentActions({ parent }: { parent: AttachmentParent }): Rea
   const isNarrowScreen = useIsNarrowScreen();
   const { limits } = useProfile().tenant;
   const adder = useAddAttachments(parent);
-  const { busySource, preparingCount, refusals } = adder;
+  const { busySource, cameraPanel, preparingCount, refusals } = adder;
 
+  function renderPanel(): ReactElement | null {
+    if (cameraPanel !== 'closed')
+      return (
+        <CameraPanel
+          state={cameraPanel}
+          onSelect={adder.addFiles}
+          onClose={() => adder.setCameraPanel('closed')}
+        />
+      );
+    if (preparingCount > 0)
+      return (
+        <Banner tone="info" icon={Loader} message={t('attachments.adding', { count: preparingCount })} />
+      );
+    if (adder.hasFailed)
+      return <Banner tone="danger" icon={CircleAlert} message={t('attachments.pickFailed')} />;
+    if (refusals.length === 0) return null;
+    return (
+      <Banner
+        tone="danger"
+        icon={CircleAlert}
+        title={t('attachments.refusal.title', { count: refusals.length })}
+        message={describeRefusals(refusals, limits)}
+      >
+        <Button
+          variant="secondary"
+          size="compact"
+          label={t('attachments.action.dismiss')}
+          onPress={adder.clearOutcome}
+        />
+      </Banner>
+    );
+  }
+
+  const panel = renderPanel();
   return (
     <>
-      {preparingCount > 0 && (
-        <Banner tone="info" icon={Loader} message={t('attachments.adding', { count: preparingCount })} />
-      )}
-      {adder.hasFailed && <Banner tone="danger" icon={CircleAlert} message={t('attachments.pickFailed')} />}
-      {refusals.length > 0 && (
+      {panel && (
         <ScrollView alwaysBounceVertical={false} style={{ maxHeight: height / 2 }}>
-          <Banner
-            tone="danger"
-            icon={CircleAlert}
-            title={t('attachments.refusal.title', { count: refusals.length })}
-            message={describeRefusals(refusals, limits)}
-          >
-            <Button
-              variant="secondary"
-              size="compact"
-              label={t('attachments.action.dismiss')}
-              onPress={adder.clearOutcome}
-            />
-          </Banner>
+          {panel}
         </ScrollView>
       )}
       <ButtonRow>
@@ -54,7 +72,7 @@ export function AttachmentActions({ parent }: { parent: AttachmentParent }): Rea
           icon={Camera}
           label={t('attachments.action.camera')}
           loading={busySource === 'photo' || busySource === 'video'}
-          onPress={() => adder.setCameraSheet('choosing')}
+          onPress={() => adder.setCameraPanel(cameraPanel === 'closed' ? 'choosing' : 'closed')}
           style={styles.button}
         />
         <Button
@@ -74,11 +92,6 @@ export function AttachmentActions({ parent }: { parent: AttachmentParent }): Rea
           style={styles.button}
         />
       </ButtonRow>
-      <CameraSheet
-        state={adder.cameraSheet}
-        onSelect={adder.addFiles}
-        onClose={() => adder.setCameraSheet('closed')}
-      />
     </>
   );
 }

@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMutation } from '@tanstack/react-query';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { use, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { ScreenLayoutContext } from '@/components/ui/Screen';
 import { SPACING } from '@/constants/theme';
 import { useAttachments } from '@/hooks/attachments/useAttachments';
 import { useAccount, useIsOffline } from '@/hooks/useAccount';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useTheme } from '@/hooks/useTheme';
 import type { AttachmentParent } from '@/types/attachments';
 import { AttachmentPreview } from './AttachmentPreview';
@@ -35,7 +35,7 @@ export function AttachmentGrid({ parent, header }: AttachmentGridProps): ReactEl
   const { refreshRecords } = useAccount();
   const isOffline = useIsOffline();
   const { attachments, status, refetch } = useAttachments(parent);
-  const refresh = useMutation({ mutationFn: () => Promise.all([refreshRecords(), refetch()]) });
+  const refreshProps = usePullToRefresh(() => Promise.all([refreshRecords(), refetch()]));
   const [previewId, setPreviewId] = useState<string>();
 
   const cellSpace = width - 2 * (SPACING.page - CELL_PADDING);
@@ -80,8 +80,8 @@ export function AttachmentGrid({ parent, header }: AttachmentGridProps): ReactEl
         }
         refreshControl={
           <RefreshControl
-            refreshing={refresh.isPending}
-            onRefresh={() => refresh.mutate()}
+            {...refreshProps}
+
             tintColor={colors.textMuted}
           />
         }

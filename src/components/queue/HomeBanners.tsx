@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { SPACING } from '@/constants/theme';
+import { useUploads } from '@/hooks/attachments/useUploads';
 import { useChangeSummaries } from '@/hooks/queue/useChangeSummaries';
 import { useLastSyncLabel } from '@/hooks/queue/useLastSyncLabel';
 import { useAccount, useIsOffline } from '@/hooks/useAccount';
@@ -25,9 +26,12 @@ export function HomeBanners(): ReactElement | null {
   const hasRefreshFailed = useObservable(account.hasRefreshFailed);
   const lastSyncLabel = useLastSyncLabel() ?? '';
   const { data: summaries = [] } = useChangeSummaries();
+  const { data: uploads = [] } = useUploads();
 
-  const waitingCount = summaries.filter(({ change }) => isWaiting(change)).length;
-  const failedCount = summaries.filter(({ status }) => status === 'failed').length;
+  const failedUploadCount = uploads.filter(({ state }) => state === 'failed').length;
+  const pendingUploadCount = uploads.length - failedUploadCount;
+  const waitingCount = summaries.filter(({ change }) => isWaiting(change)).length + pendingUploadCount;
+  const failedCount = summaries.filter(({ status }) => status === 'failed').length + failedUploadCount;
   const unconfirmed = summaries.filter(({ status }) => status === 'unconfirmed');
   const hasUnsupported = summaries.some(({ status }) => status === 'unsupported');
   const openQueue = (): void => navigation.navigate('OfflineQueue');

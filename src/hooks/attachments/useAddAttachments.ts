@@ -5,11 +5,11 @@ import { useServices } from '@/hooks/useServices';
 import type { MediaSource } from '@/services/platform/MediaPicker';
 import type { AttachmentParent, Refusal } from '@/types/attachments';
 
-export type CameraSheetState = 'closed' | 'choosing' | 'denied';
+export type CameraPanelState = 'closed' | 'choosing' | 'denied';
 
 export interface AttachmentAdder {
-  cameraSheet: CameraSheetState;
-  setCameraSheet(state: CameraSheetState): void;
+  cameraPanel: CameraPanelState;
+  setCameraPanel(state: CameraPanelState): void;
   addFiles(source: MediaSource): void;
   /** The source that is open, or whose files are being prepared. */
   busySource: MediaSource | undefined;
@@ -23,25 +23,25 @@ export interface AttachmentAdder {
 export function useAddAttachments(parent: AttachmentParent): AttachmentAdder {
   const { mediaPicker } = useServices();
   const { attachmentImporter } = useAccount();
-  const [cameraSheet, setCameraSheet] = useState<CameraSheetState>('closed');
+  const [cameraPanel, setCameraPanel] = useState<CameraPanelState>('closed');
   const [preparingCount, setPreparingCount] = useState(0);
 
   async function addFiles(source: MediaSource): Promise<Refusal[]> {
     const usesCamera = source === 'photo' || source === 'video';
     if (usesCamera && !(await mediaPicker.requestCameraPermission())) {
-      setCameraSheet('denied');
+      setCameraPanel('denied');
       return [];
     }
-    // The sheet closes only afterwards: iOS cannot present a picker while it dismisses a modal.
-    const files = await attachmentImporter.pickFiles(parent, source).finally(() => setCameraSheet('closed'));
+    setCameraPanel('closed');
+    const files = await attachmentImporter.pickFiles(parent, source);
     setPreparingCount(files.length);
     return (await attachmentImporter.importFiles(parent, files)).refusals;
   }
 
   const mutation = useMutation({ mutationFn: addFiles, onSettled: () => setPreparingCount(0) });
   return {
-    cameraSheet,
-    setCameraSheet,
+    cameraPanel,
+    setCameraPanel,
     addFiles(source) {
       if (!mutation.isPending) mutation.mutate(source);
     },

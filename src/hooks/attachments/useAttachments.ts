@@ -19,12 +19,16 @@ export function useAttachments(parent: AttachmentParent): AttachmentList {
   );
   const remoteQuery = useQuery({
     queryKey: ['remote', 'attachments', parent.id],
-    queryFn: () => attachmentDownloader.fetchList(parent).then(() => null),
+    queryFn: () => attachmentDownloader.fetchList(parent),
   });
 
+  const attachments = localQuery.data ?? [];
+  // The local query reads the fetched rows a moment after they are stored.
+  const remoteStatus = attachments.length < (remoteQuery.data ?? 0) ? 'pending' : remoteQuery.status;
+
   return {
-    attachments: localQuery.data ?? [],
-    status: localQuery.isSuccess ? remoteQuery.status : localQuery.status,
+    attachments,
+    status: localQuery.isSuccess ? remoteStatus : localQuery.status,
     refetch: () => Promise.all([localQuery.refetch(), remoteQuery.refetch()]),
   };
 }

@@ -35,9 +35,10 @@ export class AttachmentDownloader {
 
   constructor(private readonly dependencies: Dependencies) {}
 
-  /** Stores the record's uploaded attachments. None is ever deleted, so the list only grows. */
-  async fetchList({ type: parentType, id: parentId }: AttachmentParent): Promise<void> {
+  /** Stores the record's uploaded attachments, and returns their count. None is ever deleted, so the list only grows. */
+  async fetchList({ type: parentType, id: parentId }: AttachmentParent): Promise<number> {
     const { api, database } = this.dependencies;
+    let attachmentCount = 0;
     let cursor: string | undefined;
     try {
       do {
@@ -46,12 +47,14 @@ export class AttachmentDownloader {
         const items = page.items.filter(({ uploadState }) => uploadState === 'uploaded');
         if (items.length > 0)
           await database.write('records', (sql) => insertAttachments(sql, items, 'uploaded'));
+        attachmentCount += items.length;
         cursor = page.nextCursor ?? undefined;
       } while (cursor);
     } catch (error) {
       // The server does not know a ticket whose creation is still queued.
       if (!hasProblemCode(error, 'not_found')) throw error;
     }
+    return attachmentCount;
   }
 
   /** Returns the URI of the image for a tile, or null if the attachment has none. */

@@ -3,5 +3,5 @@ import type { RootNavigation } from '@/utils/queue/recordTypes';
 
 export function openAttachments(navigation: RootNavigation, { type, id }: AttachmentParent): void {
   if (type === 'task') navigation.navigate('TaskAttachments', { taskId: id });
-  else navigation.navigate('TicketDetail', { ticketId: id });
+  else navigation.navigate('TicketDetail', { ticketId: id, tab: 'attachments' });
 }
