@@ -1,0 +1,142 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { listRows } from '../support/factories';
+import { DOCUMENT, MISLABELLED_DOCUMENT, PHOTO } from '../support/pickedFiles';
+import { openTask, pressButton, renderTaskDetail, typeText } from './taskDetail/taskDetailActions';
+
+async function renderPhotosScreen(taskValues = {}) {
+  const rendered = await renderTaskDetail(taskValues);
+  await pressButton(/^Photos/);
+  await screen.findByText('No attachments yet');
+  return rendered;
+}
+
+async function addFromGallery(app, ...files) {
+  app.services.mediaPicker.nextFiles = files;
+  await pressButton('Gallery');
+}
+
+function findTile(name) {
+  return screen.findByRole('button', { name });
+}
+
+it('shows a local thumbnail as pending offline on a completed task, and uploads it when the connection returns', async () => {
+  const { app } = await renderPhotosScreen({ status: 'completed', completedAt: new Date().toISOString() });
+  app.goOffline();
+
+  await addFromGallery(app, PHOTO);
+  await findTile('Photo ont.jpg, Pending');
+  await screen.findByTestId('thumbnail');
+  app.goOnline();
+
+  expect(await findTile('Photo ont.jpg, Uploaded')).toBeOnTheScreen();
+});
+
+it('offers the gallery when camera access is denied', async () => {
+  const { app } = await renderPhotosScreen();
+  Object.assign(app.services.mediaPicker, { isCameraPermitted: false, nextFiles: [PHOTO] });
+
+  await pressButton('Camera');
+  await pressButton(/^Take photo/);
+  await screen.findByText('Camera access is off');
+  await pressButton('Open gallery');
+
+  await findTile('Photo ont.jpg, Uploaded');
+  expect(app.services.mediaPicker.openedSources).toEqual(['gallery']);
+});
+
+it('restores the typed note and the photo when the app is killed while the camera is open', async () => {
+  const { app, task } = await renderTaskDetail();
+  const { mediaPicker } = app.services;
+  await typeText(/^Note/, 'Drop is on the north wall.');
+  await pressButton(/^Photos/);
+  mediaPicker.nextFiles = null;
+  await pressButton('Camera');
+  await pressButton(/^Take photo/);
+  await waitFor(() => expect(mediaPicker.openedSources).toEqual(['photo']));
+
+  mediaPicker.pendingFiles = [PHOTO];
+  app.restart();
+
+  await screen.findByText('Demarc restarted. The file you were adding is attached.');
+  await openTask();
+  expect(await screen.findByDisplayValue('Drop is on the north wall.')).toBeOnTheScreen();
+  await waitFor(async () =>
+    expect(await listRows('attachments', { taskId: task.id })).toMatchObject([{ uploadState: 'uploaded' }]),
+  );
+});
+
+it('gives the reason of a refused upload, and deletes the file on Discard', async () => {
+  const { app } = await renderPhotosScreen();
+  await addFromGallery(app, MISLABELLED_DOCUMENT);
+  await findTile('Document permit.pdf, Failed');
+  await screen.findByText("This file isn't really a photo, an MP4 or MOV video, or a PDF.");
+
+  await pressButton('Discard');
+  await screen.findByText('Discard this file?');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Discard' }).at(-1));
+
+  await screen.findByText('No attachments yet');
+  expect(app.services.fileStorage.files.size).toBe(0);
+});
+
+it('counts an unconfirmed upload on Home, in More, in the queue and at sign-out', async () => {
+  const { app } = await renderPhotosScreen();
+  await addFromGallery(app, MISLABELLED_DOCUMENT);
+  await findTile('Document permit.pdf, Failed');
+
+  app.restart();
+  await screen.findByText("1 change wasn't saved. See why.");
+  fireEvent.press(await screen.findByRole('tab', { name: /^More/ }));
+  await pressButton('Sign out');
+  await screen.findByText(/^You have 1 unsent change\./);
+  await pressButton('Cancel');
+  fireEvent.press(await screen.findByText('1 needs attention'));
+
+  expect(await screen.findByText('Uploads · 1')).toBeOnTheScreen();
+  expect(screen.queryByText('Everything is sent')).not.toBeOnTheScreen();
+});
+
+it('downloads only the thumbnail for the grid, and lists it offline after a restart', async () => {
+  const { app } = await renderPhotosScreen();
+  await addFromGallery(app, PHOTO);
+  await findTile('Photo ont.jpg, Uploaded');
+  await app.services.fileStorage.clearCacheDirectory();
+  const findThumbnailAfterRestart = async () => {
+    app.restart();
+    await openTask();
+    fireEvent.press(await screen.findByText('1 attachment'));
+    return screen.findByTestId('thumbnail');
+  };
+
+  await findThumbnailAfterRestart();
+  app.goOffline();
+
+  expect(await findThumbnailAfterRestart()).toBeOnTheScreen();
+  expect(app.requests).not.toContainEqual(expect.stringMatching(/\/content$/));
+});
+
+it('downloads a PDF and hands it to the system viewer', async () => {
+  const { app } = await renderPhotosScreen();
+  const { fileStorage } = app.services;
+  await addFromGallery(app, DOCUMENT);
+  await findTile('Document permit.pdf, Uploaded');
+  await fileStorage.clearCacheDirectory();
+
+  await pressButton('Document permit.pdf, Uploaded');
+  if (Platform.OS === 'ios') await pressButton('Open PDF');
+
+  await waitFor(() =>
+    expect(fileStorage.viewedFiles).toEqual([{ bytes: DOCUMENT.bytes, mime: DOCUMENT.mime }]),
+  );
+});
+
+it('plays a video from a local file', async () => {
+  const { app } = await renderPhotosScreen();
+  app.goOffline();
+  await addFromGallery(app, { fileName: 'drop.mp4', mime: 'video/mp4', bytes: Buffer.from('video') });
+
+  await pressButton('Video drop.mp4, Pending');
+
+  expect((await screen.findByTestId('video')).props.player.source).toMatch(/^file:.*\.mp4$/);
+});
