@@ -1,6 +1,7 @@
 import { useVideoPlayer, VideoView } from 'expo-video';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { THEMES } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/useBottomInset';
 
 /** `uri` is a local file: a player that streamed from the server could bypass the key pin. */
@@ -20,4 +21,8 @@ export function VideoPreview({ uri, label }: { uri: string; label: string }): Re
   );
 }
 
-const styles = StyleSheet.create({ frame: { flex: 1 }, video: { width: '100%', height: '100%' } });
+const styles = StyleSheet.create({
+  // The system's playback controls are drawn for a dark background.
+  frame: { flex: 1, backgroundColor: THEMES.dark.colors.background },
+  video: { width: '100%', height: '100%' },
+});
