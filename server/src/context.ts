@@ -1,6 +1,7 @@
 import { EventEmitter } from 'node:events';
 import type { Logger } from 'pino';
 import { connectDatabase, type Database } from './database/connection.js';
+import { createKeyedQueue, type KeyedQueue } from './http/keyed-queue.js';
 import type { BroadcastEmitter } from './integrations/realtime/broadcasts.js';
 import { createRelyingParty, type RelyingParty } from './integrations/oidc/relying-party.js';
 import { createSmsGateway, type SmsGateway } from './integrations/sms/sms-gateway.js';
@@ -15,6 +16,8 @@ export interface ServerContext {
   logger: Logger;
   database: Database;
   loginRateLimiter: LoginRateLimiter;
+  /** Serializes the provider API's writes by tenant id. */
+  enqueueProviderWrite: KeyedQueue;
   fileStorage: FileStorage;
   broadcasts: BroadcastEmitter;
   /** Undefined if the operator runs no gateway. */
@@ -36,6 +39,7 @@ export function createServerContext(settings: Settings): ServerContext {
     logger,
     database,
     loginRateLimiter: createLoginRateLimiter(database.$client),
+    enqueueProviderWrite: createKeyedQueue(),
     fileStorage: createFileStorage(settings),
     broadcasts: new EventEmitter(),
     smsGateway: createSmsGateway(settings),

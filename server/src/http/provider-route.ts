@@ -35,11 +35,20 @@ export function defineProviderRoute<Params, Query, Body, Result>(
       const broadcasts: Broadcast[] = [];
       const broadcastAfterCommit = (name: string, payload: unknown): void =>
         void broadcasts.push({ tenantId: tenant.id, name, payload });
-      const result = await context.database.transaction((database) =>
-        handle({ database, tenant, broadcastAfterCommit }, input),
-      );
-      for (const broadcast of broadcasts) context.broadcasts.emit('broadcast', broadcast);
-      sendResult(response, declaration, result);
+
+      async function runTransaction(): Promise<void> {
+        // A client that disconnected while its write was queued may since have sent newer records.
+        if (request.socket.destroyed) return;
+        const result = await context.database.transaction((database) =>
+          handle({ database, tenant, broadcastAfterCommit }, input),
+        );
+        for (const broadcast of broadcasts) context.broadcasts.emit('broadcast', broadcast);
+        sendResult(response, declaration, result);
+      }
+
+      // Parallel writes would each hold a pool connection while they wait for the tenant's import lock.
+      if (declaration.method === 'get') await runTransaction();
+      else await context.enqueueProviderWrite(tenant.id, runTransaction);
     },
   };
 }
