@@ -38,6 +38,12 @@ it("refuses a user's session as an API key", async () => {
   expect(response.status).toBe(401);
 });
 
+it('checks the API key before it parses the body', async () => {
+  const response = await anonymousClient.post('/provider/groups').type('json').send('['.repeat(9_000_000));
+
+  expect(response.status).toBe(401);
+});
+
 it('reports the outcome of each record in order', async () => {
   const [unchanged, updated] = [await createSubscriber(tenant), await createSubscriber(tenant)];
 

@@ -10,6 +10,8 @@ import { JSON_BODY_LIMIT_BYTES } from '../limits.js';
 import { routes } from '../routes.js';
 import { createApiReferenceRouter } from './api-reference.js';
 import { handleError, handleUnknownRoute } from './error-handler.js';
+import { authenticateProvider } from './provider-route.js';
+import type { Route } from './route.js';
 
 /** Logs no header and no query string: they hold tokens and subscriber data. */
 function createRequestLogger(logger: Logger): RequestHandler {
@@ -42,6 +44,20 @@ function createJsonParser(limit = JSON_BODY_LIMIT_BYTES): RequestHandler {
   return express.json({ limit, type: () => true, verify: assertUtf8Body });
 }
 
+/** Checks the API key first, so that an anonymous client cannot make the server parse a 10 MB body. */
+function buildBodyMiddleware(
+  { declaration, security }: Route,
+  { database }: ServerContext,
+): RequestHandler[] {
+  if (!declaration.body) return [];
+  const requireApiKey: RequestHandler = async (request, _response, next) => {
+    await authenticateProvider(database, request);
+    next();
+  };
+  const parser = createJsonParser(declaration.bodyLimitBytes);
+  return security === 'apiKey' ? [requireApiKey, parser] : [parser];
+}
+
 export function createApp(context: ServerContext, middleware: RequestHandler[] = []): Express {
   const app = express();
   app.set('etag', false);
@@ -49,11 +65,11 @@ export function createApp(context: ServerContext, middleware: RequestHandler[] =
   app.use(createRequestLogger(context.logger), helmet(), preventCaching, ...middleware, compression());
 
   for (const route of routes) {
-    const { method, path, body, bodyLimitBytes } = route.declaration;
+    const { method, path } = route.declaration;
     const expressPath = path.replaceAll(/\{(\w+)\}/g, ':$1');
     app[method](
       expressPath,
-      body ? [createJsonParser(bodyLimitBytes)] : [],
+      buildBodyMiddleware(route, context),
       (request: express.Request, response: express.Response) =>
         route.handleRequest(request, response, context),
     );
