@@ -1,4 +1,3 @@
-import { Writable } from 'node:stream';
 import { sql } from 'drizzle-orm';
 import { pino } from 'pino';
 import supertest from 'supertest';
@@ -6,6 +5,7 @@ import { expect, it, onTestFinished, vi } from 'vitest';
 import { createServerContext } from '../src/context.js';
 import { migrateDatabase } from '../src/database/migrations.js';
 import { createApp } from '../src/http/app.js';
+import { serializeError } from '../src/logger.js';
 import { startServer } from '../src/server.js';
 import { readSettings } from '../src/settings.js';
 import { createTemporaryDatabase } from './support/databases.js';
@@ -19,6 +19,12 @@ function createContext(settings) {
   const newContext = createServerContext({ ...context.settings, ...settings });
   onTestFinished(() => newContext.database.$client.ending || newContext.database.$client.end());
   return newContext;
+}
+
+function createLoggedApp(middleware) {
+  const lines = [];
+  const logger = pino({ serializers: { error: serializeError } }, { write: (line) => lines.push(line) });
+  return { app: createApp({ ...context, logger }, middleware), lines };
 }
 
 async function createEmptyDatabase() {
@@ -89,11 +95,7 @@ it('answers an open request before it shuts down', async () => {
 });
 
 it('logs the request id and the path, without the token or the query string', async () => {
-  const lines = [];
-  const destination = new Writable({
-    write: (chunk, _encoding, callback) => callback(void lines.push(String(chunk))),
-  });
-  const app = createApp({ ...context, logger: pino(destination) });
+  const { app, lines } = createLoggedApp();
 
   const response = await supertest(app).get('/subscribers?q=Okafor').auth(token, { type: 'bearer' });
 
@@ -104,6 +106,20 @@ it('logs the request id and the path, without the token or the query string', as
     path: '/subscribers',
   });
   expect(line).not.toMatch(new RegExp(`Okafor|${token}`));
+});
+
+it('logs a query that fails after the response has started, without its bound values', async () => {
+  const { app, lines } = createLoggedApp([
+    async (_request, response) => {
+      response.flushHeaders();
+      await database.execute(sql`select ${'Okafor'} from missing_table`);
+    },
+  ]);
+
+  await expect(supertest(app).get('/health').buffer()).rejects.toThrow();
+
+  expect(lines.join('')).toContain('missing_table');
+  expect(lines.join('')).not.toContain('Okafor');
 });
 
 it('serves metrics by route pattern, on the metrics port only', async () => {

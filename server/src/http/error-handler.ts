@@ -29,9 +29,11 @@ function convertToProblem(error: unknown, request: Request): Problem {
   return buildProblem('internal_error', 'The server could not handle the request.');
 }
 
-export function handleError(error: unknown, request: Request, response: Response, next: NextFunction): void {
-  if (response.headersSent) next(error);
-  else sendProblem(response, convertToProblem(error, request));
+/** Express identifies an error handler by its four parameters. Its own would print a query's bound values. */
+export function handleError(error: unknown, request: Request, response: Response, _next: NextFunction): void {
+  const problem = convertToProblem(error, request);
+  if (response.headersSent) response.destroy();
+  else sendProblem(response, problem);
 }
 
 export function handleUnknownRoute(request: Request, response: Response): void {
