@@ -123,6 +123,23 @@ it('keeps the sessions of a user whose record is sent again with the same passwo
   expect([listOutcomes(response), await getProfileStatus(session.token)]).toEqual([['unchanged'], 200]);
 });
 
+it('reports the repeated record of a deactivated user as unchanged', async () => {
+  const record = { ...buildUserRecord(), isActive: false };
+  await provider.upsert('users', record);
+
+  const response = await provider.upsert('users', record);
+
+  expect(listOutcomes(response)).toEqual(['unchanged']);
+});
+
+it('refuses two users whose emails differ only in case', async () => {
+  const record = buildUserRecord();
+
+  const response = await provider.upsert('users', record, { ...record, email: record.email.toUpperCase() });
+
+  expect(response).toMatchObject({ status: 422, body: { errors: [{ field: 'records.1' }] } });
+});
+
 it.each([{ password: 'another password' }, { isActive: false }])(
   "ends a user's sessions after the change %j",
   async (change) => {

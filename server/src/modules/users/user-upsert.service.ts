@@ -1,5 +1,4 @@
 import { isDeepStrictEqual } from 'node:util';
-import { findActiveUserByEmail } from '../accounts/accounts.repository.js';
 import { verifyPassword } from '../accounts/credentials.js';
 import {
   rejectMissingField,
@@ -7,17 +6,18 @@ import {
   type ImportScope,
   type UpsertResult,
 } from '../imports/batch-upsert.js';
-import { insertUser, listUsers, type UserSummary } from './users.repository.js';
+import { findPasswordHash, insertUser, listUsers, type UserSummary } from './users.repository.js';
 import type { UserRecord } from './users.schemas.js';
 import { updateUser } from './users.service.js';
 
 /** A password that is already set is not set again, because that would end the user's sessions. */
 async function getChangedPassword(
   { database }: ImportScope,
-  { email, password }: UserRecord,
+  storedRow: UserSummary | undefined,
+  password: string | undefined,
 ): Promise<string | undefined> {
-  if (password === undefined) return undefined;
-  const passwordHash = (await findActiveUserByEmail(database, email))?.passwordHash;
+  if (!storedRow || password === undefined) return password;
+  const passwordHash = await findPasswordHash(database, storedRow.tenantId, storedRow.id);
   return passwordHash && (await verifyPassword(passwordHash, password)) ? undefined : password;
 }
 
@@ -32,7 +32,7 @@ export async function upsertUser(scope: ImportScope, record: UserRecord): Promis
     if (!id) return rejectRecord('email', `The email "${email}" is not available`);
   }
 
-  const password = await getChangedPassword(scope, record);
+  const password = await getChangedPassword(scope, storedRow, record.password);
   const row = await updateUser(database, tenant.id, email, { ...record, password });
   if (!storedRow) return { outcome: 'created', row };
   const isUnchanged = password === undefined && isDeepStrictEqual(row, storedRow);

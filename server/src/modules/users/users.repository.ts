@@ -32,6 +32,18 @@ export function listUsers(database: Executor, tenantId: string, email?: string):
     .orderBy(users.email);
 }
 
+export async function findPasswordHash(
+  database: Executor,
+  tenantId: string,
+  id: string,
+): Promise<string | null | undefined> {
+  const [user] = await database
+    .select({ passwordHash: users.passwordHash })
+    .from(users)
+    .where(and(eq(users.tenantId, tenantId), eq(users.id, id)));
+  return user?.passwordHash;
+}
+
 /** Returns the new id, or undefined if a user of any tenant has the email. */
 export async function insertUser(
   database: Executor,
