@@ -17,8 +17,6 @@ async function openDatabase(): Promise<Database> {
     );
   }
   const database = connectDatabase(databaseUrl, createLogger('silent'));
-  // Without a listener, a connection that fails inside a transaction ends the process with a stack trace.
-  database.$client.on('connect', (client) => client.on('error', () => {}));
   try {
     await database.$client.query('select 1');
     return database;

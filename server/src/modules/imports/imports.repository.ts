@@ -2,8 +2,7 @@ import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Executor } from '../../database/connection.js';
-import { deviceStateChanges, taskTemplates } from '../../database/schema/index.js';
-import type { TaskType } from '../tasks/tasks.schemas.js';
+import { deviceStateChanges } from '../../database/schema/index.js';
 
 // Lookups are lateral subqueries with a limit, which forces one index probe per key. A plain join is planned
 // from statistics that a running import outgrows, and then scans the whole tenant for every batch.
@@ -146,16 +145,4 @@ export async function findDeviceIdsChangedByFieldWork(
     sql`select input.id from unnest(${sql.param(deviceIds)}::uuid[]) as input(id) where ${latestUserId} is not null`,
   );
   return new Set(rows.map((row) => row.id));
-}
-
-export async function findLatestTemplateIds(
-  database: Executor,
-  tenantId: string,
-): Promise<Map<TaskType, string>> {
-  const rows = await database
-    .selectDistinctOn([taskTemplates.type], { type: taskTemplates.type, id: taskTemplates.id })
-    .from(taskTemplates)
-    .where(eq(taskTemplates.tenantId, tenantId))
-    .orderBy(taskTemplates.type, desc(taskTemplates.version));
-  return new Map(rows.map((row) => [row.type, row.id]));
 }

@@ -1,4 +1,5 @@
 import { orders, tasks, users } from '../../database/schema/index.js';
+import { listCurrentTemplates } from '../task-templates/task-templates.repository.js';
 import {
   compareRows,
   generateRowId,
@@ -11,7 +12,7 @@ import {
   type Rejection,
   type UpsertResult,
 } from './batch-upsert.js';
-import { findLatestTemplateIds, findRowsByKeys } from './imports.repository.js';
+import { findRowsByKeys } from './imports.repository.js';
 import type { TaskRecord } from './imports.schemas.js';
 import { findReferencedSubscribers, rejectUnknownAccount } from './subscriber-references.js';
 
@@ -35,7 +36,7 @@ type References = Awaited<ReturnType<typeof loadReferences>>;
 async function loadReferences(scope: ImportScope, records: TaskRecord[]) {
   const { database, tenant } = scope;
   return {
-    templateIds: await findLatestTemplateIds(database, tenant.id),
+    templates: await listCurrentTemplates(database, tenant.id),
     subscribers: await findReferencedSubscribers(scope, records),
     assignees: await findRowsByKeys(
       database,
@@ -79,7 +80,8 @@ function buildTaskRow(
   const { accountNo, orderNumber } = record;
   const type = record.type ?? stored?.type;
   if (!type) return rejectMissingField('type');
-  const templateId = stored?.templateId ?? references.templateIds.get(type);
+  const templateId =
+    stored?.templateId ?? references.templates.find((template) => template.type === type)?.id;
   if (!templateId) return rejectRecord('type', `The tenant has no template for type "${type}"`);
   const dueAt = record.dueAt ?? stored?.dueAt;
   if (!dueAt) return rejectMissingField('dueAt');
