@@ -52,6 +52,16 @@ export async function findActiveUserByEmail(database: Executor, email: string): 
   return user;
 }
 
+/** Blocks a password reset until the transaction ends. Returns false if one has replaced `user.passwordHash`. */
+export async function lockUserPassword(database: Executor, user: UserRow): Promise<boolean> {
+  const [row] = await database
+    .select({ passwordHash: users.passwordHash })
+    .from(users)
+    .where(and(eq(users.tenantId, user.tenantId), eq(users.id, user.id)))
+    .for('share');
+  return row?.passwordHash === user.passwordHash;
+}
+
 export async function listGroupIds(database: Executor, tenantId: string, userId: string): Promise<string[]> {
   const rows = await database
     .select({ groupId: userGroups.groupId })

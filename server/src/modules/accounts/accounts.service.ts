@@ -3,7 +3,13 @@ import type { Executor } from '../../database/connection.js';
 import { ProblemError } from '../../http/problems.js';
 import type { UserScope } from '../../http/route.js';
 import { LIMITS } from '../../limits.js';
-import { findActiveUserByEmail, findActor, insertSession, listGroupIds } from './accounts.repository.js';
+import {
+  findActiveUserByEmail,
+  findActor,
+  insertSession,
+  listGroupIds,
+  lockUserPassword,
+} from './accounts.repository.js';
 import type { Profile, Session } from './accounts.schemas.js';
 import { generateToken, hashToken, verifyPassword } from './credentials.js';
 import type { LoginAttempt } from './login-rate-limiter.js';
@@ -46,5 +52,8 @@ export async function logIn(
   if (!user || !isPasswordValid) throw buildCredentialsError();
 
   await loginRateLimiter.refundAttempt(attempt);
-  return createSession(database, user.tenantId, user.id);
+  return database.transaction(async (transaction) => {
+    if (!(await lockUserPassword(transaction, user))) throw buildCredentialsError();
+    return createSession(transaction, user.tenantId, user.id);
+  });
 }

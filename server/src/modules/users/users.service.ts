@@ -54,16 +54,17 @@ export async function updateUser(
   email: string,
   changes: UserChanges,
 ): Promise<UserSummary> {
-  const { password, groups, role, isActive } = changes;
+  const { password, groups, name, role, isActive } = changes;
   const passwordHash = password === undefined ? undefined : await hashPassword(password);
   return database.transaction(async (transaction) => {
-    const { id, name } = await getUserByEmail(transaction, tenantId, email);
-    await updateUserRow(transaction, tenantId, id, {
-      name: changes.name ?? name,
-      role,
-      isActive,
-      passwordHash,
-    });
+    const { id, ...stored } = await getUserByEmail(transaction, tenantId, email);
+    const hasChanges = (['name', 'role', 'isActive'] as const).some(
+      (field) => (changes[field] ?? stored[field]) !== stored[field],
+    );
+    // A login waits for the row lock, which a batch of users holds until its last record.
+    if (passwordHash || hasChanges) {
+      await updateUserRow(transaction, tenantId, id, { name, role, isActive, passwordHash });
+    }
     if (groups) await setUserGroups(transaction, tenantId, id, groups);
     if (passwordHash || isActive === false) await deleteUserSessions(transaction, tenantId, id);
     return getUserByEmail(transaction, tenantId, email);

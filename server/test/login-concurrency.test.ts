@@ -1,0 +1,50 @@
+import { randomUUID } from 'node:crypto';
+import { sql } from 'drizzle-orm';
+import { expect, it, vi } from 'vitest';
+import { createUser, updateUser } from '../src/modules/users/users.service.js';
+import { createTenant } from './support/factories.js';
+import { anonymousClient, database } from './support/test-server.js';
+
+const tenant = await createTenant();
+const password = 'correct horse';
+
+const createPasswordUser = () =>
+  createUser(database, tenant.id, {
+    email: `${randomUUID()}@example.com`,
+    name: 'Rosa Diaz',
+    role: 'technician',
+    password,
+  });
+const getLoginStatus = async (email) =>
+  (await anonymousClient.post('/auth/login').send({ email, password })).status;
+
+async function hasBlockedQuery() {
+  const { rowCount } = await database.execute(
+    sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
+  );
+  return rowCount > 0;
+}
+
+it('refuses a login whose password is reset before its session is stored', async () => {
+  const { email } = await createPasswordUser();
+  let status;
+
+  await database.transaction(async (transaction) => {
+    await updateUser(transaction, tenant.id, email, { password: 'another password' });
+    getLoginStatus(email).then((value) => (status = value));
+    await vi.waitUntil(async () => status ?? (await hasBlockedQuery()), 10_000);
+  });
+
+  expect(await vi.waitUntil(() => status, 10_000)).toBe(401);
+});
+
+it("admits a login during a transaction that repeats the user's record", async () => {
+  const { email, name, role } = await createPasswordUser();
+
+  const status = await database.transaction(async (transaction) => {
+    await updateUser(transaction, tenant.id, email, { name, role });
+    return getLoginStatus(email);
+  });
+
+  expect(status).toBe(200);
+});
