@@ -1,8 +1,11 @@
+import { once } from 'node:events';
+import { createServer } from 'node:net';
 import { sql } from 'drizzle-orm';
 import { pino } from 'pino';
 import supertest from 'supertest';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { createServerContext } from '../src/context.js';
+import { connectDatabase } from '../src/database/connection.js';
 import { migrateDatabase } from '../src/database/migrations.js';
 import { createApp } from '../src/http/app.js';
 import { serializeError } from '../src/logger.js';
@@ -69,6 +72,32 @@ it('answers 503 and stores no outcome when a write exceeds the statement timeout
   });
 
   expect([timedOutResponse.status, (await startTask(anonymousClient)).status]).toEqual([503, 200]);
+});
+
+it('answers 503 while PostgreSQL refuses connections', async () => {
+  const listener = createServer().listen(0, '127.0.0.1');
+  await once(listener, 'listening');
+  const DATABASE_URL = `postgres://127.0.0.1:${listener.address().port}/demarc`;
+  await once(listener.close(), 'close');
+
+  const response = await supertest(createApp(createContext({ DATABASE_URL })))
+    .get('/me')
+    .auth(token, { type: 'bearer' });
+
+  expect(response.status).toBe(503);
+});
+
+it('answers 503 when no pool connection becomes idle in time', async () => {
+  const pooledDatabase = connectDatabase(context.settings.DATABASE_URL, context.logger, { max: 1 });
+  onTestFinished(() => pooledDatabase.$client.end());
+  const app = createApp({ ...context, database: pooledDatabase });
+
+  const response = await pooledDatabase.transaction(() => {
+    pooledDatabase.$client.options.connectionTimeoutMillis = 1;
+    return supertest(app).get('/me').auth(token, { type: 'bearer' });
+  });
+
+  expect(response.status).toBe(503);
 });
 
 it('releases a connection whose BEGIN fails', async () => {

@@ -4,6 +4,9 @@ import pg from 'pg';
 /** Connection failure, transaction rollback, insufficient resources, lock timeout, operator intervention. */
 const TRANSIENT_SQLSTATE_CLASSES = ['08', '40', '53', '55', '57'];
 
+/** pg-pool gives this error no code. */
+const POOL_TIMEOUT_MESSAGE = 'timeout exceeded when trying to connect';
+
 /** Returns the driver's error. Drizzle's wrapper holds bound values in its message and must not be logged. */
 export function unwrapQueryError(error: unknown): unknown {
   return error instanceof DrizzleQueryError ? error.cause : error;
@@ -11,7 +14,8 @@ export function unwrapQueryError(error: unknown): unknown {
 
 export function isTransientDatabaseError(error: unknown): boolean {
   const cause = unwrapQueryError(error);
-  return (
-    cause instanceof pg.DatabaseError && TRANSIENT_SQLSTATE_CLASSES.includes(cause.code?.slice(0, 2) ?? '')
-  );
+  if (cause instanceof pg.DatabaseError)
+    return TRANSIENT_SQLSTATE_CLASSES.includes(cause.code?.slice(0, 2) ?? '');
+  if (!(cause instanceof Error)) return false;
+  return ('code' in cause && cause.code === 'ECONNREFUSED') || cause.message === POOL_TIMEOUT_MESSAGE;
 }
