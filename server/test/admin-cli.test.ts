@@ -87,7 +87,7 @@ it('lists a deactivated user as inactive', async () => {
 });
 
 it("imports the sample files by paths relative to the caller's directory", async () => {
-  await createUser(tenant, { email: 'sam@cedarvalley.example' });
+  await createUser(tenant, { email: 'sam@example.com' });
 
   const outputs = [];
   for (const resource of ['subscribers', 'devices', 'orders', 'tasks']) {
