@@ -177,3 +177,12 @@ it("changes the tenant's messaging setting", async () => {
 
   expect(body.tenant.messagingEnabled).toBe(true);
 });
+
+it('refuses to set the sender number of texts', async () => {
+  const response = await provider.patch('/provider/tenant', {
+    messagingEnabled: true,
+    messagingSenderNumber: '+12025550100',
+  });
+
+  expect(response.status).toBe(422);
+});

@@ -70,7 +70,7 @@ export async function upsertProviderTasks({ tenant, technician }) {
 
 export async function updateProviderMessaging({ tenant }) {
   const { token } = await createProviderClient(tenant);
-  return { token, body: { messagingEnabled: true, messagingSenderNumber: '+12025550100' } };
+  return { token, body: { messagingEnabled: true } };
 }
 
 export async function listProviderChanges({ tenant, technician, client }) {

@@ -19,7 +19,6 @@ import { upsertOrders } from '../imports/order-upsert.service.js';
 import { upsertSubscribers } from '../imports/subscriber-upsert.service.js';
 import { upsertTasks } from '../imports/task-upsert.service.js';
 import { updateTenant } from '../tenants/tenants.repository.js';
-import { tenantInputSchema } from '../tenants/tenants.schemas.js';
 import { upsertUser } from '../users/user-upsert.service.js';
 import { userRecordSchema } from '../users/users.schemas.js';
 import { defineBatchRoute } from './batch-route.js';
@@ -88,15 +87,13 @@ export const providerRoutes: Route[] = [
       summary: "Set whether the tenant's texts go through the messaging service.",
       method: 'patch',
       path: '/provider/tenant',
-      body: z.strictObject({
-        messagingEnabled: z.boolean(),
-        messagingSenderNumber: tenantInputSchema.shape.messagingSenderNumber,
-      }),
-      response: z.object({ messagingEnabled: z.boolean(), messagingSenderNumber: z.string().nullable() }),
+      // Only the operator sets the sender number: tenants share the gateway, and could claim each other's.
+      body: z.strictObject({ messagingEnabled: z.boolean() }),
+      response: z.object({ messagingEnabled: z.boolean() }),
     },
     async ({ database, tenant }, { body }) => {
       await updateTenant(database, tenant.id, body);
-      return { ...tenant, ...body };
+      return body;
     },
   ),
   defineProviderRoute(
