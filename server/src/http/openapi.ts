@@ -25,6 +25,7 @@ function describeRoute({ declaration, security, loadRecord }: Route): RouteConfi
     summary,
     method,
     path,
+    tags: [security === 'apiKey' ? 'Provider API' : 'App API'],
     security: security === 'none' ? [] : [{ [security]: [] }],
     request: {
       params,
@@ -48,5 +49,9 @@ export function buildOpenApiDocument(routes: Route[]): ReturnType<OpenApiGenerat
   return new OpenApiGeneratorV31(registry.definitions).generateDocument({
     openapi: '3.1.0',
     info: { title: 'Demarc API', version: '1.0.0' },
+    tags: [
+      { name: 'Provider API', description: "For the provider's own system, with an API key." },
+      { name: 'App API', description: 'For the phone app, with a session token.' },
+    ],
   });
 }
