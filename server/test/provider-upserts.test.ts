@@ -70,11 +70,15 @@ it('writes nothing and names the record if one is invalid', async () => {
   expect(await readTenantRows(tenant)).toEqual(initialRows);
 });
 
-it('refuses two records whose keys differ only in case', async () => {
+it.each([
+  ['a-1', 'A-1'],
+  ['i1', 'İ1'],
+  ['ασ', 'ΑΣ'],
+])('refuses the keys %s and %s, which differ only in case', async (firstKey, secondKey) => {
   const response = await provider.upsert(
     'subscribers',
-    { accountNo: 'a-1', name: 'A' },
-    { accountNo: 'A-1', name: 'B' },
+    { accountNo: firstKey, name: 'A' },
+    { accountNo: secondKey, name: 'B' },
   );
 
   expect(response).toMatchObject({ status: 422, body: { errors: [{ field: 'records.1' }] } });

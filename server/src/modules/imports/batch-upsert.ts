@@ -48,6 +48,11 @@ export function skipRecord(field: string, message: string): Rejection {
   return { outcome: 'skipped', field, message };
 }
 
+/** Returns the form in which two keys are equal. PostgreSQL's `lower` maps "İ" to "i" and every "Σ" to "σ". */
+export function foldKeyCase(key: string): string {
+  return key.replaceAll('İ', 'i').replaceAll('Σ', 'σ').toLowerCase();
+}
+
 /** Time-ordered ids append to an index, where random ids rewrite pages all over it. */
 export function generateRowId(): string {
   return generateUuidV7();

@@ -7,7 +7,7 @@ import { sendAttachmentContent } from '../attachments/downloads.js';
 import { changePageSchema, changeQuerySchema } from '../changes/changes.schemas.js';
 import { getChangePage } from '../changes/changes.service.js';
 import { groupRecordSchema, upsertGroup } from '../groups/groups.service.js';
-import type { ImportScope, UpsertResult } from '../imports/batch-upsert.js';
+import { foldKeyCase, type ImportScope, type UpsertResult } from '../imports/batch-upsert.js';
 import { upsertDevices } from '../imports/device-upsert.service.js';
 import {
   deviceRecordSchema,
@@ -37,7 +37,7 @@ export const providerRoutes: Route[] = [
     summary: 'Create or rename groups, by name.',
     path: '/provider/groups',
     recordSchema: groupRecordSchema,
-    getKey: (group) => group.name.toLowerCase(),
+    getKey: (group) => foldKeyCase(group.name),
     upsertRecords: upsertInSequence(upsertGroup),
   }),
   defineBatchRoute({
@@ -53,7 +53,7 @@ export const providerRoutes: Route[] = [
     summary: 'Create or update subscribers and their balances, by account number.',
     path: '/provider/subscribers',
     recordSchema: subscriberRecordSchema,
-    getKey: (subscriber) => subscriber.accountNo.toLowerCase(),
+    getKey: (subscriber) => foldKeyCase(subscriber.accountNo),
     upsertRecords: upsertSubscribers,
   }),
   defineBatchRoute({
@@ -62,7 +62,7 @@ export const providerRoutes: Route[] = [
     path: '/provider/devices',
     recordSchema: deviceRecordSchema,
     acceptsRestock: true,
-    getKey: (device) => device.serial.toLowerCase(),
+    getKey: (device) => foldKeyCase(device.serial),
     upsertRecords: upsertDevices,
   }),
   defineBatchRoute({
@@ -70,7 +70,7 @@ export const providerRoutes: Route[] = [
     summary: 'Create or update orders and their status history, by number.',
     path: '/provider/orders',
     recordSchema: orderRecordSchema,
-    getKey: (order) => order.number.toLowerCase(),
+    getKey: (order) => foldKeyCase(order.number),
     upsertRecords: upsertOrders,
   }),
   defineBatchRoute({

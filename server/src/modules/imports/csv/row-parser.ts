@@ -1,3 +1,4 @@
+import { foldKeyCase } from '../batch-upsert.js';
 import { cleanCell } from './cells.js';
 import { CellError, type RowMessage } from './csv-errors.js';
 import type { CsvRow } from './csv-file.js';
@@ -80,7 +81,7 @@ export function createRowParser(
     const { data: record, error } = format.schema.safeParse(values);
     if (error) return error.issues.map((issue) => buildFieldMessage(row, issue.path[0], issue.message));
 
-    const key = String(record[format.keyField]).toLowerCase();
+    const key = foldKeyCase(String(record[format.keyField]));
     if (TOTAL_LABEL.test(key))
       return [buildFieldMessage(row, format.keyField, 'Expected a record; remove the row of totals')];
     const firstRowNumber = rowNumbersByKey.get(key);
