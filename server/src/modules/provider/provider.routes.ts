@@ -31,6 +31,25 @@ function upsertInSequence<Input>(upsertRecord: (scope: ImportScope, record: Inpu
   };
 }
 
+const attachmentContentRoute: Route = {
+  declaration: {
+    operationId: 'getProviderAttachmentContent',
+    summary: 'Download an attachment that the change feed reported.',
+    method: 'get',
+    path: '/provider/attachments/{id}/content',
+    params: idParamsSchema,
+    headers: rangeHeadersSchema,
+    rawResponseType: '*/*',
+    response: z.unknown(),
+  },
+  security: 'apiKey',
+  async handleRequest(request, response, context) {
+    const tenant = await authenticateProvider(context.database, request);
+    const { id } = parseInput(idParamsSchema, request.params, 'path');
+    await sendAttachmentContent(context, { tenantId: tenant.id, id }, request, response);
+  },
+};
+
 export const providerRoutes: Route[] = [
   defineBatchRoute({
     operationId: 'upsertProviderGroups',
@@ -107,22 +126,5 @@ export const providerRoutes: Route[] = [
     },
     (scope, { query }) => getChangePage(scope, query),
   ),
-  {
-    declaration: {
-      operationId: 'getProviderAttachmentContent',
-      summary: 'Download an attachment that the change feed reported.',
-      method: 'get',
-      path: '/provider/attachments/{id}/content',
-      params: idParamsSchema,
-      headers: rangeHeadersSchema,
-      rawResponseType: '*/*',
-      response: z.unknown(),
-    },
-    security: 'apiKey',
-    async handleRequest(request, response, context) {
-      const tenant = await authenticateProvider(context.database, request);
-      const { id } = parseInput(idParamsSchema, request.params, 'path');
-      await sendAttachmentContent(context, { tenantId: tenant.id, id }, request, response);
-    },
-  },
+  attachmentContentRoute,
 ];
