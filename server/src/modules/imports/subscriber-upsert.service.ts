@@ -1,6 +1,7 @@
 import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
 import { subscribers } from '../../database/schema/index.js';
 import { findOrCreateGroups } from '../groups/groups.service.js';
+import type { TenantRow } from '../tenants/tenants.repository.js';
 import {
   compareRows,
   generateRowId,
@@ -35,6 +36,10 @@ function normalizePhone(text: string, region: string): string {
   return phoneNumber?.isValid() && !phoneNumber.ext ? phoneNumber.number : text;
 }
 
+export function normalizeSubscriber(record: SubscriberRecord, tenant: TenantRow): SubscriberRecord {
+  return record.phone ? { ...record, phone: normalizePhone(record.phone, tenant.phoneRegion) } : record;
+}
+
 async function loadSubscriberPlanner({ database, tenant }: ImportScope, records: SubscriberRecord[]) {
   const storedRows = await findRowsByKeys(
     database,
@@ -57,8 +62,7 @@ async function loadSubscriberPlanner({ database, tenant }: ImportScope, records:
       id: stored?.id ?? generateRowId(),
       accountNo: stored?.accountNo ?? record.accountNo,
       name,
-      phone:
-        mergeNullable(record.phone && normalizePhone(record.phone, tenant.phoneRegion), stored?.phone) ?? '',
+      phone: mergeNullable(record.phone, stored?.phone) ?? '',
       email: mergeNullable(record.email, stored?.email),
       address: mergeNullable(record.address, stored?.address) ?? '',
       plan: mergeNullable(record.plan, stored?.plan) ?? '',
@@ -71,7 +75,18 @@ async function loadSubscriberPlanner({ database, tenant }: ImportScope, records:
   };
 }
 
+/** Takes the output of `normalizeSubscriber`. */
+export function upsertNormalizedSubscribers(
+  scope: ImportScope,
+  records: SubscriberRecord[],
+): Promise<UpsertResult[]> {
+  return upsertBatch(scope, subscribers, records, loadSubscriberPlanner);
+}
+
 /** Creates or updates subscribers by `accountNo`, and creates the groups that they name. */
 export function upsertSubscribers(scope: ImportScope, records: SubscriberRecord[]): Promise<UpsertResult[]> {
-  return upsertBatch(scope, subscribers, records, loadSubscriberPlanner);
+  return upsertNormalizedSubscribers(
+    scope,
+    records.map((record) => normalizeSubscriber(record, scope.tenant)),
+  );
 }

@@ -20,7 +20,7 @@ import {
   taskRecordSchema,
 } from '../imports.schemas.js';
 import { upsertOrders } from '../order-upsert.service.js';
-import { upsertSubscribers } from '../subscriber-upsert.service.js';
+import { normalizeSubscriber, upsertNormalizedSubscribers } from '../subscriber-upsert.service.js';
 import { upsertTasks } from '../task-upsert.service.js';
 import {
   buildEnumParser,
@@ -47,7 +47,9 @@ export interface CsvFormat {
   keyField: string;
   schema: z.ZodObject<Record<string, z.ZodType>>;
   columns: Record<string, CsvColumn>;
-  /** Takes the output of `schema`. */
+  /** Runs while the previous rows are being written, where slow work does not leave PostgreSQL idle. */
+  normalizeRecord?(record: CsvRecord, tenant: ImportScope['tenant']): CsvRecord;
+  /** Takes the output of `schema`, after `normalizeRecord`. */
   upsertRecords(scope: ImportScope, records: CsvRecord[]): Promise<UpsertResult[]>;
 }
 
@@ -61,7 +63,8 @@ export const CSV_FORMATS = {
     table: subscribers,
     keyField: 'accountNo',
     schema: subscriberRecordSchema,
-    upsertRecords: upsertSubscribers,
+    normalizeRecord: normalizeSubscriber,
+    upsertRecords: upsertNormalizedSubscribers,
     columns: {
       accountNo: ACCOUNT_COLUMN,
       name: { parseCell: parseLine },

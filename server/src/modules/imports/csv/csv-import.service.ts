@@ -4,7 +4,7 @@ import type { ImportScope } from '../batch-upsert.js';
 import { analyzeTable } from '../imports.repository.js';
 import { CsvImportError, type RowMessage } from './csv-errors.js';
 import { inspectCsvFile, readCsvRows, type CsvRow, type ReadProgress } from './csv-file.js';
-import { CSV_FORMATS, type CsvFormat, type ImportResource } from './csv-formats.js';
+import { CSV_FORMATS, type CsvFormat, type CsvRecord, type ImportResource } from './csv-formats.js';
 import { listIgnoredTitles, mapColumns, scoreHeader, type MappedColumn } from './csv-header.js';
 import { createDateParser, type DateOrder } from './date-cells.js';
 import { BATCH_SIZE, writeInBatches } from './row-batches.js';
@@ -38,12 +38,13 @@ interface ImportRun {
 async function* parseRows(
   rows: AsyncIterable<CsvRow>,
   parseRow: (row: CsvRow) => ParsedRow | RowMessage[],
+  normalizeRecord: (record: CsvRecord) => CsvRecord,
   errors: RowMessage[],
 ): AsyncGenerator<ParsedRow> {
   for await (const row of rows) {
     const result = parseRow(row);
     if (Array.isArray(result)) errors.push(...result);
-    else yield result;
+    else yield { ...result, record: normalizeRecord(result.record) };
     if (errors.length >= MAX_ERROR_COUNT) return;
   }
 }
@@ -146,7 +147,8 @@ export async function importCsvFile(
   const run = { format, columns, report, errors, readProgress, onProgress: options.onProgress };
 
   await runTransaction(scope.database, options.dryRun ?? false, async (database) => {
-    const rows = parseRows(readCsvRows(file, readProgress), parseRow, errors);
+    const normalizeRecord = (record: CsvRecord) => format.normalizeRecord?.(record, scope.tenant) ?? record;
+    const rows = parseRows(readCsvRows(file, readProgress), parseRow, normalizeRecord, errors);
     await writeRows({ ...scope, database }, run, rows);
     assertNoErrors(errors);
   });
