@@ -80,12 +80,14 @@ export async function startServer(
     port,
     metricsPort,
     async close() {
+      realtimeServer.refuseSockets();
       await Promise.all([
         closeServer(apiServer),
         metricsServer && closeServer(metricsServer),
-        realtimeServer.close(),
         jobRunner.stop(),
       ]);
+      // Last, because a request that was still open may have broadcast an event.
+      await realtimeServer.close();
       await database.$client.end();
     },
   };

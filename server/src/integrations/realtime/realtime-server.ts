@@ -17,7 +17,9 @@ const ADAPTER_RECOVERY_MS = 3_500;
 export interface RealtimeServer {
   /** Serves `/socket.io/`, and passes other requests on. */
   handleRequest: RequestHandler;
-  /** Disconnects the sockets and releases its PostgreSQL connections. The HTTP server stays open. */
+  /** Disconnects this process's sockets and refuses new ones. Broadcasts still reach the other processes. */
+  refuseSockets(): void;
+  /** Releases its PostgreSQL connections. */
   close(): Promise<void>;
 }
 
@@ -30,10 +32,10 @@ export async function startRealtimeServer(context: ServerContext): Promise<Realt
   // iOS applies the key pins to HTTP requests but not to WebSockets.
   const engine = new Engine({ transports: ['polling'], maxHttpBufferSize: MAX_CLIENT_MESSAGE_BYTES });
   let isListening = true;
-  let recoveryEndTime = 0;
+  let refusalEndTime = 0;
 
   function suspendSockets(): void {
-    recoveryEndTime = performance.now() + ADAPTER_RECOVERY_MS;
+    refusalEndTime = Math.max(refusalEndTime, performance.now() + ADAPTER_RECOVERY_MS);
     engine.close();
   }
 
@@ -71,8 +73,12 @@ export async function startRealtimeServer(context: ServerContext): Promise<Realt
   return {
     handleRequest(request, response, next) {
       if (request.path !== '/socket.io/') next();
-      else if (isListening && performance.now() >= recoveryEndTime) engine.handleRequest(request, response);
+      else if (isListening && performance.now() >= refusalEndTime) engine.handleRequest(request, response);
       else response.sendStatus(503);
+    },
+    refuseSockets() {
+      refusalEndTime = Infinity;
+      engine.close();
     },
     async close() {
       isListening = false;
