@@ -167,6 +167,29 @@ describe("the phone's composer", () => {
     expect(await listTexts(scenario)).toEqual([]);
   });
 
+  it('logs a sent text when the log of an earlier text failed while it was open', async () => {
+    const scenario = await createTextScenario(false);
+    const app = await openTextScreen(scenario);
+    app.goOffline();
+    await submitText('First');
+    await screen.findByTestId('text-message');
+    await expectBody('');
+    let resolveComposer;
+    app.services.smsComposer.result = new Promise((resolve) => (resolveComposer = resolve));
+    await submitText('Second');
+    await app.setFault('conflict');
+    app.goOnline();
+    await screen.findByRole('button', { name: 'Retry' });
+    await app.setFault('none');
+
+    await act(async () => resolveComposer('sent'));
+    await pressButton('Retry');
+
+    await waitFor(async () =>
+      expect((await listTexts(scenario)).map(({ body }) => body).sort()).toEqual(['First', 'Second']),
+    );
+  });
+
   it('adds an unconfirmed text to the task as a note', async () => {
     const { task } = await submitThroughComposer('unknown');
 

@@ -14,6 +14,8 @@ export type TextPayload = Schemas['TextInput'] & {
 const text: ProcessDefinition<TextPayload, 'subscriber', TextMessage> = {
   recordType: 'subscriber',
   payloadVersion: 1,
+  // An earlier text can fail while the phone's composer is open, and the text that it sends must be logged.
+  isAcceptedWhileBlocked: true,
   sendRequest(client, { recordId, payload: { confirmedAt, ...body }, header }) {
     const confirmationAgeMs = Math.max(0, Date.now() - Date.parse(confirmedAt));
     return client.POST('/subscribers/{id}/texts', {
