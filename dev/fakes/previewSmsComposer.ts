@@ -1,6 +1,6 @@
 import type { SmsComposer } from '@/services/platform/SmsComposer';
 
-const RESULTS = ['sent', 'cancelled', 'unknown', 'unavailable'] as const;
+const RESULTS = ['sent', 'cancelled', 'unknown', 'unavailable', 'failed'] as const;
 
 /** Shows the text in a browser prompt, whose answer is the composer's result. */
 export const previewSmsComposer: SmsComposer = {

@@ -159,6 +159,7 @@ describe("the phone's composer", () => {
     ['cancelled', 'Not sent. Your message is kept.'],
     ['unknown', "Your phone didn't confirm this text"],
     ['unavailable', "This phone can't send texts"],
+    ['failed', "Your phone couldn't send this text"],
   ])('logs nothing and keeps the message when it reports %s', async (result, notice) => {
     const scenario = await submitThroughComposer(result);
 

@@ -5,6 +5,7 @@ import MessageSquareOff from 'lucide-react-native/icons/message-square-off';
 import Send from 'lucide-react-native/icons/send';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { runQueueAction } from '@/components/queue/runQueueAction';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
@@ -14,6 +15,8 @@ import { useServices } from '@/hooks/useServices';
 import type { NoteDraft } from '@/types/drafts';
 import type { SendButtonProps } from './ServiceSendButton';
 import { UnconfirmedTextSheet } from './UnconfirmedTextSheet';
+
+const UNSENT_RESULTS = ['unavailable', 'failed'] as const;
 
 interface DeviceSendButtonProps extends SendButtonProps {
   taskId: string | undefined;
@@ -29,13 +32,12 @@ export function DeviceSendButton({
   const { t } = useTranslation();
   const { smsComposer } = useServices();
   const { enqueueText, enqueueTextNote } = useTextCommands(recipient);
-  const [openSheet, setOpenSheet] = useState<'unknown' | 'unavailable' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'unknown' | 'unavailable' | 'failed' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
   async function sendText(draft: NoteDraft): Promise<boolean> {
     const body = draft.body.trim();
-    // Android rejects when it has telephony but no messages app.
-    const result = await smsComposer.composeText(recipient.phone, body).catch(() => 'unavailable' as const);
+    const result = await smsComposer.composeText(recipient.phone, body);
     if (result === 'cancelled') showToast({ icon: MessageSquareOff, message: t('texts.composer.cancelled') });
     else if (result !== 'sent') setOpenSheet(result);
 
@@ -68,7 +70,9 @@ export function DeviceSendButton({
   }
 
   async function submitText(): Promise<void> {
-    if (await form.trigger()) await form.submitWithoutValidation(sendText);
+    if (!(await form.trigger())) return;
+    Keyboard.dismiss();
+    await form.submitWithoutValidation(sendText);
   }
 
   return (
@@ -80,15 +84,18 @@ export function DeviceSendButton({
         onClear={clearText}
         onKeep={closeSheet}
       />
-      <ConfirmDialog
-        visible={openSheet === 'unavailable'}
-        icon={MessageSquareOff}
-        title={t('texts.composer.unavailableTitle')}
-        message={t('texts.composer.unavailableMessage')}
-        confirmLabel={t('texts.composer.copy')}
-        onConfirm={() => void copyText()}
-        onCancel={closeSheet}
-      />
+      {UNSENT_RESULTS.map((result) => (
+        <ConfirmDialog
+          key={result}
+          visible={openSheet === result}
+          icon={MessageSquareOff}
+          title={t(`texts.composer.${result}Title`)}
+          message={t(`texts.composer.${result}Message`)}
+          confirmLabel={t('texts.composer.copy')}
+          onConfirm={() => void copyText()}
+          onCancel={closeSheet}
+        />
+      ))}
     </>
   );
 }

@@ -1,5 +1,8 @@
-/** Android's composer always gives `unknown`. `unavailable` means that the phone cannot send texts. */
-export type ComposerResult = 'sent' | 'cancelled' | 'unknown' | 'unavailable';
+/**
+ * Android's composer always gives `unknown`. `unavailable` means that the phone cannot send any text, and `failed`
+ * that it could not send this one.
+ */
+export type ComposerResult = 'sent' | 'cancelled' | 'unknown' | 'unavailable' | 'failed';
 
 export interface SmsComposer {
   /** Opens the phone's SMS composer with `body` filled in, and resolves when the user leaves it. */
