@@ -17,6 +17,9 @@ import { insertBody, listQuickReplies } from '@/utils/texts/quickReplies';
 import { DeviceSendButton } from './DeviceSendButton';
 import { ServiceSendButton } from './ServiceSendButton';
 
+/** A taller box, raised by the keyboard, would cover the header of a small phone. */
+const MAX_VISIBLE_LINE_COUNT = 4;
+
 export interface TextComposerHandle {
   insertText(body: string): void;
 }
@@ -73,6 +76,7 @@ export function TextComposer({
         label={t('texts.form.label')}
         placeholder={t('texts.form.placeholder')}
         multiline
+        numberOfLines={MAX_VISIBLE_LINE_COUNT}
         value={body}
         error={form.errors.body?.message}
         onChangeText={form.changeBody}
