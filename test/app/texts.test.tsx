@@ -46,7 +46,7 @@ describe('the message box', () => {
 
     await pressButton('Arrived');
 
-    await expectBody('Hi, this is Sam from Cedar Valley Fiber. I have arrived and am outside.');
+    await expectBody('Hi Dana, this is Sam from Cedar Valley Fiber. I have arrived and am outside.');
   });
 
   it('appends a quick reply to what the user typed', async () => {
@@ -55,7 +55,7 @@ describe('the message box', () => {
 
     await pressButton('Arrived');
 
-    await expectBody(/^Please open the gate\. Hi, this is Sam/);
+    await expectBody(/^Please open the gate\. Hi Dana, this is Sam/);
   });
 
   it('restores the draft after a restart with no connection', async () => {

@@ -46,7 +46,7 @@ export function TextComposer({
   const { messagingEnabled, limits } = profile.tenant;
   const { body } = form.values;
   const { characterCount, segmentCount } = measureText(body);
-  const quickReplies = listQuickReplies(profile);
+  const quickReplies = listQuickReplies(profile, recipient.name);
 
   const insertText = (insertedBody: string): void =>
     form.changeBody(insertBody(body, insertedBody, quickReplies));

@@ -3,17 +3,33 @@ import type { Profile } from '@/types/api';
 
 const QUICK_REPLY_NAMES = ['onMyWay', 'runningLate', 'arrived'] as const;
 
+/** Matches punctuation or a digit, a possessive, a leading title or article, and a trailing legal form. */
+const NON_PERSONAL_NAME_PATTERN =
+  /[.,&/\d]|['’]s\s|^(mr|mrs|ms|mx|miss|dr|prof|rev|the)\s|\s(co|company|corp|inc|llc|ltd)$/i;
+
 export interface QuickReply {
   label: string;
   body: string;
 }
 
-/** Greets nobody by name: the first word of an account's name may be a title or part of a company name. */
-export function listQuickReplies({ user, tenant }: Profile): QuickReply[] {
+/** Returns undefined unless `accountName` has the form "Given Family", since it may be a company's. */
+function findGivenName(accountName: string): string | undefined {
+  const [givenName = '', ...otherWords] = accountName.trim().split(/\s+/);
+  const isUpperCase = givenName === givenName.toUpperCase();
+  return otherWords.length === 1 && !isUpperCase && !NON_PERSONAL_NAME_PATTERN.test(accountName)
+    ? givenName
+    : undefined;
+}
+
+export function listQuickReplies({ user, tenant }: Profile, accountName: string): QuickReply[] {
   const [senderName] = user.name.split(' ');
+  const givenName = findGivenName(accountName);
+  const greeting = givenName
+    ? i18n.t('texts.quickReply.namedGreeting', { givenName })
+    : i18n.t('texts.quickReply.greeting');
   return QUICK_REPLY_NAMES.map((name) => ({
     label: i18n.t(`texts.quickReply.${name}.label`),
-    body: i18n.t(`texts.quickReply.${name}.body`, { senderName, tenantName: tenant.name }),
+    body: i18n.t(`texts.quickReply.${name}.body`, { greeting, senderName, tenantName: tenant.name }),
   }));
 }
 

@@ -1,0 +1,20 @@
+import { listQuickReplies } from '@/utils/texts/quickReplies';
+
+const PROFILE = { user: { name: 'Sam Rivera' }, tenant: { name: 'Cedar Valley Fiber' } };
+
+it.each([
+  ['Dana Okafor', 'Hi Dana'],
+  ['José Álvarez', 'Hi José'],
+  ["Siobhan O'Sullivan", 'Hi Siobhan'],
+  ['Lakeside Dental Clinic', 'Hi'],
+  ['Acme LLC', 'Hi'],
+  ["Joe's Garage", 'Hi'],
+  ['Mrs Chen', 'Hi'],
+  ['Okafor, Dana', 'Hi'],
+  ['OKAFOR DANA', 'Hi'],
+  ['Okafor', 'Hi'],
+])('greets the account %s with "%s"', (accountName, expectedGreeting) => {
+  const greetings = listQuickReplies(PROFILE, accountName).map(({ body }) => body.split(', this is Sam')[0]);
+
+  expect(greetings).toEqual(Array(3).fill(expectedGreeting));
+});
