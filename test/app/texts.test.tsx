@@ -111,6 +111,18 @@ describe('a service text', () => {
     expect(await listTexts(scenario)).toMatchObject([{ body: BODY }]);
   });
 
+  it('is announced as not sent when the server refuses it', async () => {
+    const scenario = await createTextScenario(true);
+    await openTextScreen(scenario);
+    await updateRow('tenants', scenario.tenant, { messagingEnabled: false });
+    await submitText();
+
+    await confirmDialog();
+
+    expect(await screen.findByText("Your text to Dana Okafor wasn't sent.")).toBeOnTheScreen();
+    expect(await screen.findByText('Text not sent')).toBeOnTheScreen();
+  });
+
   it('returns to the box when its refused process is discarded', async () => {
     const scenario = await createTextScenario(true);
     await openTextScreen(scenario);

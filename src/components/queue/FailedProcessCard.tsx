@@ -11,7 +11,7 @@ import { createStylesHook } from '@/hooks/useTheme';
 import { MAX_ATTEMPTS } from '@/services/queue/queueRules';
 import { joinDetails } from '@/utils/queue/joinDetails';
 import { FailureActions } from './FailureActions';
-import { formatFailureMessage } from './failureOptions';
+import { formatFailureMessage, isServiceText } from './failureOptions';
 import { getKindPresentation } from './processKinds';
 
 interface FailedProcessCardProps {
@@ -27,6 +27,7 @@ export function FailedProcessCard({ summary, placement }: FailedProcessCardProps
   const openRecord = useOpenRecord();
   const { change, title, recordName } = summary;
   const isInQueue = placement === 'queue';
+  const alertTitle = isServiceText(change) ? t('texts.notSent.title') : t('queue.failed.title', { title });
 
   return (
     <Card
@@ -36,7 +37,7 @@ export function FailedProcessCard({ summary, placement }: FailedProcessCardProps
     >
       <ListRow
         leading={<IconBadge icon={getKindPresentation(change).icon} tone="danger" />}
-        title={isInQueue ? title : t('queue.failed.title', { title })}
+        title={isInQueue ? title : alertTitle}
         subtitle={joinDetails(
           isInQueue && recordName,
           formatDateTime(change.createdAt),

@@ -11,13 +11,12 @@ import { showToast } from '@/components/ui/showToast';
 import { formatChangeName, type ChangeSummary } from '@/hooks/queue/changeSummaries';
 import { useHasUnsentEdit } from '@/hooks/queue/useHasUnsentEdit';
 import { useAccount } from '@/hooks/useAccount';
-import { isChangeOfKind } from '@/services/queue/processDefinitions';
 import { canResend } from '@/services/queue/queueRules';
 import { canSendToOffice } from '@/services/queue/unsentWork';
 import { ChangeInput } from './ChangeInput';
 import { ConflictValues } from './ConflictValues';
 import { DiscardButton } from './DiscardButton';
-import { canEdit } from './failureOptions';
+import { canEdit, isServiceText } from './failureOptions';
 import { getKindPresentation } from './processKinds';
 import { runQueueAction } from './runQueueAction';
 
@@ -66,7 +65,7 @@ export function FailureActions({ summary }: { summary: ChangeSummary }): ReactEl
         )}
         {canResend(change) &&
           !hasUnsentEdit &&
-          (isChangeOfKind(change, 'text') && change.payload.channel === 'service' ? (
+          (isServiceText(change) ? (
             <RetryTextButton process={change} recipientName={summary.recordName} />
           ) : (
             <Button

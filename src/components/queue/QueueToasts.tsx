@@ -10,6 +10,7 @@ import type { ChangeSummary } from '@/hooks/queue/changeSummaries';
 import { useOpenRecord } from '@/hooks/queue/useOpenRecord';
 import { useQueueEvents, type NotableEventType } from '@/hooks/queue/useQueueEvents';
 import { useAccount } from '@/hooks/useAccount';
+import { isServiceText } from './failureOptions';
 import { runQueueAction } from './runQueueAction';
 
 /** Announces the queue's outcomes on whichever screen is open. Mount it inside the navigation container. */
@@ -39,7 +40,9 @@ export function QueueToasts(): null {
       case 'failed':
         return {
           icon: TriangleAlert,
-          message: t('queue.toast.failed', { title, recordName }),
+          message: isServiceText(change)
+            ? t('texts.notSent.toast', { recordName })
+            : t('queue.toast.failed', { title, recordName }),
           action: isRecordOpen
             ? undefined
             : { label: t('queue.action.open'), onPress: () => openRecord(change) },

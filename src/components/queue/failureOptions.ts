@@ -1,9 +1,16 @@
 import type { ChangeSummary } from '@/hooks/queue/changeSummaries';
 import { i18n } from '@/locales/i18n';
+import type { TextPayload } from '@/services/queue/definitions/textDefinitions';
+import { isChangeOfKind } from '@/services/queue/processDefinitions';
 import { canResend } from '@/services/queue/queueRules';
 import { canSendToOffice } from '@/services/queue/unsentWork';
+import type { UnsentChange } from '@/types/queue';
 import { requiresEditing, type Remedy } from '@/utils/queue/describeProblem';
 import { getKindPresentation } from './processKinds';
+
+export function isServiceText(change: UnsentChange): change is UnsentChange<TextPayload> {
+  return isChangeOfKind(change, 'text') && change.payload.channel === 'service';
+}
 
 /** True if a form can edit the failed process, and different input could make it succeed. */
 export function canEdit({ change, problem }: ChangeSummary): boolean {
