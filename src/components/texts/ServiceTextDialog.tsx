@@ -1,5 +1,5 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import MessageSquare from 'lucide-react-native/icons/message-square';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
@@ -25,7 +25,7 @@ export function ServiceTextDialog({ children, ...props }: ServiceTextDialogProps
       confirmLabel={t('texts.action.send')}
     >
       {children}
-      {isOffline && <Banner tone="warning" icon={WifiOff} message={t('texts.confirm.offline')} />}
+      {isOffline && <Banner tone="warning" icon={CloudOff} message={t('texts.confirm.offline')} />}
     </ConfirmDialog>
   );
 }

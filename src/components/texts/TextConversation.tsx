@@ -1,5 +1,5 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import MessageSquare from 'lucide-react-native/icons/message-square';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
@@ -13,6 +13,7 @@ import { StackScreen } from '@/components/ui/StackScreen';
 import { useDeliveryRefresh } from '@/hooks/texts/useDeliveryRefresh';
 import { useTextHistory } from '@/hooks/texts/useTextHistory';
 import { useIsOffline } from '@/hooks/useAccount';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import type { RecordView } from '@/services/queue/recordViews';
 import type { StoredAccount } from '@/types/subscribers';
 import { formatPhone } from '@/utils/subscribers/formatPhone';
@@ -37,18 +38,13 @@ export function TextConversation({ view, taskId, onRefresh, onBack }: TextConver
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const composerRef = useRef<TextComposerHandle>(null);
   const [composerKey, setComposerKey] = useState(0);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshProps = usePullToRefresh(onRefresh);
   useDeliveryRefresh(subscriber.texts, onRefresh);
 
   const isRefused = findTextRefusal(subscriber) !== undefined;
   const canWrite = !isRefused && !blockingChange;
   const scrollToLatest = (): void => scrollRef.current?.scrollToEnd({ animated: false });
-  const followLatest = history.hasRequestedEarlierTexts ? undefined : scrollToLatest;
-
-  function refreshTexts(): void {
-    setIsRefreshing(true);
-    void onRefresh().finally(() => setIsRefreshing(false));
-  }
+  const handleResize = history.hasRequestedEarlierTexts ? undefined : scrollToLatest;
 
   function startNextText(): void {
     setComposerKey((key) => key + 1);
@@ -79,13 +75,12 @@ export function TextConversation({ view, taskId, onRefresh, onBack }: TextConver
       <ScreenScrollView
         ref={scrollRef}
         keyboardDismissMode="on-drag"
-        refreshing={isRefreshing}
-        onRefresh={refreshTexts}
-        onContentSizeChange={followLatest}
-        onLayout={followLatest}
+        {...refreshProps}
+        onContentSizeChange={handleResize}
+        onLayout={handleResize}
       >
         {history.hasLoadingFailed && (
-          <Banner tone="danger" icon={WifiOff} message={t('texts.history.earlierFailed')} />
+          <Banner tone="danger" icon={CloudOff} message={t('texts.history.earlierFailed')} />
         )}
         {history.hasEarlierTexts && (
           <Button
@@ -110,7 +105,7 @@ export function TextConversation({ view, taskId, onRefresh, onBack }: TextConver
           />
         )}
         {blockingChange && <BlockingChangeBanner change={blockingChange} />}
-        {isOffline && <Banner tone="warning" icon={WifiOff} message={t('texts.history.offline')} />}
+        {isOffline && <Banner tone="warning" icon={CloudOff} message={t('texts.history.offline')} />}
       </ScreenScrollView>
     </StackScreen>
   );
