@@ -50,6 +50,19 @@ it('keeps the newer results when an earlier response arrives late', async () => 
   expect(screen.getByRole('button', { name: /José Álvarez/ })).toBeOnTheScreen();
 });
 
+it('shows no result of an unrelated search while the next one loads', async () => {
+  await renderSearch();
+  await searchSubscribers('jose');
+  await screen.findByRole('button', { name: /José Álvarez/ });
+  const holdResponse = jest.fn(() => new Promise(() => undefined));
+  interceptRequest('q=mei', holdResponse);
+
+  await searchSubscribers('mei');
+  await waitFor(() => expect(holdResponse).toHaveBeenCalled());
+
+  expect(screen.queryByRole('button', { name: /José Álvarez/ })).toBeNull();
+});
+
 it('searches the stored accounts offline and says so', async () => {
   const app = await renderSearch();
   await app.goOffline();
