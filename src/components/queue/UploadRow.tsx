@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KIND_ICONS } from '@/components/attachments/kindIcons';
+import { CardSegment } from '@/components/ui/CardSegment';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
@@ -12,7 +13,6 @@ import {
   formatUploadTitle,
 } from '@/utils/attachments/describeAttachment';
 import { joinDetails } from '@/utils/queue/joinDetails';
-import { CardSegment } from './CardSegment';
 import type { UploadItem } from './queueItems';
 
 export function UploadRow({ item, onPress }: { item: UploadItem; onPress: () => void }): ReactElement {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { CardSegment } from '@/components/ui/CardSegment';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
@@ -8,7 +9,6 @@ import { Text } from '@/components/ui/Text';
 import { SIZES, SPACING, type Tone } from '@/constants/theme';
 import { useOpenRecord } from '@/hooks/queue/useOpenRecord';
 import { joinDetails } from '@/utils/queue/joinDetails';
-import { CardSegment } from './CardSegment';
 import { getKindPresentation } from './processKinds';
 import type { WaitingItem, WaitingStatus } from './queueItems';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CardSegment } from '@/components/queue/CardSegment';
 import { Avatar } from '@/components/ui/Avatar';
+import { CardSegment } from '@/components/ui/CardSegment';
 import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
 import type { TenantUser } from '@/types/tenant';
