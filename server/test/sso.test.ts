@@ -1,7 +1,8 @@
 import { eq } from 'drizzle-orm';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { ssoAttempts, ssoProviders } from '../src/database/schema/index.js';
 import { createRelyingParty } from '../src/integrations/oidc/relying-party.js';
+import { encryptSecret } from '../src/integrations/oidc/secret-encryption.js';
 import { generateToken } from '../src/modules/accounts/credentials.js';
 import { deleteProvider } from '../src/modules/sso/sso.repository.js';
 import { updateUser } from '../src/modules/users/users.service.js';
@@ -179,6 +180,18 @@ describe('callback', () => {
     await updateAttempts(user, { [column]: generateToken() });
 
     expect((await fetchReturnUrl(callbackUrl)).search).toBe('?error=provider_error');
+  });
+
+  it("logs the provider's error code for a wrong client secret", async () => {
+    const callbackUrl = await obtainCallbackUrl((await createSignOnUser(tenant)).email);
+    const encryptedClientSecret = encryptSecret(context.relyingParty.encryptionKey, tenant.id, 'outdated');
+    await database.update(ssoProviders).set({ encryptedClientSecret });
+    const warn = vi.spyOn(context.logger, 'warn');
+    onTestFinished(() => warn.mockRestore());
+
+    await fetchReturnUrl(callbackUrl);
+
+    expect(warn.mock.lastCall[0]).toMatchObject({ tenantId: tenant.id, reason: 'invalid_client' });
   });
 });
 

@@ -44,6 +44,12 @@ export function createRelyingParty(settings: Settings): RelyingParty | undefined
   return { callbackUrl, encryptionKey, extensions: [], isReturnUrlAllowed: (url) => url === APP_RETURN_URL };
 }
 
+/** Returns the cause that openid-client's generic messages omit. Its other error properties can hold tokens. */
+export function getFailureReason(error: unknown): string | undefined {
+  if (error instanceof oidc.ResponseBodyError) return error.error;
+  return error instanceof Error && error.cause instanceof Error ? error.cause.message : undefined;
+}
+
 function discoverProvider(
   { encryptionKey, extensions }: RelyingParty,
   { tenantId, issuer, clientId, encryptedClientSecret }: ProviderRegistration,

@@ -6,6 +6,7 @@ import {
   APP_RETURN_URL,
   buildAuthorizationUrl,
   fetchVerifiedEmail,
+  getFailureReason,
 } from '../../integrations/oidc/relying-party.js';
 import { findActiveUserByEmail } from '../accounts/accounts.repository.js';
 import type { Session } from '../accounts/accounts.schemas.js';
@@ -58,7 +59,7 @@ export async function startSignOn(
   const checks = { state: generateToken(), nonce: generateToken(), codeVerifier: generateToken() };
   const authorizationUrl = await buildAuthorizationUrl(relyingParty, provider, checks, email).catch(
     (error: unknown) => {
-      logger.warn({ error, tenantId }, 'OpenID Connect discovery failed');
+      logger.warn({ error, tenantId, reason: getFailureReason(error) }, 'OpenID Connect discovery failed');
       throw new ProblemError('sso_provider_unavailable', 'The identity provider cannot be used.');
     },
   );
@@ -91,7 +92,7 @@ async function findRefusal(
     if (email !== attempt.email) return 'email_mismatch';
   } catch (error) {
     logger.warn(
-      { error, tenantId: attempt.tenantId, providerError: query.error },
+      { error, tenantId: attempt.tenantId, reason: query.error ?? getFailureReason(error) },
       'OpenID Connect grant failed',
     );
     return 'provider_error';
