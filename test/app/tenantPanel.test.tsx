@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createTenantWithTechnician, updateRow } from '../support/factories';
+import { createTenantWithTechnician, createUser, updateRow } from '../support/factories';
 import { createStaffedTenant } from '../support/factories/signOn';
 import { openTab, pressButton } from '../support/homeSteps';
 import { renderApp } from '../support/renderApp';
@@ -53,6 +53,16 @@ it('finds a user by name, ignoring case and accents', async () => {
 
   expect(screen.getByText('Users · 1')).toBeOnTheScreen();
   expect(screen.getByText('Noor Khalil')).toBeOnTheScreen();
+});
+
+it('finds a name with an apostrophe when the keyboard types a curly one', async () => {
+  const admin = await createStaffedTenant(10);
+  await createUser({ id: admin.tenantId }, { name: "Søren O'Brien" });
+  await openPanel(admin);
+
+  fireEvent.changeText(await screen.findByLabelText('Search by name or email'), 'soren o’brien');
+
+  expect(screen.getByText("Søren O'Brien")).toBeOnTheScreen();
 });
 
 it('loads once the connection returns', async () => {
