@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useAccount, useIsOffline } from '@/hooks/useAccount';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useStoredValue } from '@/hooks/useStoredValue';
 import { fetchEventPage } from '@/services/realtime/eventQueries';
 import type { NetworkEvent } from '@/types/events';
@@ -30,7 +31,6 @@ export function useEventFeed(groupIds: string[] | undefined, now: string): Event
   const isConnected = useIsPushConnected();
   const isFocused = useIsFocused();
   const isInBackground = useIsInBackground();
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const [cachedEvents, storeEvents] = useStoredValue<NetworkEvent[]>({ area: 'cache', name: 'events' });
 
   const query = useInfiniteQuery({
@@ -61,11 +61,9 @@ export function useEventFeed(groupIds: string[] | undefined, now: string): Event
     return fetchedEvents ? 'ready' : 'loading';
   }
 
-  async function refreshEvents(): Promise<void> {
-    setIsRefreshing(true);
-    await Promise.all([query.refetch(), isOffline && account.refreshRecords()]);
-    setIsRefreshing(false);
-  }
+  const { refreshing, onRefresh } = usePullToRefresh(() =>
+    Promise.all([query.refetch(), isOffline && account.refreshRecords()]),
+  );
 
   const state = getState();
   return {
@@ -73,10 +71,10 @@ export function useEventFeed(groupIds: string[] | undefined, now: string): Event
     events:
       fetchedEvents ?? (groupIds && cachedEvents ? filterCachedEvents(cachedEvents, groupIds, now) : []),
     isLive: isConnected && state === 'ready',
-    isRefreshing,
+    isRefreshing: refreshing,
     hasOlderEvents: query.hasNextPage && !isOffline,
     isLoadingOlderEvents: query.isFetchingNextPage,
-    refresh: () => void refreshEvents(),
+    refresh: onRefresh,
     loadOlderEvents: () => void query.fetchNextPage({ cancelRefetch: false }),
   };
 }
