@@ -4,7 +4,7 @@ import { TaskRow } from '@/components/tasks/TaskRow';
 import { Card } from '@/components/ui/Card';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
-import { useOpenTask } from '@/hooks/orders/useOpenTask';
+import { useOpenTask } from '@/hooks/tasks/useOpenTask';
 import type { TenantClock } from '@/hooks/useTenantClock';
 import type { RecordView } from '@/services/queue/recordViews';
 import type { Task, TaskSummary } from '@/types/api';

@@ -9,7 +9,7 @@ import { KeyValueRow } from '@/components/ui/KeyValueRow';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { useOpenTask } from '@/hooks/orders/useOpenTask';
+import { useOpenTask } from '@/hooks/tasks/useOpenTask';
 import { useTicketCommands } from '@/hooks/tickets/useTicketCommands';
 import { useTenantClock } from '@/hooks/useTenantClock';
 import type { Ticket } from '@/types/tickets';

@@ -11,6 +11,7 @@ export function useOpenTask(): (taskId: string) => void {
           name === 'TaskDetail' && params && 'taskId' in params && params.taskId === taskId,
       );
     if (popCount > 0) navigation.dispatch(StackActions.pop(popCount));
-    else navigation.navigate('TaskDetail', { taskId });
+    // From another task, `navigate` would replace that task.
+    else if (popCount < 0) navigation.dispatch(StackActions.push('TaskDetail', { taskId }));
   };
 }
