@@ -100,7 +100,7 @@ it('shows an old outage on a task after a restart with no signal, until it is cl
   await updateRow('networkEvents', outage, { clearedAt: new Date().toISOString() });
   app.goOnline();
 
-  await waitFor(() => expect(screen.queryByText(/^Outage in Harbor/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/^Outage in Harbor/)).not.toBeOnTheScreen());
 });
 
 it('holds no push registration in the background', async () => {

@@ -33,7 +33,9 @@ it("opens a toast's task above the task in progress, to which Back returns", asy
 
 it("returns to a toast's task that is below the visible screen", async () => {
   await pressButton(/^Dana Okafor/);
-  await waitFor(() => expect(screen.queryByRole('heading', { name: 'Assign hardware' })).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByRole('heading', { name: 'Assign hardware' })).not.toBeOnTheScreen(),
+  );
   pushTaskChange('rescheduled', openTask);
 
   await pressButton('Open');
