@@ -66,6 +66,21 @@ it('restores the typed note and the photo when the app is killed while the camer
   );
 });
 
+it('adds a photo that the full disk refused once, on a double tap of Retry', async () => {
+  const { app } = await renderPhotosScreen();
+  app.services.fileStorage.isFull = true;
+  await addFromGallery(app, PHOTO);
+  const retryButton = await screen.findByRole('button', { name: 'Retry' });
+  app.services.fileStorage.isFull = false;
+
+  fireEvent.press(retryButton);
+  fireEvent.press(retryButton);
+
+  await findTile('Photo ont.jpg, Uploaded');
+  expect(screen.getAllByRole('button', { name: /^Photo ont\.jpg/ })).toHaveLength(1);
+  expect(screen.queryByText("1 file wasn't added")).not.toBeOnTheScreen();
+});
+
 it('gives the reason of a refused upload, and deletes the file on Discard', async () => {
   const { app } = await renderPhotosScreen();
   await addFromGallery(app, MISLABELLED_DOCUMENT);

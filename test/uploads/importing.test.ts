@@ -1,4 +1,5 @@
 import { listUnsentChanges } from '@/database/queueQueries';
+import { ImageWriteError } from '@/services/platform/MediaPicker';
 import { describeRefusals } from '@/utils/attachments/describeAttachment';
 import { HEIC_FILE } from '../../server/test/support/media-files';
 import { createUser } from '../support/factories';
@@ -118,4 +119,32 @@ it('adds each file once when the app is killed halfway through a selection', asy
 
   expect(result).toMatchObject({ addedCount: 1, refusals: [] });
   expect(await phone.listAttachments()).toHaveLength(2);
+});
+
+it('recovers a capture at the next sign-in when the session expired while the camera was open', async () => {
+  const { phone, technician } = await openPhoneWithTask();
+  const { account, credential } = phone.sessionManager.state.getValue();
+  phone.mediaPicker.nextFiles = [PHOTO];
+  const files = await account.attachmentImporter.pickFiles(phone.parent, 'photo');
+  await phone.sessionManager.expireSession(credential.token);
+  await account.attachmentImporter.importFiles(phone.parent, files);
+  await phone.signIn(technician);
+
+  const result = await phone.account.attachmentImporter.recoverFiles();
+
+  expect(result).toMatchObject({ addedCount: 1, refusals: [] });
+});
+
+it('reports a full disk, not a damaged image, when the converted JPEG cannot be written', async () => {
+  const { phone } = await openPhoneWithTask();
+  jest
+    .spyOn(phone.mediaPicker, 'renderJpeg')
+    .mockRejectedValue(new ImageWriteError('No space left on device'));
+
+  const result = await phone.addFilesOffline(PHOTO);
+
+  expect(result).toMatchObject({
+    refusals: [{ reason: 'storageFailed' }],
+    unstoredFiles: [{ fileName: PHOTO.fileName }],
+  });
 });

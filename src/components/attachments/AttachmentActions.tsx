@@ -49,12 +49,17 @@ export function AttachmentActions({ parent }: { parent: AttachmentParent }): Rea
         title={t('attachments.refusal.title', { count: refusals.length })}
         message={describeRefusals(refusals, limits)}
       >
-        <Button
-          variant="secondary"
-          size="compact"
-          label={t('attachments.action.dismiss')}
-          onPress={adder.clearOutcome}
-        />
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            size="compact"
+            label={t('attachments.action.dismiss')}
+            onPress={adder.clearOutcome}
+          />
+          {adder.retryFiles && (
+            <Button size="compact" label={t('queue.action.retry')} onPress={adder.retryFiles} />
+          )}
+        </ButtonRow>
       </Banner>
     );
   }

@@ -1,8 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useAccount } from '@/hooks/useAccount';
 import { useServices } from '@/hooks/useServices';
 import type { MediaSource } from '@/services/platform/MediaPicker';
+import type { ImportResult } from '@/services/uploads/AttachmentImporter';
+import type { IdentifiedFile } from '@/services/uploads/openPick';
 import type { AttachmentParent, Refusal } from '@/types/attachments';
 
 export type CameraPanelState = 'closed' | 'choosing' | 'denied';
@@ -16,8 +18,16 @@ export interface AttachmentAdder {
   /** How many files are being prepared. */
   preparingCount: number;
   refusals: Refusal[];
+  /** Set while files that could not be stored can be added again. */
+  retryFiles: (() => void) | undefined;
   hasFailed: boolean;
   clearOutcome(): void;
+}
+
+interface AddRequest {
+  source: MediaSource;
+  /** Set for a retry, which opens no picker. */
+  unstoredFiles?: IdentifiedFile[];
 }
 
 export function useAddAttachments(parent: AttachmentParent): AttachmentAdder {
@@ -25,29 +35,52 @@ export function useAddAttachments(parent: AttachmentParent): AttachmentAdder {
   const { attachmentImporter } = useAccount();
   const [cameraPanel, setCameraPanel] = useState<CameraPanelState>('closed');
   const [preparingCount, setPreparingCount] = useState(0);
+  // `mutation.isPending` changes a render later, which a double tap can precede.
+  const isAdding = useRef(false);
 
-  async function addFiles(source: MediaSource): Promise<Refusal[]> {
+  async function pickFiles(source: MediaSource): Promise<IdentifiedFile[] | undefined> {
     const usesCamera = source === 'photo' || source === 'video';
     if (usesCamera && !(await mediaPicker.requestCameraPermission())) {
       setCameraPanel('denied');
-      return [];
+      return undefined;
     }
     setCameraPanel('closed');
-    const files = await attachmentImporter.pickFiles(parent, source);
-    setPreparingCount(files.length);
-    return (await attachmentImporter.importFiles(parent, files)).refusals;
+    return attachmentImporter.pickFiles(parent, source);
   }
 
-  const mutation = useMutation({ mutationFn: addFiles, onSettled: () => setPreparingCount(0) });
+  async function addFiles({ source, unstoredFiles }: AddRequest): Promise<ImportResult | undefined> {
+    const files = unstoredFiles ?? (await pickFiles(source));
+    if (!files) return undefined;
+    setPreparingCount(files.length);
+    return attachmentImporter.importFiles(parent, files);
+  }
+
+  const mutation = useMutation({
+    mutationFn: addFiles,
+    onSettled() {
+      isAdding.current = false;
+      setPreparingCount(0);
+    },
+  });
+
+  function startAdding(request: AddRequest): void {
+    if (isAdding.current) return;
+    isAdding.current = true;
+    mutation.mutate(request);
+  }
+
+  const { refusals = [], unstoredFiles = [] } = mutation.data ?? {};
   return {
     cameraPanel,
     setCameraPanel,
-    addFiles(source) {
-      if (!mutation.isPending) mutation.mutate(source);
-    },
-    busySource: mutation.isPending ? mutation.variables : undefined,
+    addFiles: (source) => startAdding({ source }),
+    busySource: mutation.isPending ? mutation.variables.source : undefined,
     preparingCount,
-    refusals: mutation.data ?? [],
+    refusals,
+    retryFiles:
+      mutation.isSuccess && unstoredFiles.length > 0
+        ? () => startAdding({ source: mutation.variables.source, unstoredFiles })
+        : undefined,
     hasFailed: mutation.isError,
     clearOutcome: mutation.reset,
   };

@@ -10,6 +10,9 @@ export interface PickedFile {
   durationSeconds?: number;
 }
 
+/** `renderJpeg` decoded its input and could not write the result, as on a full disk. */
+export class ImageWriteError extends Error {}
+
 export interface MediaPicker {
   /** Prompts if the system still allows it, and returns whether the camera may be used. */
   requestCameraPermission(): Promise<boolean>;

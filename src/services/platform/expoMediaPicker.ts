@@ -10,7 +10,7 @@ import {
   type ImagePickerResult,
 } from 'expo-image-picker';
 import { createVideoPlayer, type VideoThumbnail } from 'expo-video';
-import type { MediaPicker, MediaSource, PickedFile } from './MediaPicker';
+import { ImageWriteError, type MediaPicker, type MediaSource, type PickedFile } from './MediaPicker';
 
 const JPEG_QUALITY = 0.85;
 
@@ -82,7 +82,11 @@ async function renderJpeg(file: PickedFile, maxPixels: number): Promise<PickedFi
       context.resize(width >= height ? { width: maxPixels } : { height: maxPixels });
     const image = await context.renderAsync();
     nativeObjects.push(image);
-    const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    const { uri } = await image
+      .saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })
+      .catch((cause: unknown) => {
+        throw new ImageWriteError('Cannot write the JPEG to the cache directory.', { cause });
+      });
     return describeFile(uri, file.fileName, 'image/jpeg');
   } finally {
     for (const nativeObject of nativeObjects) nativeObject?.release();

@@ -1,7 +1,12 @@
 import { Mutex } from 'async-mutex';
 import { listStoredAttachments } from '@/database/attachmentQueries';
 import type { FileStorage } from '@/services/platform/FileStorage';
-import type { MediaPicker, MediaSource, PickedFile } from '@/services/platform/MediaPicker';
+import {
+  ImageWriteError,
+  type MediaPicker,
+  type MediaSource,
+  type PickedFile,
+} from '@/services/platform/MediaPicker';
 import type { Account } from '@/services/session/Account';
 import type { AttachmentFile, AttachmentParent, Refusal } from '@/types/attachments';
 import { findFileKind, findLimitViolation } from '@/utils/attachments/fileRules';
@@ -17,7 +22,11 @@ export interface ImportResult {
   parent: AttachmentParent;
   addedCount: number;
   refusals: Refusal[];
+  /** The files refused with `storageFailed`. They are kept, and `importFiles` takes them again. */
+  unstoredFiles: IdentifiedFile[];
 }
+
+type RefusalCause = Omit<Refusal, 'fileName'>;
 
 interface Dependencies extends Pick<Account, 'storageKey' | 'database' | 'profile' | 'queue'> {
   fileStorage: FileStorage;
@@ -52,15 +61,19 @@ export class AttachmentImporter {
 
   async importFiles(parent: AttachmentParent, files: IdentifiedFile[]): Promise<ImportResult> {
     const refusals: Refusal[] = [];
+    const unstoredFiles: IdentifiedFile[] = [];
     for (const file of files) {
       const refusal = await this.mutex.runExclusive(() => this.importFile(parent, file));
       if (refusal) refusals.push({ ...refusal, fileName: file.fileName });
+      // A capture has no other copy. Storing also fails when the session expired while the camera was open.
+      if (refusal?.reason === 'storageFailed') unstoredFiles.push(file);
+      else this.dependencies.mediaPicker.releaseFile(file);
     }
-    await clearOpenPick(files);
-    return { parent, addedCount: files.length - refusals.length, refusals };
+    await clearOpenPick(files, unstoredFiles);
+    return { parent, addedCount: files.length - refusals.length, refusals, unstoredFiles };
   }
 
-  /** Imports what this user had picked, or was picking, when the app was killed. */
+  /** Imports what this user had picked, or was picking, when the app was killed or the session expired. */
   async recoverFiles(): Promise<ImportResult | undefined> {
     const { storageKey, mediaPicker, database } = this.dependencies;
     const openPick = await findOpenPick();
@@ -96,30 +109,38 @@ export class AttachmentImporter {
   private async importFile(
     parent: AttachmentParent,
     original: IdentifiedFile,
-  ): Promise<Omit<Refusal, 'fileName'> | undefined> {
-    const { mediaPicker, profile } = this.dependencies;
+  ): Promise<RefusalCause | undefined> {
+    const { mediaPicker } = this.dependencies;
     if (original.sizeBytes === 0) return { reason: 'empty' };
     // A JPEG is converted too: its name and type may misstate its content.
-    const file = original.mime.startsWith('image/')
-      ? await mediaPicker.renderJpeg(original, MAX_PHOTO_PIXELS).catch(() => undefined)
-      : original;
-    if (!file) return { reason: 'unreadable' };
+    if (!original.mime.startsWith('image/')) return this.checkAndStoreFile(parent, original, original);
 
+    let jpeg: PickedFile;
     try {
-      const kind = findFileKind(file.mime);
-      if (!kind) return { reason: 'unsupported' };
-      const reason = findLimitViolation(kind, file, profile.getValue().tenant.limits);
-      if (reason) return { reason, kind };
+      jpeg = await mediaPicker.renderJpeg(original, MAX_PHOTO_PIXELS);
+    } catch (error) {
+      return { reason: error instanceof ImageWriteError ? 'storageFailed' : 'unreadable' };
+    }
+    return this.checkAndStoreFile(parent, original, jpeg).finally(() => mediaPicker.releaseFile(jpeg));
+  }
 
-      const { mime, sizeBytes } = file;
-      const payload = { id: original.id, kind, mime, sizeBytes, fileName: buildFileName(original, file) };
+  private async checkAndStoreFile(
+    parent: AttachmentParent,
+    original: IdentifiedFile,
+    file: PickedFile,
+  ): Promise<RefusalCause | undefined> {
+    const kind = findFileKind(file.mime);
+    if (!kind) return { reason: 'unsupported' };
+    const reason = findLimitViolation(kind, file, this.dependencies.profile.getValue().tenant.limits);
+    if (reason) return { reason, kind };
+
+    const { mime, sizeBytes } = file;
+    const payload = { id: original.id, kind, mime, sizeBytes, fileName: buildFileName(original, file) };
+    try {
       await this.storeAndEnqueue(parent, file, payload);
       return undefined;
     } catch {
       return { reason: 'storageFailed' };
-    } finally {
-      mediaPicker.releaseFile(file);
-      mediaPicker.releaseFile(original);
     }
   }
 

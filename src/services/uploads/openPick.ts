@@ -27,8 +27,13 @@ export async function findOpenPick(): Promise<OpenPick | undefined> {
   return json === null ? undefined : (JSON.parse(json) as OpenPick);
 }
 
-/** Clears the pick that holds `files`, and leaves one that the user has opened since. */
-export async function clearOpenPick(files: IdentifiedFile[] | undefined): Promise<void> {
+/** Clears the pick that holds `files`, except for `remainingFiles`. Leaves a pick that the user has opened since. */
+export async function clearOpenPick(
+  files: IdentifiedFile[] | undefined,
+  remainingFiles: IdentifiedFile[] = [],
+): Promise<void> {
   const openPick = await findOpenPick();
-  if (JSON.stringify(openPick?.files) === JSON.stringify(files)) await AsyncStorage.removeItem(OPEN_PICK_KEY);
+  if (!openPick || JSON.stringify(openPick.files) !== JSON.stringify(files)) return;
+  if (remainingFiles.length > 0) await saveOpenPick({ ...openPick, files: remainingFiles });
+  else await AsyncStorage.removeItem(OPEN_PICK_KEY);
 }
