@@ -81,6 +81,22 @@ it('adds a photo that the full disk refused once, on a double tap of Retry', asy
   expect(screen.queryByText("1 file wasn't added")).not.toBeOnTheScreen();
 });
 
+it('announces a file that is refused after the user has left the screen', async () => {
+  const { app } = await renderPhotosScreen();
+  let rejectRendering;
+  jest
+    .spyOn(app.services.mediaPicker, 'renderJpeg')
+    .mockReturnValue(new Promise((_resolve, reject) => (rejectRendering = reject)));
+  await addFromGallery(app, PHOTO);
+  await screen.findByText('Adding 1 file');
+  await pressButton('Back');
+  await waitFor(() => expect(screen.queryByText('Adding 1 file')).not.toBeOnTheScreen());
+
+  rejectRendering(new Error('Cannot decode the image.'));
+
+  expect(await screen.findByText("“ont.jpg” is damaged or isn't a picture.")).toBeOnTheScreen();
+});
+
 it('gives the reason of a refused upload, and deletes the file on Discard', async () => {
   const { app } = await renderPhotosScreen();
   await addFromGallery(app, MISLABELLED_DOCUMENT);

@@ -13,7 +13,7 @@ import type { AttachmentParent, AttachmentView } from '@/types/attachments';
 import { describeRefusals, formatUploadTitle } from '@/utils/attachments/describeAttachment';
 import { openAttachments } from '@/utils/attachments/openAttachments';
 
-/** Recovers an interrupted capture, removes discarded files, and announces a failed upload on any screen. */
+/** Recovers an interrupted capture, removes discarded files, and announces a refusal or a failed upload on any screen. */
 export function UploadRunner(): null {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -25,14 +25,31 @@ export function UploadRunner(): null {
     return { label: t('queue.action.open'), onPress: () => openAttachments(navigation, parent) };
   }
 
+  function showPickFailure(): void {
+    showToast({ icon: TriangleAlert, message: t('attachments.pickFailed') });
+  }
+
+  function showRefusals({ parent, refusals, unstoredFiles }: ImportResult): void {
+    if (refusals.length === 0) return;
+    const retryAction = {
+      label: t('queue.action.retry'),
+      onPress: () =>
+        void attachmentImporter.importFiles(parent, unstoredFiles).then(showRefusals, showPickFailure),
+    };
+    const action = unstoredFiles.length > 0 ? retryAction : buildOpenAction(parent);
+    showToast({ icon: TriangleAlert, message: describeRefusals(refusals, limits), action });
+  }
+
+  const announceRefusals = useEffectEvent(showRefusals);
+  const announcePickFailure = useEffectEvent(showPickFailure);
+
   const announceRecovery = useEffectEvent((result: ImportResult | undefined) => {
     if (!result) return;
-    const { parent, addedCount, refusals } = result;
+    const { parent, addedCount } = result;
     const action = buildOpenAction(parent);
     if (addedCount > 0)
       showToast({ icon: CircleCheck, message: t('attachments.recovered', { count: addedCount }), action });
-    if (refusals.length > 0)
-      showToast({ icon: TriangleAlert, message: describeRefusals(refusals, limits), action });
+    showRefusals(result);
   });
 
   const announceFailure = useEffectEvent((upload: AttachmentView) => {
@@ -47,8 +64,9 @@ export function UploadRunner(): null {
     });
   });
 
-  const announcePickFailure = useEffectEvent(() =>
-    showToast({ icon: TriangleAlert, message: t('attachments.pickFailed') }),
+  useEffect(
+    () => attachmentImporter.backgroundResults.subscribe((result) => announceRefusals(result)),
+    [attachmentImporter],
   );
 
   useEffect(() => {

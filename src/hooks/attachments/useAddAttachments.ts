@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useAccount } from '@/hooks/useAccount';
 import { useServices } from '@/hooks/useServices';
 import type { MediaSource } from '@/services/platform/MediaPicker';
@@ -37,6 +37,14 @@ export function useAddAttachments(parent: AttachmentParent): AttachmentAdder {
   const [preparingCount, setPreparingCount] = useState(0);
   // `mutation.isPending` changes a render later, which a double tap can precede.
   const isAdding = useRef(false);
+  const isMounted = useRef(false);
+
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
 
   async function pickFiles(source: MediaSource): Promise<IdentifiedFile[] | undefined> {
     const usesCamera = source === 'photo' || source === 'video';
@@ -52,7 +60,9 @@ export function useAddAttachments(parent: AttachmentParent): AttachmentAdder {
     const files = unstoredFiles ?? (await pickFiles(source));
     if (!files) return undefined;
     setPreparingCount(files.length);
-    return attachmentImporter.importFiles(parent, files);
+    const result = await attachmentImporter.importFiles(parent, files);
+    if (!isMounted.current) attachmentImporter.backgroundResults.emit(result);
+    return result;
   }
 
   const mutation = useMutation({

@@ -10,6 +10,7 @@ import {
 import type { Account } from '@/services/session/Account';
 import type { AttachmentFile, AttachmentParent, Refusal } from '@/types/attachments';
 import { findFileKind, findLimitViolation } from '@/utils/attachments/fileRules';
+import { Emitter } from '@/utils/Emitter';
 import type { AttachmentPaths } from './AttachmentPaths';
 import { buildUnsentIdTest } from './attachmentViews';
 import { clearOpenPick, findOpenPick, saveOpenPick, type IdentifiedFile } from './openPick';
@@ -43,6 +44,8 @@ function buildFileName(original: PickedFile, converted: PickedFile): string {
 
 /** Takes files from the camera or a picker, checks them, copies them to app storage and queues them. */
 export class AttachmentImporter {
+  /** The results of imports whose screen closed before they ended. */
+  readonly backgroundResults = new Emitter<ImportResult>();
   /** Keeps `removeUnreferencedFiles` away from a file that has been copied and is about to be queued. */
   private readonly mutex = new Mutex();
 
