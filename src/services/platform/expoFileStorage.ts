@@ -48,7 +48,13 @@ export const expoFileStorage: FileStorage = {
   async appendBytes(path, bytes) {
     const file = getWritableFile(path);
     if (!file.exists) file.create();
-    file.write(bytes, { append: true });
+    // On iOS, `File.write` appends with a call that raises an uncatchable exception on a full disk.
+    const handle = file.open(FileMode.Append);
+    try {
+      handle.writeBytes(bytes);
+    } finally {
+      handle.close();
+    }
   },
   moveFile: async (sourcePath, destinationPath) =>
     getFile(sourcePath).move(getWritableFile(destinationPath), { overwrite: true }),
