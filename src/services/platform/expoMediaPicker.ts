@@ -17,7 +17,8 @@ const JPEG_QUALITY = 0.85;
 function describeFile(uri: string, fileName?: string | null, mime?: string): PickedFile {
   // The pickers' own `fileSize` can be missing, or be that of the original.
   const file = new File(uri);
-  return { uri, fileName: fileName ?? file.name, mime: mime ?? file.type, sizeBytes: file.size };
+  // Despite their declared types, `type` is null for an unknown extension and `size` for an unreadable file.
+  return { uri, fileName: fileName ?? file.name, mime: mime || file.type || '', sizeBytes: file.size || 0 };
 }
 
 function describeAssets({ assets }: ImagePickerResult): PickedFile[] {
