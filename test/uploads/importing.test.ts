@@ -48,6 +48,14 @@ it('accepts a video exactly at both limits', async () => {
   expect(result).toMatchObject({ addedCount: 1, refusals: [] });
 });
 
+it('rounds the duration of a video to whole seconds, as the server does', async () => {
+  const { phone } = await openPhoneWithTask();
+
+  const result = await phone.addFilesOffline({ ...VIDEO, durationSeconds: 180.04 });
+
+  expect(result).toMatchObject({ addedCount: 1, refusals: [] });
+});
+
 it('converts HEIC bytes named a.jpg to a JPEG of at most 2,560 px', async () => {
   const { phone } = await openPhoneWithTask();
   phone.mediaPicker.convertImage = () => PHOTO.bytes;

@@ -23,6 +23,7 @@ export function findLimitViolation(
   { sizeBytes, durationSeconds = 0 }: { sizeBytes: number; durationSeconds?: number },
   limits: Tenant['limits'],
 ): Refusal['reason'] | undefined {
-  if (durationSeconds > limits.videoSeconds) return 'tooLong';
+  // Rounded as on the server: a video that was trimmed to the limit lasts a few frames more.
+  if (Math.round(durationSeconds) > limits.videoSeconds) return 'tooLong';
   return sizeBytes > limits[`${kind}Bytes`] ? 'tooLarge' : undefined;
 }
