@@ -9,6 +9,7 @@ import {
 } from '../support/factories';
 import { createTicket } from '../support/factories/tickets';
 import { renderApp } from '../support/renderApp';
+import { openAccount } from '../support/subscriberSteps';
 
 const SUBJECT = 'No light on the ONT';
 
@@ -118,6 +119,28 @@ describe('New ticket', () => {
     await pressControl('button', 'Back');
     await screen.findByRole('tab', { name: 'More' });
     await waitFor(async () => expect(await listRows('tickets', { tenantId: tenant.id })).toHaveLength(1));
+  });
+
+  it('opens offline from an account with its subscriber chosen, and is listed there before it is sent', async () => {
+    const subscriber = await createSubscriber(tenant);
+    const app = await renderApp({ user: technician });
+    await openAccount();
+    await screen.findByRole('button', { name: 'New ticket' });
+    app.goOffline();
+
+    await pressControl('button', 'New ticket');
+    fireEvent.changeText(await screen.findByLabelText('Subject'), 'Slow speeds');
+    await pressControl('button', 'Create ticket');
+    await screen.findByRole('radio', { name: 'Details' });
+    await pressControl('button', 'Back');
+    await screen.findByRole('button', { name: /Slow speeds/ });
+    app.goOnline();
+
+    await waitFor(async () =>
+      expect(await listRows('tickets', { subscriberId: subscriber.id })).toMatchObject([
+        { subject: 'Slow speeds' },
+      ]),
+    );
   });
 
   it('keeps its input across an app kill', async () => {

@@ -78,13 +78,7 @@ export function AttachmentGrid({ parent, header }: AttachmentGridProps): ReactEl
             onRetry={() => void refetch()}
           />
         }
-        refreshControl={
-          <RefreshControl
-            {...refreshProps}
-
-            tintColor={colors.textMuted}
-          />
-        }
+        refreshControl={<RefreshControl {...refreshProps} tintColor={colors.textMuted} />}
         contentContainerStyle={{
           paddingHorizontal: SPACING.page - CELL_PADDING,
           paddingBottom: bottomPadding,
