@@ -1,4 +1,4 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NavigationProp, NavigationState, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type HomeTabParams = {
@@ -29,6 +29,11 @@ export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScr
   RootStackParams,
   Name
 >;
+
+/** The part of `useNavigation()` that code outside components uses. */
+export type RootNavigation = Pick<NavigationProp<ReactNavigation.RootParamList>, 'navigate' | 'dispatch'> & {
+  getState(): NavigationState | undefined;
+};
 
 declare global {
   // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation types `useNavigation` through it.

@@ -11,8 +11,9 @@ import { ATTACHMENT_PROCESS_KINDS } from '@/components/attachments/attachmentPro
 import { TEXT_PROCESS_KINDS } from '@/components/texts/textProcessKinds';
 import { TICKET_PROCESS_KINDS } from '@/components/tickets/ticketProcessKinds';
 import { findDefinition, type ProcessKind } from '@/services/queue/processDefinitions';
+import type { RootNavigation } from '@/types/navigation';
 import type { UnsentChange } from '@/types/queue';
-import type { RootNavigation } from '@/utils/queue/recordTypes';
+import { openTask } from '@/utils/tasks/openTask';
 
 export interface KindPresentation {
   icon: LucideIcon;
@@ -21,7 +22,7 @@ export interface KindPresentation {
 }
 
 function openTaskForm(navigation: RootNavigation, { recordId, sequenceNumber }: UnsentChange): void {
-  navigation.navigate('TaskDetail', { taskId: recordId, editedSequenceNumber: sequenceNumber });
+  openTask(navigation, { taskId: recordId, editedSequenceNumber: sequenceNumber });
 }
 
 function openSwapForm(navigation: RootNavigation, { recordId, sequenceNumber }: UnsentChange): void {

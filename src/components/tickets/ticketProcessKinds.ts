@@ -2,7 +2,7 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Pencil from 'lucide-react-native/icons/pencil';
 import TicketPlus from 'lucide-react-native/icons/ticket-plus';
 import type { UnsentChange } from '@/types/queue';
-import type { RootNavigation } from '@/utils/queue/recordTypes';
+import type { RootNavigation } from '@/types/navigation';
 
 function openTicketForm(navigation: RootNavigation, { sequenceNumber }: UnsentChange): void {
   navigation.navigate('NewTicket', { editedSequenceNumber: sequenceNumber });

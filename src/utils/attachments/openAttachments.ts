@@ -1,5 +1,5 @@
 import type { AttachmentParent } from '@/types/attachments';
-import type { RootNavigation } from '@/utils/queue/recordTypes';
+import type { RootNavigation } from '@/types/navigation';
 
 export function openAttachments(navigation: RootNavigation, { type, id }: AttachmentParent): void {
   if (type === 'task') navigation.navigate('TaskAttachments', { taskId: id });

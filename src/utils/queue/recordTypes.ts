@@ -1,9 +1,8 @@
-import type { NavigationProp } from '@react-navigation/native';
 import type { TemplateField } from '@/types/api';
+import type { RootNavigation } from '@/types/navigation';
 import type { Records, RecordType } from '@/types/records';
+import { openTask } from '@/utils/tasks/openTask';
 import { listTicketFields } from '@/utils/tickets/listTicketFields';
-
-export type RootNavigation = Pick<NavigationProp<ReactNavigation.RootParamList>, 'navigate'>;
 
 interface RecordPresentation<Data> {
   getName(record: Data): string;
@@ -26,7 +25,7 @@ const RECORD_TYPES: { [Type in RecordType]: RecordPresentation<Records[Type]> } 
   task: {
     getName: (task) => task.subscriber.name,
     listFields: (task) => task.template.fields,
-    openRecord: (navigation, taskId) => navigation.navigate('TaskDetail', { taskId }),
+    openRecord: (navigation, taskId) => openTask(navigation, { taskId }),
   },
 };
 
