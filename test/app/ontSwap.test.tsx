@@ -75,7 +75,7 @@ it('hides installed devices with "In stock only"', async () => {
 
   fireEvent.press(screen.getByRole('checkbox', { name: 'In stock only' }));
 
-  await waitFor(() => expect(screen.queryByText(installedOnt.serial)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(installedOnt.serial)).not.toBeOnTheScreen());
   expect(screen.getByText(NEW_ONT_SERIAL)).toBeOnTheScreen();
 });
 

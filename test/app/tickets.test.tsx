@@ -67,7 +67,7 @@ describe('the Tickets tab', () => {
 
     fireEvent.changeText(screen.getByLabelText('Search tickets'), 'light');
 
-    await waitFor(() => expect(screen.queryByText('Bury the drop')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Bury the drop')).not.toBeOnTheScreen());
     expect(await screen.findByText('Red light')).toBeOnTheScreen();
   });
 

@@ -13,7 +13,7 @@ import {
 
 const NOTE = 'ONT is on the garage wall.';
 
-test('acceptance check 5: a change made in airplane mode is counted by the badge and sent on reconnect', async ({
+test('acceptance check 5, on a task: a change made in airplane mode is counted by the badge and sent on reconnect', async ({
   page,
   app,
   technician,
