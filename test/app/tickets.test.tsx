@@ -8,6 +8,7 @@ import {
   updateRow,
 } from '../support/factories';
 import { createTicket } from '../support/factories/tickets';
+import { PHOTO } from '../support/pickedFiles';
 import { renderApp } from '../support/renderApp';
 import { openAccount } from '../support/subscriberSteps';
 
@@ -201,6 +202,19 @@ describe('Ticket detail', () => {
     await waitFor(async () =>
       expect(await getRow('tickets', { id: ticket.id })).toMatchObject({ status: 'resolved' }),
     );
+  });
+
+  it('takes a photo while it has a failed change', async () => {
+    const { app } = await openTicket();
+    await app.setFault('conflict', { code: 'validation_failed' });
+    await pressControl('radio', 'Resolved');
+    await screen.findByRole('button', { name: 'Discard' });
+    app.services.mediaPicker.nextFiles = [PHOTO];
+
+    await pressControl('radio', 'Attachments');
+    await pressControl('button', 'Gallery');
+
+    expect(await screen.findByRole('button', { name: 'Photo ont.jpg, Pending' })).toBeOnTheScreen();
   });
 
   it('opens offline from the task that raised the ticket', async () => {

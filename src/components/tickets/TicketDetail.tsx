@@ -53,7 +53,7 @@ export function TicketDetail({ view, initialTab, onRefresh }: TicketDetailProps)
   );
   const footers = {
     details: null,
-    notes: (
+    notes: blockingChange ? null : (
       <Button icon={NotebookPen} label={t('taskDetail.notes.add')} onPress={() => setIsNoteSheetOpen(true)} />
     ),
     attachments: <AttachmentActions parent={parent} />,
@@ -65,7 +65,7 @@ export function TicketDetail({ view, initialTab, onRefresh }: TicketDetailProps)
       subtitle={joinDetails(ticket.subscriber.name, formatCreationTime(ticket.createdAt, clock))}
       trailing={<TicketStatusPill status={ticket.status} />}
       onBack={() => navigation.goBack()}
-      footer={blockingChange ? null : footers[tab]}
+      footer={footers[tab]}
     >
       <TicketTabs ticket={ticket} selectedTab={tab} onSelect={setTab} />
       {tab === 'attachments' ? (
