@@ -217,6 +217,18 @@ describe('Ticket detail', () => {
     expect(await screen.findByRole('button', { name: 'Photo ont.jpg, Pending' })).toBeOnTheScreen();
   });
 
+  it('names the new status in the offline queue', async () => {
+    const { app } = await openTicket();
+    app.goOffline();
+    await pressControl('radio', 'Resolved');
+    await pressControl('button', 'Back');
+
+    await pressControl('tab', /^More/);
+    await pressControl('button', /Offline queue/);
+
+    expect(await screen.findByText('Ticket set to Resolved')).toBeOnTheScreen();
+  });
+
   it('opens offline from the task that raised the ticket', async () => {
     const task = await createTask(technician);
     await createTicket(technician, { taskId: task.id, subscriberId: task.subscriberId });

@@ -21,7 +21,9 @@ export const ticketUpdate: ProcessDefinition<Schemas['UpdateTicketRequest'], 'ti
     (fields.status ?? status) === status && (fields.priority ?? priority) === priority,
   applyOptimistically: (ticket, { fields }) => ({ ...ticket, ...fields }),
   describeInput: ({ fields }, ticket) => ({
-    title: i18n.t('tickets.process.update'),
+    title: fields.status
+      ? i18n.t('tickets.process.status', { status: i18n.t(`tickets.status.${fields.status}`) })
+      : i18n.t('tickets.process.priority'),
     inputLines: [...describeSubject(ticket), ...describeFields(fields, listTicketFields())],
   }),
   rebasePayload: rebaseFieldChanges,
