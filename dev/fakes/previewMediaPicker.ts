@@ -44,5 +44,6 @@ export const previewMediaPicker: MediaPicker = {
     canvas.getContext('2d')?.drawImage(bitmap, 0, 0, canvas.width, canvas.height);
     return describeBlob(await canvas.convertToBlob({ type: 'image/jpeg' }), fileName);
   },
+  shareFile: async ({ uri }) => void window.open(uri),
   releaseFile: ({ uri }) => URL.revokeObjectURL(uri),
 };

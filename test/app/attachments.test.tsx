@@ -171,3 +171,17 @@ it('plays a video from a local file', async () => {
 
   expect((await screen.findByTestId('video')).props.player.source).toMatch(/^file:.*\.mp4$/);
 });
+
+it('offers to save a copy of a recording that is over the size limit', async () => {
+  const { app } = await renderPhotosScreen();
+  const bytes = Buffer.from('recording');
+  app.services.mediaPicker.nextFiles = [
+    { fileName: 'drop.mp4', mime: 'video/mp4', sizeBytes: 300_000_000, bytes },
+  ];
+  await pressButton('Camera');
+  await pressButton(/^Record video/);
+
+  await pressButton('Save a copy');
+
+  await waitFor(() => expect(app.services.mediaPicker.sharedFiles).toEqual([bytes]));
+});

@@ -19,6 +19,7 @@ export class FakeMediaPicker {
   /** What `renderJpeg` produces from the bytes of an image. */
   convertImage = (bytes: Buffer) => bytes;
   readonly openedSources: string[] = [];
+  readonly sharedFiles: (Buffer | undefined)[] = [];
   readonly renderedSizes: number[] = [];
 
   async requestCameraPermission() {
@@ -39,6 +40,10 @@ export class FakeMediaPicker {
     if (!bytes || !mime.startsWith('image/')) throw new Error(`File "${uri}" is not an image.`);
     this.renderedSizes.push(maxPixels);
     return storeFile({ fileName, mime: 'image/jpeg', bytes: this.convertImage(bytes) });
+  }
+
+  async shareFile({ uri }: PickedFile) {
+    this.sharedFiles.push(temporaryFiles.get(uri));
   }
 
   releaseFile({ uri }: PickedFile) {

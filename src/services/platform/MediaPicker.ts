@@ -22,6 +22,8 @@ export interface MediaPicker {
   recoverFiles(): Promise<PickedFile[]>;
   /** Renders an image, or a video's first frame, as an upright JPEG whose longer side is at most `maxPixels`. */
   renderJpeg(file: PickedFile, maxPixels: number): Promise<PickedFile>;
+  /** Opens the system's share sheet, from which the user can save the file. */
+  shareFile(file: PickedFile): Promise<void>;
   /** Deletes the temporary file. An original in the user's gallery is never touched. */
   releaseFile(file: PickedFile): void;
 }

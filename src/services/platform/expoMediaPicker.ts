@@ -9,6 +9,7 @@ import {
   UIImagePickerControllerQualityType,
   type ImagePickerResult,
 } from 'expo-image-picker';
+import { shareAsync } from 'expo-sharing';
 import { createVideoPlayer, type VideoThumbnail } from 'expo-video';
 import { ImageWriteError, type MediaPicker, type MediaSource, type PickedFile } from './MediaPicker';
 
@@ -102,6 +103,7 @@ export const expoMediaPicker: MediaPicker = {
     return result && 'assets' in result ? describeAssets(result) : [];
   },
   renderJpeg,
+  shareFile: ({ uri, mime }) => shareAsync(uri, { mimeType: mime }),
   releaseFile({ uri }) {
     const file = new File(uri);
     if (uri.startsWith(Paths.cache.uri) && file.exists) file.delete();

@@ -25,6 +25,8 @@ export interface ImportResult {
   refusals: Refusal[];
   /** The files refused with `storageFailed`. They are kept, and `importFiles` takes them again. */
   unstoredFiles: IdentifiedFile[];
+  /** The videos over a limit. They are kept, because Android's camera takes no size limit and leaves no other copy. */
+  refusedVideos: PickedFile[];
 }
 
 type RefusalCause = Omit<Refusal, 'fileName'>;
@@ -65,15 +67,17 @@ export class AttachmentImporter {
   async importFiles(parent: AttachmentParent, files: IdentifiedFile[]): Promise<ImportResult> {
     const refusals: Refusal[] = [];
     const unstoredFiles: IdentifiedFile[] = [];
+    const refusedVideos: PickedFile[] = [];
     for (const file of files) {
       const refusal = await this.mutex.runExclusive(() => this.importFile(parent, file));
       if (refusal) refusals.push({ ...refusal, fileName: file.fileName });
       // A capture has no other copy. Storing also fails when the session expired while the camera was open.
       if (refusal?.reason === 'storageFailed') unstoredFiles.push(file);
+      else if (refusal?.kind === 'video') refusedVideos.push(file);
       else this.dependencies.mediaPicker.releaseFile(file);
     }
     await clearOpenPick(files, unstoredFiles);
-    return { parent, addedCount: files.length - refusals.length, refusals, unstoredFiles };
+    return { parent, addedCount: files.length - refusals.length, refusals, unstoredFiles, refusedVideos };
   }
 
   /** Imports what this user had picked, or was picking, when the app was killed or the session expired. */
