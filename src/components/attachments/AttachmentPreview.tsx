@@ -15,7 +15,7 @@ import { useIsOffline } from '@/hooks/useAccount';
 import { useTenantClock } from '@/hooks/useTenantClock';
 import type { AttachmentView } from '@/types/attachments';
 import { formatSize, formatTransferredSize } from '@/utils/attachments/describeAttachment';
-import { joinDetails } from '@/utils/queue/joinDetails';
+import { joinDetails } from '@/utils/joinDetails';
 import { DocumentPreview } from './DocumentPreview';
 import { useUploadStatus } from './useUploadStatus';
 import { VideoPreview } from './VideoPreview';

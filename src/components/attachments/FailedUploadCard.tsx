@@ -13,7 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { useAccount, useProfile } from '@/hooks/useAccount';
 import type { AttachmentView } from '@/types/attachments';
 import { describeUploadFailure, formatSize, formatUploadTitle } from '@/utils/attachments/describeAttachment';
-import { joinDetails } from '@/utils/queue/joinDetails';
+import { joinDetails } from '@/utils/joinDetails';
 import { KIND_ICONS } from './kindIcons';
 
 interface FailedUploadCardProps {

@@ -6,7 +6,7 @@ import { IconBadge } from '@/components/ui/IconBadge';
 import { ListRow } from '@/components/ui/ListRow';
 import { useAttachments, type AttachmentList } from '@/hooks/attachments/useAttachments';
 import { i18n } from '@/locales/i18n';
-import { joinDetails } from '@/utils/queue/joinDetails';
+import { joinDetails } from '@/utils/joinDetails';
 
 function describeList({ attachments, status }: AttachmentList): string {
   if (attachments.length === 0)

@@ -12,7 +12,7 @@ import { SPACING } from '@/constants/theme';
 import { createStylesHook } from '@/hooks/useTheme';
 import type { NetworkEvent } from '@/types/events';
 import { formatTime } from '@/utils/dates';
-import { joinDetails } from '@/utils/queue/joinDetails';
+import { joinDetails } from '@/utils/joinDetails';
 import { formatEventKind, formatEventStatus, getEventIcon, getEventTone } from './eventAppearance';
 
 interface EventRowProps {

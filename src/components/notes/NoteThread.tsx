@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 import { useTenantClock } from '@/hooks/useTenantClock';
 import type { Note } from '@/types/api';
-import { joinDetails } from '@/utils/queue/joinDetails';
+import { joinDetails } from '@/utils/joinDetails';
 
 export function NoteThread({ notes }: { notes: Note[] }): ReactElement {
   const { formatDateTime } = useTenantClock();

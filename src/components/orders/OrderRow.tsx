@@ -4,7 +4,7 @@ import { HighlightedText } from '@/components/ui/HighlightedText';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { ListRow } from '@/components/ui/ListRow';
 import type { OrderSummary } from '@/types/subscribers';
-import { joinDetails } from '@/utils/queue/joinDetails';
+import { joinDetails } from '@/utils/joinDetails';
 import type { TextRange } from '@/utils/textRanges';
 import { OrderStatusPill } from './OrderStatusPill';
 

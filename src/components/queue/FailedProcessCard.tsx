@@ -9,7 +9,7 @@ import { useOpenRecord } from '@/hooks/queue/useOpenRecord';
 import { useTenantClock } from '@/hooks/useTenantClock';
 import { createStylesHook } from '@/hooks/useTheme';
 import { MAX_ATTEMPTS } from '@/services/queue/queueRules';
-import { joinDetails } from '@/utils/queue/joinDetails';
+import { joinDetails } from '@/utils/joinDetails';
 import { FailureActions } from './FailureActions';
 import { formatFailureMessage, isServiceText } from './failureOptions';
 import { getKindPresentation } from './processKinds';

@@ -14,7 +14,7 @@ import { useLastSyncLabel } from '@/hooks/queue/useLastSyncLabel';
 import { useAccount, useIsOffline } from '@/hooks/useAccount';
 import { useObservable } from '@/hooks/useObservable';
 import { isWaiting } from '@/services/queue/queueRules';
-import { joinDetails } from '@/utils/queue/joinDetails';
+import { joinDetails } from '@/utils/joinDetails';
 import { UnconfirmedChangesBanner } from './UnconfirmedChangesBanner';
 
 /** The state of the connection, and the changes that need the user. Renders nothing when all is well. */

@@ -11,7 +11,7 @@ import { i18n } from '@/locales/i18n';
 import { isBlocking } from '@/services/queue/queueRules';
 import type { AttachmentView } from '@/types/attachments';
 import type { UnsentChange } from '@/types/queue';
-import { joinDetails } from '@/utils/queue/joinDetails';
+import { joinDetails } from '@/utils/joinDetails';
 
 function describeQueue(
   changes: UnsentChange[] | undefined,

@@ -12,7 +12,7 @@ import {
   formatTransferredSize,
   formatUploadTitle,
 } from '@/utils/attachments/describeAttachment';
-import { joinDetails } from '@/utils/queue/joinDetails';
+import { joinDetails } from '@/utils/joinDetails';
 import type { UploadItem } from './queueItems';
 
 export function UploadRow({ item, onPress }: { item: UploadItem; onPress: () => void }): ReactElement {

@@ -8,7 +8,7 @@ import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { SIZES, SPACING, type Tone } from '@/constants/theme';
 import { useOpenRecord } from '@/hooks/queue/useOpenRecord';
-import { joinDetails } from '@/utils/queue/joinDetails';
+import { joinDetails } from '@/utils/joinDetails';
 import { getKindPresentation } from './processKinds';
 import type { WaitingItem, WaitingStatus } from './queueItems';
 

@@ -16,7 +16,7 @@ import { IconBadge } from '@/components/ui/IconBadge';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import type { Task } from '@/types/api';
-import { joinDetails } from '@/utils/queue/joinDetails';
+import { joinDetails } from '@/utils/joinDetails';
 
 /** Who the task is for, with links to their account and to the task's order. */
 export function SubscriberCard({ task }: { task: Task }): ReactElement {

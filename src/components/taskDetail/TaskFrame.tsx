@@ -5,7 +5,7 @@ import { TaskStatusPill } from '@/components/tasks/TaskStatusPill';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { useTenantClock } from '@/hooks/useTenantClock';
 import type { Task } from '@/types/api';
-import { joinDetails } from '@/utils/queue/joinDetails';
+import { joinDetails } from '@/utils/joinDetails';
 import { describeDueTime } from '@/utils/taskDetail/describeDueTime';
 
 interface TaskFrameProps {

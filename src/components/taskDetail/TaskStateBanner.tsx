@@ -11,7 +11,7 @@ import { isChangeOfKind } from '@/services/queue/processDefinitions';
 import type { RecordView } from '@/services/queue/recordViews';
 import type { Task } from '@/types/api';
 import { getDateInZone } from '@/utils/dates';
-import { joinDetails } from '@/utils/queue/joinDetails';
+import { joinDetails } from '@/utils/joinDetails';
 import { canWriteTask } from '@/utils/taskDetail/taskAccess';
 
 function CompletedBanner({

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { RADII, SPACING, type Tone } from '@/constants/theme';
 import { createStylesHook } from '@/hooks/useTheme';
 import type { TextMessage } from '@/types/texts';
-import { joinDetails } from '@/utils/queue/joinDetails';
+import { joinDetails } from '@/utils/joinDetails';
 
 const STATUS_STYLES: Record<TextMessage['status'] | 'waiting', { tone: Tone; icon: LucideIcon }> = {
   waiting: { tone: 'warning', icon: CloudUpload },

@@ -10,7 +10,7 @@ import { PressableSurface } from '@/components/ui/PressableSurface';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 import type { TenantClock } from '@/hooks/useTenantClock';
-import { joinDetails } from '@/utils/queue/joinDetails';
+import { joinDetails } from '@/utils/joinDetails';
 import { formatCreationTime } from '@/utils/tickets/formatCreationTime';
 import type { TicketEntry } from '@/utils/tickets/mergeTicketEntries';
 import { PRIORITY_TONES, STATUS_TONES } from './ticketAppearance';

@@ -18,7 +18,7 @@ import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useTenantClock } from '@/hooks/useTenantClock';
 import type { RecordView } from '@/services/queue/recordViews';
 import type { Ticket } from '@/types/tickets';
-import { joinDetails } from '@/utils/queue/joinDetails';
+import { joinDetails } from '@/utils/joinDetails';
 import { formatCreationTime } from '@/utils/tickets/formatCreationTime';
 import { TicketDetailsTab } from './TicketDetailsTab';
 import { TicketNotesTab } from './TicketNotesTab';

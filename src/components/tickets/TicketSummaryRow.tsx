@@ -12,7 +12,7 @@ import { useUnsentChanges } from '@/hooks/queue/useUnsentChanges';
 import { useTenantClock } from '@/hooks/useTenantClock';
 import { isChangeOfKind } from '@/services/queue/processDefinitions';
 import type { TicketSummary } from '@/types/tickets';
-import { joinDetails } from '@/utils/queue/joinDetails';
+import { joinDetails } from '@/utils/joinDetails';
 import { STATUS_TONES } from './ticketAppearance';
 import { TicketStatusPill } from './TicketStatusPill';
 

@@ -6,7 +6,7 @@ import { BlockingChangeBanner } from '@/components/queue/BlockingChangeBanner';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { useTask } from '@/hooks/tasks/useTask';
 import type { RootScreenProps } from '@/types/navigation';
-import { joinDetails } from '@/utils/queue/joinDetails';
+import { joinDetails } from '@/utils/joinDetails';
 
 export function TaskAttachmentsScreen({
   navigation,

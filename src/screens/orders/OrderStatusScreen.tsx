@@ -16,7 +16,7 @@ import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useTenantClock } from '@/hooks/useTenantClock';
 import type { RootScreenProps } from '@/types/navigation';
 import { applyStoredTasks } from '@/utils/orders/applyStoredTasks';
-import { joinDetails } from '@/utils/queue/joinDetails';
+import { joinDetails } from '@/utils/joinDetails';
 
 export function OrderStatusScreen({ route, navigation }: RootScreenProps<'OrderStatus'>): ReactElement {
   const { t } = useTranslation();

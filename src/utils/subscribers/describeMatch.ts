@@ -1,5 +1,5 @@
 import type { SubscriberSummary } from '@/types/subscribers';
-import { joinDetails } from '@/utils/queue/joinDetails';
+import { joinDetails } from '@/utils/joinDetails';
 import type { TextRange } from '@/utils/textRanges';
 import { formatPhone } from './formatPhone';
 import { findMatchRanges, splitTerms } from './searchText';
