@@ -4,8 +4,12 @@ import pg from 'pg';
 /** Connection failure, transaction rollback, insufficient resources, lock timeout, operator intervention. */
 const TRANSIENT_SQLSTATE_CLASSES = ['08', '40', '53', '55', '57'];
 
-/** pg-pool gives this error no code. */
-const POOL_TIMEOUT_MESSAGE = 'timeout exceeded when trying to connect';
+/** The connection errors to which pg and pg-pool give no code. */
+const CONNECTION_ERROR_MESSAGES = [
+  'timeout exceeded when trying to connect',
+  'Connection terminated unexpectedly',
+  'Client has encountered a connection error and is not queryable',
+];
 
 /** Returns the driver's error. Drizzle's wrapper holds bound values in its message and must not be logged. */
 export function unwrapQueryError(error: unknown): unknown {
@@ -17,5 +21,8 @@ export function isTransientDatabaseError(error: unknown): boolean {
   if (cause instanceof pg.DatabaseError)
     return TRANSIENT_SQLSTATE_CLASSES.includes(cause.code?.slice(0, 2) ?? '');
   if (!(cause instanceof Error)) return false;
-  return ('code' in cause && cause.code === 'ECONNREFUSED') || cause.message === POOL_TIMEOUT_MESSAGE;
+  return (
+    ('code' in cause && ['ECONNREFUSED', 'ECONNRESET', 'EPIPE'].includes(String(cause.code))) ||
+    CONNECTION_ERROR_MESSAGES.includes(cause.message)
+  );
 }
