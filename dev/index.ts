@@ -5,10 +5,13 @@ import { Platform } from 'react-native';
 import { App } from '@/App';
 import { createNativeServices } from '@/createNativeServices';
 import { createPreviewServices } from './fakes/createPreviewServices';
+import { emulateFontScale } from './fakes/previewFontScale';
 
 // The API runs on the machine that serves this bundle.
 const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri ?? 'localhost'}`);
 const apiUrl = `http://${hostname}:${process.env.EXPO_PUBLIC_API_PORT}`;
 
-const services = Platform.OS === 'web' ? createPreviewServices(apiUrl) : createNativeServices(apiUrl);
+const isPreview = Platform.OS === 'web';
+if (isPreview) emulateFontScale();
+const services = isPreview ? createPreviewServices(apiUrl) : createNativeServices(apiUrl);
 registerRootComponent(() => createElement(App, { services }));

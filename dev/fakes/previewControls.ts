@@ -5,3 +5,5 @@ export const CAMERA_PERMISSION_KEY = 'preview/cameraPermission';
 
 /** A `CustomEvent` on `window`. The open viewfinder reports its `detail` as a barcode payload. */
 export const SCAN_EVENT = 'preview/scan';
+/** A `CustomEvent` on `window`. Its `detail` is the phone's text size as a factor: 2 is 200%. */
+export const FONT_SCALE_EVENT = 'preview/fontScale';

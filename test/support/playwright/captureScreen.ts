@@ -2,7 +2,7 @@ import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import { ROOT_DIRECTORY } from '../../../dev/scripts/prerequisites';
-import { emulatePhone, LARGE_PHONE, SMALL_PHONE } from './phones';
+import { emulateFontScale, emulatePhone, LARGE_PHONE, SMALL_PHONE } from './phones';
 
 /** Longer than the app's transitions, which run in JavaScript where Playwright cannot finish them. */
 const TRANSITION_WAIT_MS = 400;
@@ -15,19 +15,31 @@ async function listSeriousViolations(page: Page) {
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
 }
 
-/** Writes screenshots/<name>-<theme>-<width>.png for both themes and phones, and checks accessibility. */
+async function writeScreenshot(page: Page, fileStem: string) {
+  await page.waitForTimeout(TRANSITION_WAIT_MS);
+  await page.screenshot({ path: path.join(ROOT_DIRECTORY, 'screenshots', `${fileStem}.png`) });
+}
+
+/**
+ * Writes screenshots/<name>-<theme>-<width>.png for both themes and phones, and
+ * screenshots/<name>-large-text-<width>.png with text at 200%. Checks accessibility.
+ */
 export async function captureScreen(page: Page, name: string) {
   // This order ends on the default phone and theme.
   for (const phone of [SMALL_PHONE, LARGE_PHONE]) {
+    const { width } = phone.viewport;
     await emulatePhone(page, phone);
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(TRANSITION_WAIT_MS);
-      const fileName = `${name}-${colorScheme}-${phone.viewport.width}.png`;
-      await page.screenshot({ path: path.join(ROOT_DIRECTORY, 'screenshots', fileName) });
+      await writeScreenshot(page, `${name}-${colorScheme}-${width}`);
       if (phone === LARGE_PHONE) {
-        expect.soft(await listSeriousViolations(page), `accessibility of ${fileName}`).toEqual([]);
+        expect
+          .soft(await listSeriousViolations(page), `accessibility of ${name}, ${colorScheme}`)
+          .toEqual([]);
       }
     }
+    await emulateFontScale(page, 2);
+    await writeScreenshot(page, `${name}-large-text-${width}`);
+    await emulateFontScale(page, 1);
   }
 }
