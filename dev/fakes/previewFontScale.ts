@@ -26,6 +26,13 @@ function scaleText(element: Element, style: Record<string, number>, scale: numbe
   return element.animate(keyframe, { fill: 'forwards' });
 }
 
+/** `scrollWidth` is rounded, and misses the fraction of a pixel that already brings an ellipsis. */
+function isTextOverflowing(element: Element): boolean {
+  const range = document.createRange();
+  range.selectNodeContents(element);
+  return range.getBoundingClientRect().width > element.getBoundingClientRect().width + 0.02;
+}
+
 function scaleAllText(fontScale: number): Animation[] {
   const texts = Array.from(document.querySelectorAll(TEXT_SELECTOR), (element) => {
     const { fontSize, lineHeight } = getComputedStyle(element);
@@ -35,7 +42,7 @@ function scaleAllText(fontScale: number): Animation[] {
     let scale = Math.min(fontScale, findTextProp(element, 'maxFontSizeMultiplier') ?? fontScale);
     const animations = [scaleText(element, style, scale)];
     const shrinksToFit = findTextProp(element, 'adjustsFontSizeToFit');
-    while (shrinksToFit && element.scrollWidth > element.clientWidth && scale > MIN_SHRUNK_SCALE) {
+    while (shrinksToFit && isTextOverflowing(element) && scale > MIN_SHRUNK_SCALE) {
       scale *= SHRINK_FACTOR;
       animations.push(scaleText(element, style, scale));
     }

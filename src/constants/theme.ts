@@ -119,6 +119,15 @@ export const TYPOGRAPHY = {
   serialTitle: { fontFamily: FONTS.mono, fontSize: 22, lineHeight: 28 },
 } as const;
 
+export const MAX_FONT_SCALE = 2;
+/** Titles start large, so they scale less: at 200% a single word would not fit a line. */
+export const MAX_TITLE_FONT_SCALES: Partial<Record<keyof typeof TYPOGRAPHY, number>> = {
+  wordmark: 1.25,
+  tabTitle: 1.3,
+  title: 1.5,
+  serialTitle: 1.5,
+};
+
 export const SPACING = { tiny: 4, small: 8, medium: 12, card: 14, page: 16 } as const;
 export const RADII = { input: 16, card: 22, heroCard: 26, sheet: 38, round: 999 } as const;
 export const SIZES = {

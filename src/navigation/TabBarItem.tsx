@@ -1,14 +1,16 @@
 import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { PressableSurface } from '@/components/ui/PressableSurface';
 import { Text } from '@/components/ui/Text';
 import { FONTS, RADII, SIZES, SPACING } from '@/constants/theme';
 import { createStylesHook, useTheme } from '@/hooks/useTheme';
 
-/** The bar has a fixed height, so labels scale only this far; iOS enlarges them on a long press. */
+/** The bar has a fixed size, so labels scale only this far; iOS enlarges them on a long press. */
 const MAX_LABEL_SCALE = 1.2;
+/** The screen width that the five labels fill at 100% text. */
+const FILLED_SCREEN_WIDTH = 320;
 
 interface TabBarItemProps {
   options: BottomTabNavigationOptions;
@@ -21,6 +23,8 @@ export function TabBarItem({ options, isFocused, onPress }: TabBarItemProps): Re
   const styles = useStyles();
   const { colors } = useTheme();
   const { title, tabBarIcon, tabBarBadge: badge } = options;
+  const { width } = useWindowDimensions();
+  const maxLabelScale = Math.max(1, Math.min(MAX_LABEL_SCALE, width / FILLED_SCREEN_WIDTH));
   const color = isFocused ? 'onAccent' : 'textMuted';
 
   return (
@@ -38,8 +42,7 @@ export function TabBarItem({ options, isFocused, onPress }: TabBarItemProps): Re
         variant="caption"
         color={color}
         numberOfLines={1}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        maxFontSizeMultiplier={maxLabelScale}
         style={!isFocused && styles.unfocusedLabel}
       >
         {title}

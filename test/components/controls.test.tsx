@@ -1,8 +1,10 @@
 import '@/locales/i18n';
 import { render, screen, userEvent } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { SearchField } from '@/components/ui/SearchField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { TextField } from '@/components/ui/TextField';
 
 const DROP_TYPES = [
   { value: 'aerial', label: 'Aerial' },
@@ -51,6 +53,18 @@ describe('SegmentedControl', () => {
     );
 
     expect(screen.getByRole('radio', { checked: true, disabled: true })).toHaveTextContent('Buried');
+  });
+});
+
+describe('TextField', () => {
+  it('has its error announced on iOS, and leaves that to the live region on Android', () => {
+    const announce = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions);
+    render(<TextField label="Subject" />);
+
+    screen.rerender(<TextField label="Subject" error="Enter a subject." />);
+
+    const expectedAnnouncements = Platform.select({ ios: ['Subject · Enter a subject.'], android: [] });
+    expect(announce.mock.calls.map(([text]) => text)).toEqual(expectedAnnouncements);
   });
 });
 

@@ -3,8 +3,11 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { RADII, SIZES, SPACING, TONE_COLORS, type Tone } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTheme } from '@/hooks/useTheme';
+import { joinDetails } from '@/utils/joinDetails';
 import { Icon } from './Icon';
+import { LiveRegion } from './LiveRegion';
 import { PressableSurface } from './PressableSurface';
 import { Text } from './Text';
 
@@ -22,12 +25,13 @@ interface BannerProps extends Pick<ViewProps, 'testID'> {
 
 export function Banner({ tone, icon, message, title, onPress, children, testID }: BannerProps): ReactElement {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { foreground, background } = TONE_COLORS[tone];
   const style = [styles.banner, title ? styles.card : null, { backgroundColor: colors[background] }];
   const content = (
     <>
       <View style={styles.heading}>
-        <Icon icon={icon} size={18} color={foreground} />
+        {!isLargeText && <Icon icon={icon} size={18} color={foreground} />}
         <Text variant={title ? 'rowTitle' : 'notice'} color={foreground} style={styles.headingText}>
           {title ?? message}
         </Text>
@@ -45,10 +49,16 @@ export function Banner({ tone, icon, message, title, onPress, children, testID }
       </PressableSurface>
     );
   }
+  const isAlert = tone === 'danger';
   return (
-    <View testID={testID} role={tone === 'danger' ? 'alert' : undefined} aria-live="polite" style={style}>
+    <LiveRegion
+      testID={testID}
+      role={isAlert ? 'alert' : undefined}
+      announcement={isAlert ? joinDetails(title, message) : undefined}
+      style={style}
+    >
       {content}
-    </View>
+    </LiveRegion>
   );
 }
 

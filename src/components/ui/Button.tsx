@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { use, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type ViewProps } from 'react-native';
 import { RADII, SIZES, SPACING, TONE_COLORS, type ColorPair } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { useTheme } from '@/hooks/useTheme';
 import { IsInButtonRowContext } from './ButtonRow';
@@ -44,11 +45,12 @@ export function Button({
   const { colors } = useTheme();
   const isInRow = use(IsInButtonRowContext);
   const isNarrowScreen = useIsNarrowScreen();
+  const isLargeText = useIsLargeText();
   const { flexGrow } = VARIANTS[variant];
   const { foreground, background } = disabled ? DISABLED_COLORS : VARIANTS[variant];
   const isCompact = size === 'compact';
-  // Without their icons, three compact buttons still fit one line on a narrow screen.
-  const isIconHidden = loading || (isCompact && isInRow && isNarrowScreen);
+  // Without their icons, the buttons of a row still fit one line.
+  const isIconHidden = loading || isLargeText || (isCompact && isInRow && isNarrowScreen);
 
   return (
     <PressableSurface

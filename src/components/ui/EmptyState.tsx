@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { RADII, SPACING, type Tone } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { createStylesHook } from '@/hooks/useTheme';
 import { Button } from './Button';
 import { IconBadge } from './IconBadge';
@@ -9,6 +10,7 @@ import { Text } from './Text';
 
 /** On a shorter screen, space above would push the action behind the tab bar. */
 const MIN_TALL_HEIGHT = 700;
+const MAX_TEXT_WIDTH = 280;
 
 interface EmptyStateProps {
   icon: LucideIcon;
@@ -20,17 +22,22 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, tone, action }: EmptyStateProps): ReactElement {
   const styles = useStyles();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
+  const isTallScreen = height / fontScale >= MIN_TALL_HEIGHT;
+  const textStyle = [styles.text, !isLargeText && { maxWidth: MAX_TEXT_WIDTH }];
   return (
-    <View style={[styles.container, height >= MIN_TALL_HEIGHT && { paddingTop: height * 0.1 }]}>
-      <View style={styles.ring}>
-        <IconBadge icon={icon} tone={tone} size={76} />
-      </View>
-      <Text variant="title" role="heading" style={styles.text}>
+    <View style={[styles.container, isTallScreen && { paddingTop: height * 0.1 }]}>
+      {!isLargeText && (
+        <View style={styles.ring}>
+          <IconBadge icon={icon} tone={tone} size={76} />
+        </View>
+      )}
+      <Text variant="title" role="heading" style={textStyle}>
         {title}
       </Text>
       {message ? (
-        <Text color="textSecondary" style={styles.text}>
+        <Text color="textSecondary" style={textStyle}>
           {message}
         </Text>
       ) : null}
@@ -42,6 +49,6 @@ export function EmptyState({ icon, title, message, tone, action }: EmptyStatePro
 const useStyles = createStylesHook(({ colors }) => ({
   container: { alignItems: 'center', gap: SPACING.small, padding: SPACING.page },
   ring: { padding: 9, borderRadius: RADII.round, borderWidth: 1, borderColor: colors.border },
-  text: { maxWidth: 280, textAlign: 'center' },
+  text: { textAlign: 'center' },
   action: { marginTop: SPACING.small, paddingHorizontal: 20 },
 }));

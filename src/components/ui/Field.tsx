@@ -2,8 +2,10 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { SPACING } from '@/constants/theme';
+import { joinDetails } from '@/utils/joinDetails';
 import { FieldLabel } from './FieldLabel';
 import { Icon } from './Icon';
+import { LiveRegion } from './LiveRegion';
 import { Text } from './Text';
 
 interface FieldProps extends Pick<ViewProps, 'style'> {
@@ -20,12 +22,12 @@ export function Field({ label, required, error, style, children }: FieldProps): 
       <FieldLabel label={label} required={required} />
       {children}
       {error ? (
-        <View role="alert" aria-live="polite" style={styles.error}>
+        <LiveRegion role="alert" announcement={joinDetails(label, error)} style={styles.error}>
           <Icon icon={CircleAlert} size={16} color="danger" />
           <Text variant="notice" color="danger" style={styles.errorText}>
             {error}
           </Text>
-        </View>
+        </LiveRegion>
       ) : null}
     </View>
   );

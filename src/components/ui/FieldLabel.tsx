@@ -26,6 +26,12 @@ export function FieldLabel({ label, required = false }: FieldLabelProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.small, paddingHorizontal: SPACING.tiny },
-  label: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    columnGap: SPACING.small,
+    paddingHorizontal: SPACING.tiny,
+  },
+  label: { flexGrow: 1, flexShrink: 1 },
 });

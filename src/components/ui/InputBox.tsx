@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
-import { RADII, SIZES, SPACING, TYPOGRAPHY } from '@/constants/theme';
+import { MAX_FONT_SCALE, RADII, SIZES, SPACING, TYPOGRAPHY } from '@/constants/theme';
 import { createStylesHook, useTheme } from '@/hooks/useTheme';
 
 export interface InputBoxProps extends Omit<TextInputProps, 'style' | 'editable'> {
@@ -39,7 +39,7 @@ export function InputBox({
       {leading}
       <TextInput
         aria-invalid={invalid}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         keyboardAppearance={scheme}
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.accentText}

@@ -2,12 +2,14 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { SIZES, SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { Icon } from './Icon';
 import { PressableSurface } from './PressableSurface';
 import { SplitRow } from './SplitRow';
 import { Text } from './Text';
 
 interface ListRowProps extends Pick<ViewProps, 'aria-label' | 'style' | 'testID'> {
+  /** A decoration, left out at large text. */
   leading?: ReactNode;
   /** A string takes the row's text style; an element is rendered as given. So is `subtitle`. */
   title: ReactNode;
@@ -32,9 +34,10 @@ export function ListRow({
   style,
   ...props
 }: ListRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const content = (
     <>
-      {leading}
+      {!isLargeText && leading}
       <SplitRow trailing={trailing}>
         <View style={styles.text}>
           {typeof title === 'string' ? <Text variant={titleVariant}>{title}</Text> : title}

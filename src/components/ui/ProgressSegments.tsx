@@ -5,6 +5,8 @@ import { useTheme } from '@/hooks/useTheme';
 
 /** Beyond this count the gaps narrow, so that they do not crowd out the segments. */
 const MAX_SPACED_SEGMENTS = 16;
+/** Beyond this count a segment stands for several units, so that a long list mounts a bounded number of views. */
+const MAX_SEGMENTS = 40;
 
 interface ProgressSegmentsProps {
   /** Read by screen readers; not shown. */
@@ -24,6 +26,8 @@ export function ProgressSegments({
   const { colors } = useTheme();
   const completedColor = onAccent ? colors.onAccent : colors.accentText;
   const remainingColor = onAccent ? colors.onAccentSurface : colors.border;
+  const segmentCount = Math.min(totalCount, MAX_SEGMENTS);
+  const completedSegmentCount = Math.floor((completedCount * segmentCount) / totalCount);
 
   return (
     <View
@@ -35,12 +39,12 @@ export function ProgressSegments({
       aria-valuenow={completedCount}
       style={[styles.track, totalCount > MAX_SPACED_SEGMENTS && styles.denseTrack]}
     >
-      {Array.from({ length: totalCount }, (_, index) => (
+      {Array.from({ length: segmentCount }, (_, index) => (
         <View
           key={index}
           style={[
             styles.segment,
-            { backgroundColor: index < completedCount ? completedColor : remainingColor },
+            { backgroundColor: index < completedSegmentCount ? completedColor : remainingColor },
           ]}
         />
       ))}

@@ -4,8 +4,10 @@ import { Modal, Pressable, ScrollView, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SPACING } from '@/constants/theme';
+import { MAX_FONT_SCALE, SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { createStylesHook } from '@/hooks/useTheme';
+import { BarFontScaleLimit, MaxFontScaleContext } from './BarFontScaleLimit';
 import { SheetPanel } from './SheetPanel';
 import { Text } from './Text';
 
@@ -17,7 +19,7 @@ interface SheetProps {
   onClose: () => void;
   title: string;
   message?: string;
-  /** Shown above the title. */
+  /** A decoration above the title, left out at large text. */
   badge?: ReactNode;
   /** Stays visible while the content scrolls. */
   footer?: ReactNode;
@@ -37,6 +39,7 @@ export function Sheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
 
   return (
     <Modal
@@ -60,23 +63,30 @@ export function Sheet({
           behavior="padding"
           style={[styles.container, { marginBottom: insets.bottom, paddingTop: insets.top + SPACING.page }]}
         >
-          <SheetPanel visible={visible} onClose={onClose}>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              alwaysBounceVertical={false}
-              contentContainerStyle={styles.content}
-            >
-              {badge}
-              <View style={styles.heading}>
-                <Text variant="title" role="heading">
-                  {title}
-                </Text>
-                {message ? <Text color="textSecondary">{message}</Text> : null}
-              </View>
-              {children}
-            </ScrollView>
-            {footer ? <View style={styles.content}>{footer}</View> : null}
-          </SheetPanel>
+          {/* A sheet that a footer renders must not inherit the footer's limit. */}
+          <MaxFontScaleContext value={MAX_FONT_SCALE}>
+            <SheetPanel visible={visible} onClose={onClose}>
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                alwaysBounceVertical={false}
+                contentContainerStyle={styles.content}
+              >
+                {!isLargeText && badge}
+                <View style={styles.heading}>
+                  <Text variant="title" role="heading">
+                    {title}
+                  </Text>
+                  {message ? <Text color="textSecondary">{message}</Text> : null}
+                </View>
+                {children}
+              </ScrollView>
+              {footer ? (
+                <View style={styles.content}>
+                  <BarFontScaleLimit>{footer}</BarFontScaleLimit>
+                </View>
+              ) : null}
+            </SheetPanel>
+          </MaxFontScaleContext>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
     </Modal>

@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '@/constants/theme';
+import { MaxFontScaleContext } from './BarFontScaleLimit';
 
 const MIN_CONTENT_WIDTH = 112;
 
@@ -11,7 +12,7 @@ interface SplitRowProps {
 
 /** Fills the rest of a row. `trailing` moves below the text when a narrow screen or large text leaves no room. */
 export function SplitRow({ children, trailing }: SplitRowProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = Math.min(useWindowDimensions().fontScale, use(MaxFontScaleContext));
   return (
     <View style={styles.row}>
       <View style={[styles.content, { flexBasis: MIN_CONTENT_WIDTH * fontScale }]}>{children}</View>

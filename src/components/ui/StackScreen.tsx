@@ -2,19 +2,18 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { SPACING } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/useBottomInset';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { createStylesHook } from '@/hooks/useTheme';
+import { BarFontScaleLimit } from './BarFontScaleLimit';
 import { IconButton } from './IconButton';
 import { Screen } from './Screen';
 import { SplitRow } from './SplitRow';
 import { Text } from './Text';
-
-/** Above it, a long word of a full-size title no longer fits the line of a narrow screen. */
-const MAX_FULL_TITLE_FONT_SCALE = 1.5;
 
 interface StackScreenProps {
   title: string;
@@ -41,8 +40,8 @@ export function StackScreen({
   const styles = useStyles();
   const bottomInset = useBottomInset();
   const isNarrowScreen = useIsNarrowScreen();
-  const { fontScale } = useWindowDimensions();
-  const isTitleCompact = isNarrowScreen && (Boolean(trailing) || fontScale > MAX_FULL_TITLE_FONT_SCALE);
+  const isLargeText = useIsLargeText();
+  const isTitleCompact = isLargeText || (isNarrowScreen && Boolean(trailing));
   const [footerHeight, setFooterHeight] = useState(0);
   const footerLayout = footer ? { footerHeight, bottomPadding: SPACING.page } : {};
 
@@ -54,16 +53,23 @@ export function StackScreen({
           label={t(`common.${backVariant}`)}
           onPress={onBack}
         />
-        <SplitRow trailing={trailing}>
-          <Text variant="title" role="heading" numberOfLines={2} style={isTitleCompact && styles.narrowTitle}>
-            {title}
-          </Text>
-          {subtitle ? (
-            <Text variant="metadata" color="textMuted" numberOfLines={2}>
-              {subtitle}
+        <BarFontScaleLimit>
+          <SplitRow trailing={trailing}>
+            <Text
+              variant="title"
+              role="heading"
+              numberOfLines={2}
+              style={isTitleCompact && styles.narrowTitle}
+            >
+              {title}
             </Text>
-          ) : null}
-        </SplitRow>
+            {subtitle ? (
+              <Text variant="metadata" color="textMuted" numberOfLines={2}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </SplitRow>
+        </BarFontScaleLimit>
       </View>
       <View style={styles.body}>{children}</View>
       {footer ? (
@@ -73,7 +79,7 @@ export function StackScreen({
           onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           style={[styles.footer, { paddingBottom: bottomInset }]}
         >
-          {footer}
+          <BarFontScaleLimit>{footer}</BarFontScaleLimit>
         </KeyboardStickyView>
       ) : null}
     </Screen>

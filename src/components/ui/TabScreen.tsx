@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/theme';
 import { useTabBarClearance } from '@/hooks/useTabBarClearance';
+import { BarFontScaleLimit } from './BarFontScaleLimit';
 import { Screen } from './Screen';
 import { SplitRow } from './SplitRow';
 import { Text } from './Text';
@@ -19,16 +20,18 @@ export function TabScreen({ title, kicker, trailing, children }: TabScreenProps)
   return (
     <Screen bottomPadding={useTabBarClearance()}>
       <View style={styles.header}>
-        <SplitRow trailing={trailing}>
-          {kicker ? (
-            <Text variant="metadata" color="textMuted" numberOfLines={1}>
-              {kicker}
+        <BarFontScaleLimit>
+          <SplitRow trailing={trailing}>
+            {kicker ? (
+              <Text variant="metadata" color="textMuted">
+                {kicker}
+              </Text>
+            ) : null}
+            <Text variant="tabTitle" role="heading">
+              {title}
             </Text>
-          ) : null}
-          <Text variant="tabTitle" role="heading" numberOfLines={1} adjustsFontSizeToFit>
-            {title}
-          </Text>
-        </SplitRow>
+          </SplitRow>
+        </BarFontScaleLimit>
       </View>
       {children}
     </Screen>

@@ -2,7 +2,9 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { RADII, SIZES, SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { createStylesHook } from '@/hooks/useTheme';
+import { BarFontScaleLimit } from './BarFontScaleLimit';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { SplitRow } from './SplitRow';
@@ -16,20 +18,23 @@ export interface ToastCardProps {
 
 export function ToastCard({ message, icon, action }: ToastCardProps): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View role="status" style={styles.toast}>
-      {icon && <Icon icon={icon} color="onInverse" />}
-      <SplitRow
-        trailing={
-          action && (
-            <Button size="compact" label={action.label} onPress={action.onPress} style={styles.action} />
-          )
-        }
-      >
-        <Text variant="notice" color="onInverse">
-          {message}
-        </Text>
-      </SplitRow>
+      {icon && !isLargeText && <Icon icon={icon} color="onInverse" />}
+      <BarFontScaleLimit>
+        <SplitRow
+          trailing={
+            action && (
+              <Button size="compact" label={action.label} onPress={action.onPress} style={styles.action} />
+            )
+          }
+        >
+          <Text variant="notice" color="onInverse">
+            {message}
+          </Text>
+        </SplitRow>
+      </BarFontScaleLimit>
     </View>
   );
 }

@@ -14,9 +14,14 @@ export function showToast({ message, icon, action }: ToastCardProps): () => void
       action.onPress();
     },
   };
-  const toastId = toast.custom(<ToastCard message={message} icon={icon} action={dismissingAction} />, {
-    duration: action ? DURATION_WITH_ACTION_MS : DURATION_MS,
-  });
+  const toastId: string | number = toast.custom(
+    <ToastCard message={message} icon={icon} action={dismissingAction} />,
+    {
+      duration: action ? DURATION_WITH_ACTION_MS : DURATION_MS,
+      // On a small screen the toast covers content, and a swipe is hard in gloves.
+      onPress: () => toast.dismiss(toastId),
+    },
+  );
   AccessibilityInfo.announceForAccessibility(message);
   return () => void toast.dismiss(toastId);
 }

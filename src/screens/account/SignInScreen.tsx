@@ -38,7 +38,7 @@ export function SignInScreen({ expiredEmail }: { expiredEmail: string | undefine
           ]}
         >
           <Logo />
-          <Text variant="wordmark" role="heading" maxFontSizeMultiplier={1.5} style={styles.wordmark}>
+          <Text variant="wordmark" role="heading" style={styles.wordmark}>
             {t('account.appName')}
           </Text>
           {!expiredEmail && (
