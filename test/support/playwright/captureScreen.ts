@@ -2,6 +2,8 @@ import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import { ROOT_DIRECTORY } from '../../../dev/scripts/prerequisites';
+import { SIZES } from '../../../src/constants/theme';
+import { listClippedTexts, listSmallTouchTargets } from './layoutChecks';
 import { emulateFontScale, emulatePhone, LARGE_PHONE, SMALL_PHONE } from './phones';
 
 /** Longer than the app's transitions, which run in JavaScript where Playwright cannot finish them. */
@@ -20,9 +22,17 @@ async function writeScreenshot(page: Page, fileStem: string) {
   await page.screenshot({ path: path.join(ROOT_DIRECTORY, 'screenshots', `${fileStem}.png`) });
 }
 
+async function checkLayout(page: Page, fileStem: string) {
+  expect
+    .soft(await page.evaluate(listSmallTouchTargets, SIZES.touchTarget), `small touch targets in ${fileStem}`)
+    .toEqual([]);
+  expect.soft(await page.evaluate(listClippedTexts), `clipped text in ${fileStem}`).toEqual([]);
+}
+
 /**
  * Writes screenshots/<name>-<theme>-<width>.png for both themes and phones, and
- * screenshots/<name>-large-text-<width>.png with text at 200%. Checks accessibility.
+ * screenshots/<name>-large-text-<width>.png with text at 200%. Checks accessibility, touch targets
+ * and clipped text.
  */
 export async function captureScreen(page: Page, name: string) {
   // This order ends on the default phone and theme.
@@ -38,8 +48,10 @@ export async function captureScreen(page: Page, name: string) {
           .toEqual([]);
       }
     }
+    await checkLayout(page, `${name}-light-${width}`);
     await emulateFontScale(page, 2);
     await writeScreenshot(page, `${name}-large-text-${width}`);
+    await checkLayout(page, `${name}-large-text-${width}`);
     await emulateFontScale(page, 1);
   }
 }
