@@ -1,7 +1,6 @@
-import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { createNativeServices } from '@/createNativeServices';
-import { openExpoSqliteConnection } from '@/services/platform/openExpoSqliteConnection';
 import type { PlatformServices } from '@/services/platform/PlatformServices';
+import { openPreviewSqliteConnection } from './openPreviewSqliteConnection';
 import { API_URL_KEY, CAMERA_PERMISSION_KEY } from './previewControls';
 import { PreviewDatePicker } from './PreviewDatePicker';
 import { previewFileStorage } from './previewFileStorage';
@@ -16,9 +15,7 @@ export function createPreviewServices(defaultApiUrl: string): PlatformServices {
   const nativeServices = createNativeServices(localStorage.getItem(API_URL_KEY) ?? defaultApiUrl);
   return {
     ...nativeServices,
-    // The WebAssembly build limits a path to 64 characters.
-    openSqliteConnection: async (databaseName) =>
-      openExpoSqliteConnection(await digestStringAsync(CryptoDigestAlgorithm.SHA1, databaseName)),
+    openSqliteConnection: openPreviewSqliteConnection,
     secureStorage: {
       getItem: async (key) => localStorage.getItem(`secure/${key}`),
       setItem: async (key, value) => localStorage.setItem(`secure/${key}`, value),

@@ -7,3 +7,5 @@ export const CAMERA_PERMISSION_KEY = 'preview/cameraPermission';
 export const SCAN_EVENT = 'preview/scan';
 /** A `CustomEvent` on `window`. Its `detail` is the phone's text size as a factor: 2 is 200%. */
 export const FONT_SCALE_EVENT = 'preview/fontScale';
+/** The localStorage key of SQL that runs once, at the next launch. The benchmarks fill the queue with it. */
+export const STARTUP_SQL_KEY = 'preview/startup-sql';

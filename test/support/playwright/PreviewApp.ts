@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { API_URL_KEY, CAMERA_PERMISSION_KEY, SCAN_EVENT } from '../../../dev/fakes/previewControls';
-import { TEST_PASSWORD } from '../factories';
+import { TEST_PASSWORD, type Row } from '../factories';
 import { createFaultScope, type FaultScope } from '../testServer';
 import { emulatePhone, LARGE_PHONE } from './phones';
 
@@ -8,7 +8,7 @@ import { emulatePhone, LARGE_PHONE } from './phones';
 export class PreviewApp {
   readonly apiUrl: string;
   readonly setFault: FaultScope['setFault'];
-  private readonly previewUrl = process.env.TEST_PREVIEW_URL;
+  private readonly previewUrl = String(process.env.TEST_PREVIEW_URL);
 
   constructor(
     private readonly page: Page,
@@ -19,15 +19,18 @@ export class PreviewApp {
 
   async open() {
     await emulatePhone(this.page, LARGE_PHONE);
-    await this.page.addInitScript(([key, url]) => localStorage.setItem(key, url), [API_URL_KEY, this.apiUrl]);
+    await this.page.addInitScript(([key, url]) => localStorage.setItem(key, url), [
+      API_URL_KEY,
+      this.apiUrl,
+    ] as const);
     await this.page.goto(this.previewUrl);
   }
 
   /** Signs in through the form, opening the app first if necessary, and waits until the form is gone. */
-  async signIn(user, password = TEST_PASSWORD) {
+  async signIn(user: Row, password = TEST_PASSWORD) {
     if (this.page.url() === 'about:blank') await this.open();
     const emailInput = this.page.getByLabel('Work email');
-    await emailInput.fill(user.email);
+    await emailInput.fill(String(user.email));
     await this.page.getByLabel('Password', { exact: true }).fill(password);
     await this.page.getByRole('button', { name: 'Sign in', exact: true }).click();
     await expect(emailInput).toBeHidden();
@@ -54,17 +57,17 @@ export class PreviewApp {
 
   async scanBarcode(payload: string) {
     await this.page.getByTestId('viewfinder').waitFor();
-    await this.page.evaluate(
-      ([type, detail]) => window.dispatchEvent(new CustomEvent(type, { detail })),
-      [SCAN_EVENT, payload],
-    );
+    await this.page.evaluate(([type, detail]) => window.dispatchEvent(new CustomEvent(type, { detail })), [
+      SCAN_EVENT,
+      payload,
+    ] as const);
   }
 
   setCameraPermission(permission: 'granted' | 'denied') {
-    return this.page.evaluate(
-      ([key, value]) => localStorage.setItem(key, value),
-      [CAMERA_PERMISSION_KEY, permission],
-    );
+    return this.page.evaluate(([key, value]) => localStorage.setItem(key, value), [
+      CAMERA_PERMISSION_KEY,
+      permission,
+    ] as const);
   }
 
   pickDate(date: string) {
