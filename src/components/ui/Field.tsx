@@ -10,16 +10,25 @@ import { Text } from './Text';
 
 interface FieldProps extends Pick<ViewProps, 'style'> {
   label: string;
+  /** The control must then carry `label` as its `aria-label`. */
+  labelHidden?: boolean;
   required?: boolean;
   error?: string;
   children: ReactNode;
 }
 
 /** Puts a label above any control and its error below. */
-export function Field({ label, required, error, style, children }: FieldProps): ReactElement {
+export function Field({
+  label,
+  labelHidden = false,
+  required,
+  error,
+  style,
+  children,
+}: FieldProps): ReactElement {
   return (
     <View style={[styles.field, style]}>
-      <FieldLabel label={label} required={required} />
+      {!labelHidden && <FieldLabel label={label} required={required} />}
       {children}
       {error ? (
         <LiveRegion role="alert" announcement={joinDetails(label, error)} style={styles.error}>

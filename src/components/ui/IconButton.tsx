@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import type { ViewProps } from 'react-native';
+import { ActivityIndicator, type ViewProps } from 'react-native';
 import { RADII, SIZES, SPACING, type Colors } from '@/constants/theme';
-import { createStylesHook } from '@/hooks/useTheme';
+import { createStylesHook, useTheme } from '@/hooks/useTheme';
 import { Icon } from './Icon';
 import { PressableSurface } from './PressableSurface';
 
@@ -21,6 +21,8 @@ interface IconButtonProps extends Pick<ViewProps, 'style' | 'testID'> {
   onPress: () => void;
   /** `surface` is for headers, `onAccent` for hero cards, `plain` for rows and fields. */
   variant?: keyof typeof ICON_COLORS;
+  /** Shows a spinner instead of the icon and ignores presses. */
+  loading?: boolean;
   disabled?: boolean;
 }
 
@@ -29,21 +31,25 @@ export function IconButton({
   label,
   onPress,
   variant = 'surface',
+  loading = false,
   disabled,
   style,
   testID,
 }: IconButtonProps): ReactElement {
   const styles = useStyles();
+  const { colors } = useTheme();
+  const color = ICON_COLORS[variant];
   return (
     <PressableSurface
       aria-label={label}
       testID={testID}
-      disabled={disabled}
+      aria-busy={loading}
+      disabled={disabled || loading}
       dimmed={disabled}
       onPress={() => onPress()}
       style={[styles.button, styles[variant], style]}
     >
-      <Icon icon={icon} color={ICON_COLORS[variant]} />
+      {loading ? <ActivityIndicator aria-hidden color={colors[color]} /> : <Icon icon={icon} color={color} />}
     </PressableSurface>
   );
 }

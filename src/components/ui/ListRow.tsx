@@ -17,6 +17,8 @@ interface ListRowProps extends Pick<ViewProps, 'aria-label' | 'style' | 'testID'
   subtitle?: ReactNode;
   /** Must not be a control when the row has `onPress`. */
   trailing?: ReactNode;
+  /** The width, at 100% text, below which `trailing` moves under the title. */
+  minContentWidth?: number;
   chevron?: boolean;
   onPress?: () => void;
   disabled?: boolean;
@@ -28,6 +30,7 @@ export function ListRow({
   titleVariant = 'rowTitle',
   subtitle,
   trailing,
+  minContentWidth,
   chevron = false,
   onPress,
   disabled,
@@ -38,7 +41,7 @@ export function ListRow({
   const content = (
     <>
       {!isLargeText && leading}
-      <SplitRow trailing={trailing}>
+      <SplitRow trailing={trailing} minContentWidth={minContentWidth}>
         <View style={styles.text}>
           {typeof title === 'string' ? <Text variant={titleVariant}>{title}</Text> : title}
           {typeof subtitle === 'string' ? (

@@ -3,19 +3,25 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '@/constants/theme';
 import { MaxFontScaleContext } from './BarFontScaleLimit';
 
-const MIN_CONTENT_WIDTH = 112;
+const DEFAULT_MIN_CONTENT_WIDTH = 112;
 
 interface SplitRowProps {
   children: ReactNode;
   trailing?: ReactNode;
+  /** The width that `children` need at 100% text. */
+  minContentWidth?: number;
 }
 
 /** Fills the rest of a row. `trailing` moves below the text when a narrow screen or large text leaves no room. */
-export function SplitRow({ children, trailing }: SplitRowProps): ReactElement {
+export function SplitRow({
+  children,
+  trailing,
+  minContentWidth = DEFAULT_MIN_CONTENT_WIDTH,
+}: SplitRowProps): ReactElement {
   const fontScale = Math.min(useWindowDimensions().fontScale, use(MaxFontScaleContext));
   return (
     <View style={styles.row}>
-      <View style={[styles.content, { flexBasis: MIN_CONTENT_WIDTH * fontScale }]}>{children}</View>
+      <View style={[styles.content, { flexBasis: minContentWidth * fontScale }]}>{children}</View>
       {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
     </View>
   );

@@ -4,6 +4,8 @@ import { InputBox, type InputBoxProps } from './InputBox';
 
 interface TextFieldProps extends InputBoxProps {
   label: string;
+  /** Leaves the label to screen readers. */
+  labelHidden?: boolean;
   required?: boolean;
   /** Shown below the input. `invalid` gives the error border with no message. */
   error?: string;
@@ -11,6 +13,7 @@ interface TextFieldProps extends InputBoxProps {
 
 export function TextField({
   label,
+  labelHidden,
   required,
   error,
   invalid,
@@ -18,7 +21,7 @@ export function TextField({
   ...props
 }: TextFieldProps): ReactElement {
   return (
-    <Field label={label} required={required} error={error} style={style}>
+    <Field label={label} labelHidden={labelHidden} required={required} error={error} style={style}>
       <InputBox aria-label={label} {...props} invalid={invalid || Boolean(error)} />
     </Field>
   );
