@@ -23,7 +23,14 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APPLICATION_ID },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    infoPlist: {
+      // The share sheet's Save Video needs it, and no plugin sets it.
+      NSPhotoLibraryAddUsageDescription:
+        'Demarc saves a copy of a video to your photo library when you ask it to.',
+    },
+  },
   android: {
     package: APPLICATION_ID,
     // A restored backup would copy subscriber data and replay another phone's offline queue.
@@ -55,10 +62,12 @@ const config: ExpoConfig = {
         photosPermission: 'Demarc attaches the photos and videos you choose to tasks and tickets.',
       },
     ],
+    // Its backup rules also keep the app's files out of Android's device transfer, which ignores `allowBackup`.
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-sqlite',
     'expo-font',
     '@react-native-community/datetimepicker',
+    './plugins/withBackupExclusion.ts',
     ...(IS_DEVELOPMENT_BUILD ? [] : ['./plugins/withTransportSecurity.ts']),
   ],
 };

@@ -90,9 +90,24 @@ describe('a production prebuild', () => {
     expect(manifest).toContain('android:allowBackup="false"');
   });
 
-  it.each(['Camera', 'Microphone', 'PhotoLibrary'])('has its own %s permission text', (permission) => {
-    expect(infoPlist).toContain(`<key>NS${permission}UsageDescription</key><string>Demarc `);
+  it("applies expo-secure-store's rules to Android's device transfer", () => {
+    expect(manifest).toContain('android:dataExtractionRules="@xml/secure_store_data_extraction_rules"');
   });
+
+  it('excludes the iOS document directory from backups before React Native starts', async () => {
+    const appDelegate = await readFile(path.join(projectDirectory, 'ios/Demarc/AppDelegate.swift'), 'utf8');
+
+    expect(appDelegate).toMatch(
+      /didFinishLaunchingWithOptions.*isExcludedFromBackup = true.*startReactNative/s,
+    );
+  });
+
+  it.each(['Camera', 'Microphone', 'PhotoLibrary', 'PhotoLibraryAdd'])(
+    'has its own %s permission text',
+    (permission) => {
+      expect(infoPlist).toContain(`<key>NS${permission}UsageDescription</key><string>Demarc `);
+    },
+  );
 });
 
 it('fails an export that has no pins', async () => {
