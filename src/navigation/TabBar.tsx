@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useId, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View, type ViewProps } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { RADII, SIZES, SPACING } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/useBottomInset';
@@ -9,6 +9,9 @@ import { TabBarItem } from './TabBarItem';
 
 /** With few tabs the bar stays a compact pill instead of stretching across the screen. */
 const MAX_TAB_WIDTH = 112;
+/** iOS has no trait for the `tab` and `tablist` roles; VoiceOver recognises tabs by a `tabbar` parent. */
+const BAR_ROLE_PROPS: ViewProps =
+  Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
 
 export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
@@ -34,7 +37,7 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
           <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
         </Svg>
       </View>
-      <View role="tablist" style={[styles.bar, { maxWidth: state.routes.length * MAX_TAB_WIDTH }]}>
+      <View {...BAR_ROLE_PROPS} style={[styles.bar, { maxWidth: state.routes.length * MAX_TAB_WIDTH }]}>
         {state.routes.map((route, index) => (
           <TabBarItem
             key={route.key}

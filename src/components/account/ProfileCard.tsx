@@ -1,25 +1,22 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
-import { Pill } from '@/components/ui/Pill';
 import { SplitRow } from '@/components/ui/SplitRow';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { User } from '@/types/api';
+import { RolePill } from './RolePill';
 
 export function ProfileCard({ user }: { user: User }): ReactElement {
-  const { t } = useTranslation();
-  const rolePill = (
-    <Pill label={t(`account.role.${user.role}`)} tone={user.role === 'admin' ? 'info' : 'neutral'} />
-  );
+  const isLargeText = useIsLargeText();
   return (
     <Card style={styles.card}>
-      <Avatar name={user.name} size="large" />
+      {!isLargeText && <Avatar name={user.name} size="large" />}
       <View style={styles.details}>
         <View style={styles.nameRow}>
-          <SplitRow trailing={rolePill}>
+          <SplitRow trailing={<RolePill role={user.role} />}>
             <Text variant="rowTitle">{user.name}</Text>
           </SplitRow>
         </View>

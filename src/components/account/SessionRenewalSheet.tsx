@@ -14,10 +14,13 @@ import { SignInFailureBanner } from './SignInFailureBanner';
 export function SessionRenewalSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const { email } = useProfile().user;
-  const { control, failure, isSubmitting, isSigningOn, submit, signOn } = useSignInForm(email, () => {
-    onClose();
-    showToast({ icon: ShieldCheck, message: t('account.renewal.done') });
-  });
+  const { control, failure, isSubmitting, isSigningOn, submitPassword, startSignOn } = useSignInForm(
+    email,
+    () => {
+      onClose();
+      showToast({ icon: ShieldCheck, message: t('account.renewal.done') });
+    },
+  );
 
   return (
     <Sheet
@@ -27,15 +30,15 @@ export function SessionRenewalSheet({ onClose }: { onClose: () => void }): React
       message={t('account.renewal.message', { email })}
       footer={
         <>
-          <Button label={t('account.renewal.submit')} loading={isSubmitting} onPress={submit} />
-          <SignOnButton loading={isSigningOn} onPress={signOn} />
+          <Button label={t('account.renewal.submit')} loading={isSubmitting} onPress={submitPassword} />
+          <SignOnButton loading={isSigningOn} onPress={startSignOn} />
         </>
       }
     >
       <PasswordField
         control={control}
         invalid={failure?.reason === 'invalid_credentials'}
-        onSubmit={submit}
+        onSubmit={submitPassword}
       />
       {failure && <SignInFailureBanner failure={failure} />}
     </Sheet>

@@ -11,7 +11,7 @@ export function SignInFailureBanner({ failure }: { failure: SignInFailure }): Re
   const { t } = useTranslation();
   switch (failure.reason) {
     case 'offline':
-      return <Banner tone="warning" icon={CloudOff} message={t('account.signIn.offline')} />;
+      return <Banner alert tone="warning" icon={CloudOff} message={t('account.signIn.offline')} />;
     case 'rate_limited':
       return (
         <Banner
@@ -24,7 +24,7 @@ export function SignInFailureBanner({ failure }: { failure: SignInFailure }): Re
       return <Banner tone="danger" icon={CircleAlert} message={t('account.signIn.invalidCredentials')} />;
     case 'sign_on':
       return failure.refusal === 'cancelled' ? (
-        <Banner tone="info" icon={Info} message={t('sso.failure.cancelled')} />
+        <Banner alert tone="info" icon={Info} message={t('sso.failure.cancelled')} />
       ) : (
         <Banner tone="danger" icon={CircleAlert} message={t(`sso.failure.${failure.refusal}`)} />
       );

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { RolePill } from '@/components/account/RolePill';
 import { Avatar } from '@/components/ui/Avatar';
 import { CardSegment } from '@/components/ui/CardSegment';
 import { ListRow } from '@/components/ui/ListRow';
@@ -25,7 +26,7 @@ export function TenantUserRow({ user, tenantGroupCount, isFirst, isLast }: Tenan
         subtitle={isInAllGroups ? t('tenant.users.allGroups') : groupNames}
         trailing={
           user.isActive ? (
-            <Pill label={t(`account.role.${user.role}`)} tone={user.role === 'admin' ? 'info' : 'neutral'} />
+            <RolePill role={user.role} />
           ) : (
             <Pill label={t('tenant.users.inactive')} tone="warning" />
           )

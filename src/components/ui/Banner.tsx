@@ -17,13 +17,24 @@ interface BannerProps extends Pick<ViewProps, 'testID'> {
   message: string;
   /** Turns the banner into a card, with the message below the title. */
   title?: string;
+  /** Has a screen reader speak the banner when it appears. Defaults to true for the `danger` tone. */
+  alert?: boolean;
   /** Makes the whole banner a button. Do not combine it with controls in `children`. */
   onPress?: () => void;
   /** Actions, shown below the message. */
   children?: ReactNode;
 }
 
-export function Banner({ tone, icon, message, title, onPress, children, testID }: BannerProps): ReactElement {
+export function Banner({
+  tone,
+  icon,
+  message,
+  title,
+  alert = tone === 'danger',
+  onPress,
+  children,
+  testID,
+}: BannerProps): ReactElement {
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
   const { foreground, background } = TONE_COLORS[tone];
@@ -49,12 +60,11 @@ export function Banner({ tone, icon, message, title, onPress, children, testID }
       </PressableSurface>
     );
   }
-  const isAlert = tone === 'danger';
   return (
     <LiveRegion
       testID={testID}
-      role={isAlert ? 'alert' : undefined}
-      announcement={isAlert ? joinDetails(title, message) : undefined}
+      role={alert ? 'alert' : undefined}
+      announcement={alert ? joinDetails(title, message) : undefined}
       style={style}
     >
       {content}

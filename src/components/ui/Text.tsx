@@ -1,5 +1,13 @@
 import { use, type ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  PixelRatio,
+  Platform,
+  StyleSheet,
+  type TextProps as NativeTextProps,
+  type StyleProp,
+  type TextStyle,
+} from 'react-native';
 import { MAX_FONT_SCALE, MAX_TITLE_FONT_SCALES, TYPOGRAPHY, type Colors } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { MaxFontScaleContext } from './BarFontScaleLimit';
@@ -7,6 +15,18 @@ import { MaxFontScaleContext } from './BarFontScaleLimit';
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof TYPOGRAPHY;
   color?: keyof Colors;
+}
+
+function limitFontScale(style: StyleProp<TextStyle>, maxFontScale: number): NativeTextProps {
+  if (Platform.OS !== 'android' || PixelRatio.getFontScale() <= maxFontScale) {
+    return { style, maxFontSizeMultiplier: maxFontScale };
+  }
+  // Android applies `maxFontSizeMultiplier` to the font size but not to the line height.
+  const { fontSize = 0, lineHeight = 0 } = StyleSheet.flatten(style);
+  return {
+    style: [style, { fontSize: fontSize * maxFontScale, lineHeight: lineHeight * maxFontScale }],
+    allowFontScaling: false,
+  };
 }
 
 export function Text({
@@ -17,13 +37,10 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const { colors } = useTheme();
-  const maxFontScale = maxFontSizeMultiplier ?? MAX_TITLE_FONT_SCALES[variant] ?? MAX_FONT_SCALE;
-  const maxContainerFontScale = use(MaxFontScaleContext);
-  return (
-    <NativeText
-      {...props}
-      maxFontSizeMultiplier={Math.min(maxFontScale, maxContainerFontScale)}
-      style={[TYPOGRAPHY[variant], { color: colors[color] }, style]}
-    />
+  const maxFontScale = Math.min(
+    maxFontSizeMultiplier ?? MAX_TITLE_FONT_SCALES[variant] ?? MAX_FONT_SCALE,
+    use(MaxFontScaleContext),
   );
+  const textStyle = [TYPOGRAPHY[variant], { color: colors[color] }, style];
+  return <NativeText {...props} {...limitFontScale(textStyle, maxFontScale)} />;
 }

@@ -24,9 +24,9 @@ interface SignInForm extends Pick<UseFormReturn<SignInValues>, 'control' | 'setF
   failure: SignInFailure | undefined;
   isSubmitting: boolean;
   isSigningOn: boolean;
-  submit(): void;
+  submitPassword(): void;
   /** Starts the company's single sign-on, which needs only the email. */
-  signOn(): void;
+  startSignOn(): void;
 }
 
 function classifyError(error: unknown): SignInFailure {
@@ -100,10 +100,10 @@ export function useSignInForm(initialEmail = '', onSignedIn?: () => void): SignI
     isSubmitting,
     isSigningOn,
     failure: attemptFailure ?? (hasNoNetwork ? { reason: 'offline' } : undefined),
-    submit() {
+    submitPassword() {
       if (!isBusy) void handleSubmit(signIn)();
     },
-    signOn() {
+    startSignOn() {
       if (!isBusy) void signOn();
     },
   };

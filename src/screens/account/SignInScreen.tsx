@@ -24,7 +24,7 @@ const MIN_TALL_HEIGHT = 700;
 export function SignInScreen({ expiredEmail }: { expiredEmail: string | undefined }): ReactElement {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
-  const { control, failure, isSubmitting, isSigningOn, setFocus, submit, signOn } =
+  const { control, failure, isSubmitting, isSigningOn, setFocus, submitPassword, startSignOn } =
     useSignInForm(expiredEmail);
   useHideSplashScreen();
 
@@ -59,11 +59,11 @@ export function SignInScreen({ expiredEmail }: { expiredEmail: string | undefine
         <PasswordField
           control={control}
           invalid={failure?.reason === 'invalid_credentials'}
-          onSubmit={submit}
+          onSubmit={submitPassword}
         />
         {failure && <SignInFailureBanner failure={failure} />}
-        <Button label={t('account.signIn.submit')} loading={isSubmitting} onPress={submit} />
-        <SignOnButton loading={isSigningOn} onPress={signOn} />
+        <Button label={t('account.signIn.submit')} loading={isSubmitting} onPress={submitPassword} />
+        <SignOnButton loading={isSigningOn} onPress={startSignOn} />
       </ScreenScrollView>
     </Screen>
   );

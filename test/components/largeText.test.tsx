@@ -1,0 +1,68 @@
+import { render, screen } from '@testing-library/react-native';
+import { Dimensions, Platform, StyleSheet } from 'react-native';
+import { BarFontScaleLimit } from '@/components/ui/BarFontScaleLimit';
+import { ListRow } from '@/components/ui/ListRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { TYPOGRAPHY } from '@/constants/theme';
+import '@/locales/i18n';
+
+const FONT_SCALE = 2;
+
+beforeEach(() => {
+  const dimensions = { width: 320, height: 568, scale: 2, fontScale: FONT_SCALE };
+  Dimensions.set({ window: dimensions, screen: dimensions });
+});
+
+/** Computes the size that the native side draws. Android does not limit the scale of the line height. */
+function getDrawnSize(text) {
+  const { style, allowFontScaling = true, maxFontSizeMultiplier } = screen.getByText(text).props;
+  const { fontSize, lineHeight } = StyleSheet.flatten(style);
+  if (!allowFontScaling) return { fontSize, lineHeight };
+  const fontScale = Math.min(FONT_SCALE, maxFontSizeMultiplier);
+  const lineScale = Platform.OS === 'android' ? FONT_SCALE : fontScale;
+  return { fontSize: fontSize * fontScale, lineHeight: lineHeight * lineScale };
+}
+
+function scaleVariant(variant, scale) {
+  const { fontSize, lineHeight } = TYPOGRAPHY[variant];
+  return { fontSize: fontSize * scale, lineHeight: lineHeight * scale };
+}
+
+it('scales body text to 200%', () => {
+  render(<Text>Drop cut</Text>);
+
+  expect(getDrawnSize('Drop cut')).toEqual(scaleVariant('body', 2));
+});
+
+it('limits the font size and the line height of a title to 150%', () => {
+  render(<Text variant="title">Replacement</Text>);
+
+  expect(getDrawnSize('Replacement')).toEqual(scaleVariant('title', 1.5));
+});
+
+it('limits the text of a bar to 125% on a small phone', () => {
+  render(
+    <BarFontScaleLimit>
+      <Text>Complete</Text>
+    </BarFontScaleLimit>,
+  );
+
+  expect(getDrawnSize('Complete')).toEqual(scaleVariant('body', 1.25));
+});
+
+it('does not limit the content of a sheet that a bar renders', () => {
+  render(
+    <BarFontScaleLimit>
+      <Sheet visible title="Send?" message="To Dana Okafor" onClose={jest.fn()} />
+    </BarFontScaleLimit>,
+  );
+
+  expect(getDrawnSize('To Dana Okafor')).toEqual(scaleVariant('body', 2));
+});
+
+it("gives the width of a row's decoration to its title", () => {
+  render(<ListRow leading={<Text>DO</Text>} title="Dana Okafor" />);
+
+  expect(screen.queryByText('DO')).toBeNull();
+});
