@@ -1,13 +1,14 @@
 import { createNativeServices } from '@/createNativeServices';
 import type { PlatformServices } from '@/services/platform/PlatformServices';
 import { openPreviewSqliteConnection } from './openPreviewSqliteConnection';
-import { API_URL_KEY, CAMERA_PERMISSION_KEY } from './previewControls';
+import { API_URL_KEY } from './previewControls';
 import { PreviewDatePicker } from './PreviewDatePicker';
 import { previewFileStorage } from './previewFileStorage';
 import { previewMediaPicker } from './previewMediaPicker';
 import { previewSignOnBrowser } from './previewSignOnBrowser';
 import { previewSmsComposer } from './previewSmsComposer';
 import { PreviewViewfinder } from './PreviewViewfinder';
+import { requestPreviewCameraPermission } from './requestPreviewCameraPermission';
 import { withPreviewMessages } from './withPreviewMessages';
 
 /** Replaces the services that a browser lacks. SQLite is the real one. */
@@ -22,7 +23,7 @@ export function createPreviewServices(defaultApiUrl: string): PlatformServices {
       removeItem: async (key) => localStorage.removeItem(`secure/${key}`),
     },
     barcodeScanner: {
-      requestPermission: async () => localStorage.getItem(CAMERA_PERMISSION_KEY) !== 'denied',
+      requestPermission: requestPreviewCameraPermission,
       Viewfinder: PreviewViewfinder,
     },
     smsComposer: previewSmsComposer,

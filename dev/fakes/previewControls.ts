@@ -1,6 +1,6 @@
 /** localStorage keys that a developer or a test sets to control the browser preview. */
 export const API_URL_KEY = 'preview/apiUrl';
-/** With the value "denied", the app is refused the camera. */
+/** With the value "denied", the app is refused the camera. With "failed", the request rejects. */
 export const CAMERA_PERMISSION_KEY = 'preview/cameraPermission';
 
 /** A `CustomEvent` on `window`. The open viewfinder reports its `detail` as a barcode payload. */

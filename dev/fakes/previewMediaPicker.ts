@@ -1,5 +1,5 @@
 import type { MediaPicker, MediaSource, PickedFile } from '@/services/platform/MediaPicker';
-import { CAMERA_PERMISSION_KEY } from './previewControls';
+import { requestPreviewCameraPermission } from './requestPreviewCameraPermission';
 
 /** The browser's file chooser stands in for the camera and for both pickers. */
 const INPUT_OPTIONS: Record<MediaSource, Pick<HTMLInputElement, 'accept' | 'multiple'>> = {
@@ -32,7 +32,7 @@ async function describeBlob(blob: Blob, fileName: string): Promise<PickedFile> {
 }
 
 export const previewMediaPicker: MediaPicker = {
-  requestCameraPermission: async () => localStorage.getItem(CAMERA_PERMISSION_KEY) !== 'denied',
+  requestCameraPermission: requestPreviewCameraPermission,
   pickFiles: async (source) =>
     Promise.all((await chooseFiles(source)).map((file) => describeBlob(file, file.name))),
   recoverFiles: async () => [],

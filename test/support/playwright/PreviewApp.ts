@@ -63,7 +63,7 @@ export class PreviewApp {
     ] as const);
   }
 
-  setCameraPermission(permission: 'granted' | 'denied') {
+  setCameraPermission(permission: 'granted' | 'denied' | 'failed') {
     return this.page.evaluate(([key, value]) => localStorage.setItem(key, value), [
       CAMERA_PERMISSION_KEY,
       permission,

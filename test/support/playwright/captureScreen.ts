@@ -22,6 +22,16 @@ async function writeScreenshot(page: Page, fileStem: string) {
   await page.screenshot({ path: path.join(ROOT_DIRECTORY, 'screenshots', `${fileStem}.png`) });
 }
 
+async function checkAccessibility(page: Page, fileStem: string) {
+  let violations = await listSeriousViolations(page);
+  if (violations.length > 0) {
+    // A toast that fades out during the scan has a low contrast for that moment.
+    await page.waitForTimeout(TRANSITION_WAIT_MS);
+    violations = await listSeriousViolations(page);
+  }
+  expect.soft(violations, `accessibility of ${fileStem}`).toEqual([]);
+}
+
 async function checkLayout(page: Page, fileStem: string) {
   expect
     .soft(await page.evaluate(listSmallTouchTargets, SIZES.touchTarget), `small touch targets in ${fileStem}`)
@@ -42,11 +52,7 @@ export async function captureScreen(page: Page, name: string) {
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });
       await writeScreenshot(page, `${name}-${colorScheme}-${width}`);
-      if (phone === LARGE_PHONE) {
-        expect
-          .soft(await listSeriousViolations(page), `accessibility of ${name}, ${colorScheme}`)
-          .toEqual([]);
-      }
+      if (phone === LARGE_PHONE) await checkAccessibility(page, `${name}-${colorScheme}-${width}`);
     }
     await checkLayout(page, `${name}-light-${width}`);
     await emulateFontScale(page, 2);
