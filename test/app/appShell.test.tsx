@@ -3,8 +3,9 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { THEMES } from '@/constants/theme';
 import { createMemorySecureStorage } from '../fakes/createMemorySecureStorage';
-import { createTenantWithTechnician, createUser } from '../support/factories';
-import { openTab, pressButton, signOut } from '../support/homeSteps';
+import { createTenantWithTechnician, createUser, getRow } from '../support/factories';
+import { createNamedTask } from '../support/factories/taskDay';
+import { findTaskRow, openTab, pressButton, signOut, startTask } from '../support/homeSteps';
 import { renderApp, signIn } from '../support/renderApp';
 
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
@@ -34,20 +35,49 @@ describe('launch', () => {
   });
 });
 
-it('says that unsent work is kept and offers to reload after a rendering error', async () => {
-  const { technician } = await createTenantWithTechnician();
-  const errorLog = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+describe('a rendering error', () => {
+  let errorLog;
+  beforeEach(() => {
+    errorLog = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  });
+  afterEach(() => errorLog.mockRestore());
+
   function DatePicker() {
     throw new Error('DatePicker failed to render.');
   }
-  await renderApp({ user: technician, services: { DatePicker } });
 
-  await pressButton('Day: Today');
-  await pressButton('Pick a date');
+  async function openFailingDatePicker() {
+    await pressButton('Day: Today');
+    await pressButton('Pick a date');
+  }
 
-  expect(await screen.findByText(/Your unsent work is kept/)).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Reload' })).toBeOnTheScreen();
-  errorLog.mockRestore();
+  it('says that unsent work is kept and offers to reload', async () => {
+    const { technician } = await createTenantWithTechnician();
+    await renderApp({ user: technician, services: { DatePicker } });
+
+    await openFailingDatePicker();
+
+    expect(await screen.findByText(/Your unsent work is kept/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Reload' })).toBeOnTheScreen();
+  });
+
+  it('keeps a queued change, which is sent after the reload', async () => {
+    const { technician } = await createTenantWithTechnician();
+    const task = await createNamedTask(technician, 'Dana Okafor');
+    const app = await renderApp({ user: technician, services: { DatePicker } });
+    await findTaskRow('Dana Okafor');
+    app.goOffline();
+    await startTask('Dana Okafor');
+    await openFailingDatePicker();
+    await screen.findByText('Something went wrong');
+
+    app.restart();
+    app.goOnline();
+
+    await waitFor(async () =>
+      expect(await getRow('tasks', { id: task.id })).toMatchObject({ status: 'in_progress' }),
+    );
+  });
 });
 
 describe('appearance', () => {

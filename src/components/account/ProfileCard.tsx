@@ -9,6 +9,8 @@ import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { User } from '@/types/api';
 import { RolePill } from './RolePill';
 
+const MIN_NAME_WIDTH = 140;
+
 export function ProfileCard({ user }: { user: User }): ReactElement {
   const isLargeText = useIsLargeText();
   return (
@@ -16,7 +18,7 @@ export function ProfileCard({ user }: { user: User }): ReactElement {
       {!isLargeText && <Avatar name={user.name} size="large" />}
       <View style={styles.details}>
         <View style={styles.nameRow}>
-          <SplitRow trailing={<RolePill role={user.role} />}>
+          <SplitRow trailing={<RolePill role={user.role} />} minContentWidth={MIN_NAME_WIDTH}>
             <Text variant="rowTitle">{user.name}</Text>
           </SplitRow>
         </View>

@@ -28,12 +28,7 @@ export function SessionRenewalSheet({ onClose }: { onClose: () => void }): React
       onClose={onClose}
       title={t('account.renewal.title')}
       message={t('account.renewal.message', { email })}
-      footer={
-        <>
-          <Button label={t('account.renewal.submit')} loading={isSubmitting} onPress={submitPassword} />
-          <SignOnButton loading={isSigningOn} onPress={startSignOn} />
-        </>
-      }
+      footer={<Button label={t('account.renewal.submit')} loading={isSubmitting} onPress={submitPassword} />}
     >
       <PasswordField
         control={control}
@@ -41,6 +36,8 @@ export function SessionRenewalSheet({ onClose }: { onClose: () => void }): React
         onSubmit={submitPassword}
       />
       {failure && <SignInFailureBanner failure={failure} />}
+      {/* In the footer it would leave a small phone no room for the field above the keyboard. */}
+      <SignOnButton loading={isSigningOn} onPress={startSignOn} />
     </Sheet>
   );
 }

@@ -3,13 +3,12 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { RADII, SPACING, type Tone } from '@/constants/theme';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { createStylesHook } from '@/hooks/useTheme';
 import { Button } from './Button';
 import { IconBadge } from './IconBadge';
 import { Text } from './Text';
 
-/** On a shorter screen, space above would push the action behind the tab bar. */
-const MIN_TALL_HEIGHT = 700;
 const MAX_TEXT_WIDTH = 280;
 
 interface EmptyStateProps {
@@ -22,12 +21,13 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, tone, action }: EmptyStateProps): ReactElement {
   const styles = useStyles();
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
   const isLargeText = useIsLargeText();
-  const isTallScreen = height / fontScale >= MIN_TALL_HEIGHT;
+  // On a short screen, space above would push the action behind the tab bar.
+  const isShortScreen = useIsShortScreen();
   const textStyle = [styles.text, !isLargeText && { maxWidth: MAX_TEXT_WIDTH }];
   return (
-    <View style={[styles.container, isTallScreen && { paddingTop: height * 0.1 }]}>
+    <View style={[styles.container, !isShortScreen && { paddingTop: height * 0.1 }]}>
       {!isLargeText && (
         <View style={styles.ring}>
           <IconBadge icon={icon} tone={tone} size={76} />

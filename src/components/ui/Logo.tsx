@@ -4,10 +4,10 @@ import Svg, { Circle, Path, Rect } from 'react-native-svg';
 import { useTheme } from '@/hooks/useTheme';
 
 interface LogoProps {
-  size?: number;
+  size: number;
 }
 
-export function Logo({ size = 64 }: LogoProps): ReactElement {
+export function Logo({ size }: LogoProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View aria-hidden>

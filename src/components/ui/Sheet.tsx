@@ -69,6 +69,7 @@ export function Sheet({
               <ScrollView
                 keyboardShouldPersistTaps="handled"
                 alwaysBounceVertical={false}
+                persistentScrollbar
                 contentContainerStyle={styles.content}
               >
                 {!isLargeText && badge}

@@ -23,7 +23,7 @@ export function TabScreen({ title, kicker, trailing, children }: TabScreenProps)
         <BarFontScaleLimit>
           <SplitRow trailing={trailing}>
             {kicker ? (
-              <Text variant="metadata" color="textMuted">
+              <Text variant="metadata" color="textMuted" numberOfLines={2}>
                 {kicker}
               </Text>
             ) : null}
