@@ -6,15 +6,15 @@ export const PROVIDER_PASSWORD = 'identity provider password';
  */
 export async function submitProviderLogin(authorizationUrl: string, formValues = {}): Promise<URL> {
   const cookies = new Map();
-  async function fetchRedirect(url, options = {}) {
+  async function fetchRedirect(url: string | URL, options: RequestInit = {}): Promise<URL> {
     const headers = { Cookie: [...cookies.values()].join('; ') };
     const response = await fetch(url, { ...options, headers, redirect: 'manual' });
     for (const header of response.headers.getSetCookie())
       cookies.set(header.split('=')[0], header.split(';')[0]);
-    return new URL(response.headers.get('Location'), url);
+    return new URL(response.headers.get('Location') ?? '', url);
   }
 
-  const email = new URL(authorizationUrl).searchParams.get('login_hint');
+  const email = new URL(authorizationUrl).searchParams.get('login_hint') ?? '';
   const loginUrl = await fetchRedirect(authorizationUrl);
   const body = new URLSearchParams({ email, password: PROVIDER_PASSWORD, ...formValues });
   return fetchRedirect(await fetchRedirect(loginUrl, { method: 'POST', body }));
@@ -23,5 +23,5 @@ export async function submitProviderLogin(authorizationUrl: string, formValues =
 /** Requests the server's callback, and returns the URL that reopens the app. */
 export async function fetchReturnUrl(callbackUrl: URL): Promise<URL> {
   const response = await fetch(callbackUrl, { redirect: 'manual' });
-  return new URL(response.headers.get('Location'));
+  return new URL(response.headers.get('Location') ?? '');
 }
