@@ -1,15 +1,14 @@
 import { sql } from 'drizzle-orm';
 import { expect, it } from 'vitest';
 import { generateDataset } from '../benchmark/support/dataset.js';
-import { explainStatement } from '../benchmark/support/query-plan.js';
-import { buildDeviceSearchStatement } from '../src/modules/devices/device-search.repository.js';
+import { explainDeviceSearch } from '../benchmark/support/query-plan.js';
 import { createTenant } from './support/factories.js';
 import { database } from './support/test-server.js';
 
 const { tenantId } = await generateDataset(database, 0.1);
 
 function explainSearch(query) {
-  return explainStatement(database, buildDeviceSearchStatement(tenantId, { limit: 20, ...query }));
+  return explainDeviceSearch(database, tenantId, { limit: 20, ...query });
 }
 
 it.each([
@@ -46,10 +45,7 @@ it('reads a bounded number of pages for a tenant that the statistics do not cove
     insert into devices (tenant_id, serial, model, kind)
     select ${newTenant.id}, 'HWTC' || number, 'HG8245H', 'ONT' from generate_series(1, 4000) as number`);
 
-  const plan = await explainStatement(
-    database,
-    buildDeviceSearchStatement(newTenant.id, { q: 'H', limit: 20 }),
-  );
+  const plan = await explainDeviceSearch(database, newTenant.id, { q: 'H', limit: 20 });
 
   expect(plan.pageAccessCount).toBeLessThan(1_500);
 });

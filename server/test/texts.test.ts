@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 import { expect, it } from 'vitest';
-import { listRecentTexts } from '../src/modules/texts/texts.repository.js';
+import { listAccounts } from '../src/modules/subscribers/subscribers.repository.js';
 import { createSubscriber, createTenant, createUser } from './support/factories.js';
 import { createClient, database } from './support/test-server.js';
 import { buildText, insertText } from './support/texts.js';
@@ -126,8 +126,11 @@ it('lists the latest 20 texts of each subscriber as recent', async () => {
   const texts = [];
   for (let index = 0; index < 21; index++) texts.unshift(await insertText(technician, { subscriberId }));
 
-  const recentTexts = await listRecentTexts(database, tenant.id, [firstText.subscriberId, subscriberId]);
+  const accounts = await listAccounts(database, tenant.id, [firstText.subscriberId, subscriberId]);
 
+  const recentTexts = [subscriberId, firstText.subscriberId].flatMap(
+    (id) => accounts.find((account) => account.id === id).texts,
+  );
   expect(recentTexts.map(({ id }) => id)).toEqual([...texts.slice(0, 20), firstText].map(({ id }) => id));
   expect(recentTexts[0]).toMatchObject({ senderName: technician.name, createdAt: texts[0].createdAt });
 });

@@ -1,3 +1,5 @@
+import { sql, type SQL } from 'drizzle-orm';
+import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Executor } from './connection.js';
 
 /** Returns the function that gives an executor's prepared query. It is built once per connection. */
@@ -11,4 +13,44 @@ export function definePreparedQuery<Query>(
     queriesBySession.set(session, query);
     return query;
   };
+}
+
+/**
+ * A placeholder whose value the planner does not see. PostgreSQL then keeps one plan for the statement. With a
+ * visible limit, range or array it would plan every execution, which takes longer than these queries run.
+ */
+export function bindParameter(name: string, type: string): SQL {
+  return sql`(select ${sql.placeholder(name)}::${sql.raw(type)})::${sql.raw(type)}`;
+}
+
+export const TENANT_ID = bindParameter('tenantId', 'uuid');
+export const RECORD_ID = bindParameter('id', 'uuid');
+export const ROW_LIMIT = bindParameter('limit', 'int');
+
+/**
+ * Defines the prepared statement `select <value> from <source>`, where `source` holds every later clause too.
+ * The returned function takes the values of the statement's placeholders.
+ */
+export function defineJsonQuery<Value>(
+  name: string,
+  value: SQL<Value>,
+  source: SQL,
+): (database: Executor, parameters: { tenantId: string } & Record<string, unknown>) => Promise<Value[]> {
+  const prepareQuery = definePreparedQuery((database) =>
+    database
+      .select({ values: sql<Value[]>`array_to_json(array(select ${value} from ${source}))` })
+      .from(sql`(select) as single_row`)
+      .prepare(name),
+  );
+  return async (database, parameters) => (await prepareQuery(database).execute(parameters))[0]?.values ?? [];
+}
+
+/** Matches the row of `table` with the placeholders `tenantId` and `id`. */
+export function matchRecordKey(table: PgTable): SQL {
+  return sql`${table}.tenant_id = ${TENANT_ID} and ${table}.id = ${RECORD_ID}`;
+}
+
+/** Matches the rows of `table` with the placeholders `tenantId` and `ids`. */
+export function matchRecordKeys(table: PgTable): SQL {
+  return sql`${table}.tenant_id = ${TENANT_ID} and ${table}.id = any(${bindParameter('ids', 'uuid[]')})`;
 }

@@ -1,5 +1,5 @@
 import type { Request, Response } from 'express';
-import type { z } from 'zod';
+import { z } from 'zod';
 import type { ServerContext } from '../context.js';
 import type { Executor } from '../database/connection.js';
 import { authenticateRequest, type Actor } from './authentication.js';
@@ -59,8 +59,16 @@ export function parseRouteInput<Params, Query, Body>(
   };
 }
 
+const compiledSchemas = new WeakMap<z.ZodType, z.ZodType>();
+
+function compileSchema(schema: z.ZodType): z.ZodType {
+  const compiledSchema = compiledSchemas.get(schema) ?? z.compile(schema);
+  compiledSchemas.set(schema, compiledSchema);
+  return compiledSchema;
+}
+
 export function sendResult(response: Response, declaration: RouteDeclaration, result: unknown): void {
-  response.status(declaration.status ?? 200).json(declaration.response.parse(result));
+  response.status(declaration.status ?? 200).json(compileSchema(declaration.response).parse(result));
 }
 
 /** Defines a route that needs no credential. */

@@ -1,10 +1,10 @@
 import { createHash } from 'node:crypto';
 import type { Logger } from 'pino';
 import { z } from 'zod';
+import type { Executor } from '../database/connection.js';
 import { isTransientDatabaseError } from '../database/errors.js';
 import {
   claimIdempotencyKey,
-  saveOutcome,
   type Outcome,
   type StoredOutcome,
 } from '../modules/idempotency-keys/idempotency-keys.repository.js';
@@ -40,8 +40,9 @@ export interface WriteScope extends UserScope {
 }
 
 interface WriteHandlers<Input, Result> {
-  /** Applies the write and returns the id of the record that the response holds. */
-  write(scope: WriteScope, input: Input): Promise<string>;
+  /** Returns the id of the record that the response holds. */
+  getRecordId(input: Input): string;
+  write(scope: WriteScope, input: Input): Promise<void>;
   loadRecord(scope: UserScope, recordId: string): Promise<Result>;
 }
 
@@ -77,46 +78,47 @@ function getFailedOutcome(error: unknown, logger: Logger): Outcome {
 }
 
 /**
- * Defines a write that is applied at most once per `Idempotency-Key`. The key, the write and its outcome
- * commit in one transaction, and the response is sent after the commit.
+ * Defines a write that is applied at most once per `Idempotency-Key`. The key commits with the write, as its
+ * success, or else after the rollback, as its rejection. Whichever request stores the key first decides the outcome.
  */
 export function defineWriteRoute<Params, Query, Body, Result>(
   declaration: RouteDeclaration<Params, Query, Body, Result>,
-  { write, loadRecord }: WriteHandlers<RouteInput<Params, Query, Body>, NoInfer<Result>>,
+  { getRecordId, write, loadRecord }: WriteHandlers<RouteInput<Params, Query, Body>, NoInfer<Result>>,
 ): Route {
   const { operationId, status = 200 } = declaration;
   return {
     declaration,
     security: 'session',
     loadRecord,
-    async handleRequest(request, response, context) {
-      const result = await context.database.transaction(async (database) => {
-        const actor = await authenticateRequest(database, request);
-        const headers = parseInput(writeHeadersSchema, request.headers, 'headers');
-        const input = parseRouteInput(declaration, request);
-        const key = headers['idempotency-key'];
-        const actionTime = getActionTime(headers['action-age-ms']);
-        const requestHash = hashRequest(operationId, input);
+    async handleRequest(request, response, { database }) {
+      const actor = await authenticateRequest(database, request);
+      const headers = parseInput(writeHeadersSchema, request.headers, 'headers');
+      const input = parseRouteInput(declaration, request);
+      const key = headers['idempotency-key'];
+      const actionTime = getActionTime(headers['action-age-ms']);
+      const requestHash = hashRequest(operationId, input);
 
-        async function applyWrite(): Promise<Outcome> {
-          const outcome = await database
-            .transaction((savepoint) => write({ database: savepoint, actor, actionTime }, input))
-            .then(
-              (recordId): Outcome => ({ status, recordId }),
-              (error: unknown) => getFailedOutcome(error, request.log),
-            );
-          await saveOutcome(database, actor, key, outcome);
-          return outcome;
-        }
+      async function applyWrite(transaction: Executor): Promise<Outcome> {
+        const outcome = { status, recordId: getRecordId(input) };
+        const stored = await claimIdempotencyKey(transaction, actor, key, {
+          operationId,
+          requestHash,
+          outcome,
+        });
+        if (stored) return getReplayedOutcome(stored, key, requestHash);
+        await write({ database: transaction, actor, actionTime }, input);
+        return outcome;
+      }
 
-        const stored = await claimIdempotencyKey(database, actor, key, { operationId, requestHash });
-        const outcome = stored ? getReplayedOutcome(stored, key, requestHash) : await applyWrite();
-        if ('problem' in outcome) return { problem: outcome.problem };
-        return { record: await loadRecord({ database, actor }, outcome.recordId) };
-      });
+      async function storeFailure(error: unknown): Promise<Outcome> {
+        const outcome = getFailedOutcome(error, request.log);
+        const stored = await claimIdempotencyKey(database, actor, key, { operationId, requestHash, outcome });
+        return stored ? getReplayedOutcome(stored, key, requestHash) : outcome;
+      }
 
-      if (result.problem) sendProblem(response, result.problem);
-      else sendResult(response, declaration, result.record);
+      const outcome = await database.transaction(applyWrite).catch(storeFailure);
+      if ('problem' in outcome) sendProblem(response, outcome.problem);
+      else sendResult(response, declaration, await loadRecord({ database, actor }, outcome.recordId));
     },
   };
 }

@@ -11,7 +11,6 @@ export const idempotencyKeys = pgTable(
     /** `operationId` and `requestHash` are null for a key that was cancelled before its request arrived. */
     operationId: text(),
     requestHash: text(),
-    /** Null only inside the transaction that inserted the row. */
     status: integer(),
     recordId: uuid(),
     problem: jsonb(),

@@ -7,7 +7,6 @@ export * from './events.js';
 export * from './idempotency-keys.js';
 export * from './notes.js';
 export * from './orders.js';
-export * from './relations.js';
 export * from './sessions.js';
 export * from './sso.js';
 export * from './subscribers.js';

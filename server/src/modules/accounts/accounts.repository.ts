@@ -1,6 +1,7 @@
-import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, lt, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.js';
-import { definePreparedQuery } from '../../database/prepared-query.js';
+import { buildJsonObject } from '../../database/json-values.js';
+import { defineJsonQuery, definePreparedQuery, RECORD_ID, TENANT_ID } from '../../database/prepared-query.js';
 import { CURRENT_TIME } from '../../database/schema/columns.js';
 import { sessions, tenants, userGroups, users } from '../../database/schema/index.js';
 
@@ -13,19 +14,27 @@ export interface Actor {
   tenant: typeof tenants.$inferSelect;
 }
 
+const ACTOR_JSON = buildJsonObject({
+  session: buildJsonObject({ tokenHash: sessions.tokenHash, expiresAt: sessions.expiresAt }),
+  user: buildJsonObject({
+    id: users.id,
+    tenantId: users.tenantId,
+    name: users.name,
+    email: users.email,
+    role: users.role,
+  }),
+  tenant: buildJsonObject(getTableColumns(tenants)),
+});
+
+const queryGroupIds = defineJsonQuery(
+  'list_group_ids',
+  sql<string>`${userGroups.groupId}`,
+  sql`${userGroups} where tenant_id = ${TENANT_ID} and user_id = ${RECORD_ID}`,
+);
+
 const prepareActorQuery = definePreparedQuery((database) =>
   database
-    .select({
-      session: { tokenHash: sessions.tokenHash, expiresAt: sessions.expiresAt },
-      user: {
-        id: users.id,
-        tenantId: users.tenantId,
-        name: users.name,
-        email: users.email,
-        role: users.role,
-      },
-      tenant: tenants,
-    })
+    .select({ actor: ACTOR_JSON })
     .from(sessions)
     .innerJoin(users, and(eq(users.tenantId, sessions.tenantId), eq(users.id, sessions.userId)))
     .innerJoin(tenants, eq(tenants.id, sessions.tenantId))
@@ -40,8 +49,8 @@ const prepareActorQuery = definePreparedQuery((database) =>
 );
 
 export async function findActor(database: Executor, tokenHash: string): Promise<Actor | undefined> {
-  const [actor] = await prepareActorQuery(database).execute({ tokenHash });
-  return actor;
+  const [row] = await prepareActorQuery(database).execute({ tokenHash });
+  return row?.actor;
 }
 
 export async function findActiveUserByEmail(database: Executor, email: string): Promise<UserRow | undefined> {
@@ -62,12 +71,8 @@ export async function lockUserPassword(database: Executor, user: UserRow): Promi
   return row?.passwordHash === user.passwordHash;
 }
 
-export async function listGroupIds(database: Executor, tenantId: string, userId: string): Promise<string[]> {
-  const rows = await database
-    .select({ groupId: userGroups.groupId })
-    .from(userGroups)
-    .where(and(eq(userGroups.tenantId, tenantId), eq(userGroups.userId, userId)));
-  return rows.map((row) => row.groupId);
+export function listGroupIds(database: Executor, tenantId: string, userId: string): Promise<string[]> {
+  return queryGroupIds(database, { tenantId, id: userId });
 }
 
 /** Inserts the session and removes the user's expired ones. */

@@ -68,10 +68,8 @@ export const attachmentRoutes: Route[] = [
       response: attachmentWithTargetSchema,
     },
     {
-      async write(scope, { body }) {
-        await addAttachment(scope, body);
-        return body.id;
-      },
+      getRecordId: ({ body }) => body.id,
+      write: (scope, { body }) => addAttachment(scope, body),
       loadRecord: async (scope, id) => ({
         ...(await getOwnAttachment(scope, id)),
         uploadPath: UPLOAD_PATH.replace('{id}', id),

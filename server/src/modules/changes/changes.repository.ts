@@ -1,14 +1,40 @@
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.js';
-import { changes, subscribers, users } from '../../database/schema/index.js';
+import { buildJsonObject, selectParent } from '../../database/json-values.js';
+import { bindParameter, defineJsonQuery, ROW_LIMIT, TENANT_ID } from '../../database/prepared-query.js';
+import { changes, subscribers, tasks, tickets, users } from '../../database/schema/index.js';
 import type { WriteScope } from '../../http/write-route.js';
+import { TASK_JSON } from '../tasks/tasks.projections.js';
+import { TICKET_JSON } from '../tickets/tickets.projections.js';
 
 type NewChange = Pick<
   typeof changes.$inferInsert,
   'tenantId' | 'type' | 'recordId' | 'taskId' | 'ticketId' | 'userId' | 'occurredAt'
 >;
 
-export type ChangeRow = typeof changes.$inferSelect & { user: { id: string; email: string; name: string } };
+const CHANGE_JSON = buildJsonObject({
+  id: changes.id,
+  feedIndex: changes.feedIndex,
+  type: changes.type,
+  recordId: changes.recordId,
+  user: selectParent(
+    buildJsonObject({ id: users.id, email: users.email, name: users.name }),
+    users,
+    changes.userId,
+  ),
+  occurredAt: changes.occurredAt,
+  receivedAt: changes.receivedAt,
+  task: selectParent(TASK_JSON, tasks, changes.taskId),
+  ticket: selectParent(TICKET_JSON, tickets, changes.ticketId),
+});
+export type SequencedChange = typeof CHANGE_JSON._.type;
+
+const queryChanges = defineJsonQuery(
+  'list_changes',
+  CHANGE_JSON,
+  sql`${changes} where tenant_id = ${TENANT_ID} and feed_index > ${bindParameter('afterFeedIndex', 'bigint')}
+    order by feed_index limit ${ROW_LIMIT}`,
+);
 
 /** Call it in the transaction of the change, after the rows that it refers to exist. */
 export async function insertChange(database: Executor, change: NewChange): Promise<void> {
@@ -34,6 +60,11 @@ export function recordChange(
  * follow a cursor that was issued before it.
  */
 export async function assignFeedIndexes(database: Executor, tenantId: string, limit: number): Promise<void> {
+  // The lock lasts until the commit, so a reader with nothing to append does not take it.
+  const { rowCount } = await database.execute(
+    sql`select from changes where tenant_id = ${tenantId} and feed_index is null limit 1`,
+  );
+  if (rowCount === 0) return;
   await database.execute(
     sql`select pg_advisory_xact_lock(hashtext('demarc.changes'), hashtext(${tenantId}))`,
   );
@@ -50,20 +81,13 @@ export async function assignFeedIndexes(database: Executor, tenantId: string, li
     from base, unassigned where changes.tenant_id = ${tenantId} and changes.id = unassigned.id`);
 }
 
-export async function listChanges(
+export function listChanges(
   database: Executor,
   tenantId: string,
   afterFeedIndex: number,
   limit: number,
-): Promise<ChangeRow[]> {
-  const rows = await database
-    .select({ change: changes, user: { id: users.id, email: users.email, name: users.name } })
-    .from(changes)
-    .innerJoin(users, and(eq(users.tenantId, changes.tenantId), eq(users.id, changes.userId)))
-    .where(and(eq(changes.tenantId, tenantId), gt(changes.feedIndex, afterFeedIndex)))
-    .orderBy(changes.feedIndex)
-    .limit(limit);
-  return rows.map(({ change, user }) => ({ ...change, user }));
+): Promise<SequencedChange[]> {
+  return queryChanges(database, { tenantId, afterFeedIndex, limit });
 }
 
 export async function findAccountNo(

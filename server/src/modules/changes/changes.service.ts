@@ -2,17 +2,15 @@ import { z } from 'zod';
 import { decodeCursor, encodeCursor } from '../../http/pagination.js';
 import type { ProviderScope } from '../../http/provider-route.js';
 import { getAttachment } from '../attachments/attachments.repository.js';
-import { findTask } from '../tasks/tasks.repository.js';
 import { findText } from '../texts/texts.repository.js';
-import { findTicket } from '../tickets/tickets.repository.js';
-import { assignFeedIndexes, findAccountNo, listChanges, type ChangeRow } from './changes.repository.js';
+import { assignFeedIndexes, findAccountNo, listChanges, type SequencedChange } from './changes.repository.js';
 import type { Change, ChangePage, ChangeQuery } from './changes.schemas.js';
 
-async function loadChange({ database, tenant }: ProviderScope, change: ChangeRow): Promise<Change> {
-  const { type, recordId, taskId, ticketId } = change;
+async function loadChange({ database, tenant }: ProviderScope, change: SequencedChange): Promise<Change> {
+  const { type, recordId } = change;
   const isText = type === 'text_created' || type === 'text_status_changed';
-  const task = taskId ? await findTask(database, tenant.id, taskId) : undefined;
-  const ticket = ticketId ? await findTicket(database, tenant.id, ticketId) : undefined;
+  const task = change.task ?? undefined;
+  const ticket = change.ticket ?? undefined;
   const text = isText ? await findText(database, tenant.id, recordId) : undefined;
   const attachment =
     type === 'attachment_uploaded'

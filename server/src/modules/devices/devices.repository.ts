@@ -1,6 +1,8 @@
-import { and, eq, getTableColumns, gt, inArray, or, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, or, sql, type Column, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.js';
+import { bindParameter, defineJsonQuery, ROW_LIMIT, TENANT_ID } from '../../database/prepared-query.js';
 import { devices, deviceStateChanges, subscribers } from '../../database/schema/index.js';
+import { DEVICE_JSON } from './devices.projections.js';
 import type { Device, DeviceMatch } from './devices.schemas.js';
 
 const IDENTIFIER_PRECEDENCE = ['serial', 'ponSerial', 'macAddress'] as const;
@@ -38,25 +40,21 @@ export async function listDevicesByIdentifiers(
   return [...new Set(rankedRows)];
 }
 
+const queryDevicesByState = defineJsonQuery(
+  'list_devices_by_state',
+  DEVICE_JSON,
+  sql`${devices} where tenant_id = ${TENANT_ID} and state = ${bindParameter('state', 'device_state')}
+    and lower(serial) > lower(${bindParameter('afterSerial', 'text')})
+    order by lower(serial) limit ${ROW_LIMIT}`,
+);
+
 export function listDevicesByState(
   database: Executor,
   tenantId: string,
   state: Device['state'],
   page: { afterSerial: string; limit: number },
 ): Promise<Device[]> {
-  const serialKey = sql`lower(${devices.serial})`;
-  return database
-    .select()
-    .from(devices)
-    .where(
-      and(
-        eq(devices.tenantId, tenantId),
-        eq(devices.state, state),
-        gt(serialKey, sql`lower(${page.afterSerial})`),
-      ),
-    )
-    .orderBy(serialKey)
-    .limit(page.limit);
+  return queryDevicesByState(database, { tenantId, state, ...page });
 }
 
 /** Locks the devices in id order, so that two transactions with the same devices cannot deadlock. */

@@ -1,13 +1,20 @@
 import { and, count, desc, eq, gte, inArray, lt, or, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.js';
+import { buildJsonObject } from '../../database/json-values.js';
 import { devices, deviceState } from '../../database/schema/index.js';
+import { DEVICE_FIELDS } from './devices.projections.js';
+import type { Device } from './devices.schemas.js';
 
-export type DeviceRow = typeof devices.$inferSelect;
+export type DeviceRow = Device & { changeTransactionId: string };
 export type ChangeKey = [changeTransactionId: string, id: string];
 
 /** A PostgreSQL snapshot: every transaction below `xmax` had ended, except those in `openIds`. */
 export type Checkpoint = { xmax: string; openIds: string[] };
 
+const DEVICE_ROW_JSON = buildJsonObject({
+  ...DEVICE_FIELDS,
+  changeTransactionId: devices.changeTransactionId,
+});
 const CHANGE_KEY = sql`(${devices.changeTransactionId}, ${devices.id})`;
 
 export async function readCheckpoint(database: Executor): Promise<Checkpoint> {
@@ -44,18 +51,19 @@ export function matchNotOlderThan([transactionId, id]: ChangeKey): SQL {
   return sql`${CHANGE_KEY} >= (${transactionId}, ${id})`;
 }
 
-export function listNewestDevices(
+export async function listNewestDevices(
   database: Executor,
   tenantId: string,
   condition: SQL | undefined,
   limit: number,
 ): Promise<DeviceRow[]> {
-  return database
-    .select()
+  const rows = await database
+    .select({ device: DEVICE_ROW_JSON })
     .from(devices)
     .where(and(eq(devices.tenantId, tenantId), condition))
     .orderBy(desc(devices.changeTransactionId), desc(devices.id))
     .limit(limit);
+  return rows.map((row) => row.device);
 }
 
 /** Counts the matching devices, and stops at `maxCount`. */

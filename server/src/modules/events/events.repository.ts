@@ -1,5 +1,6 @@
 import { and, count, desc, eq, gt, gte, inArray, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.js';
+import { buildJsonObject, selectParent } from '../../database/json-values.js';
 import { groups, networkEvents } from '../../database/schema/index.js';
 import { FEED_DAY_COUNT, type EventGroup, type NetworkEvent } from './events.schemas.js';
 
@@ -13,28 +14,29 @@ function buildRecencyFilter(dayCount: number): SQL {
   return gte(networkEvents.occurredAt, sql`now() - make_interval(days => ${dayCount})`);
 }
 
-function selectEvents(
+const EVENT_JSON = buildJsonObject({
+  id: networkEvents.id,
+  groupId: networkEvents.groupId,
+  groupName: selectParent(groups.name, groups, networkEvents.groupId),
+  kind: networkEvents.kind,
+  severity: networkEvents.severity,
+  summary: networkEvents.summary,
+  affectedCount: networkEvents.affectedCount,
+  occurredAt: networkEvents.occurredAt,
+  cleared: sql<boolean>`${networkEvents.clearedAt} is not null`,
+  clearedAt: networkEvents.clearedAt,
+});
+
+async function selectEvents(
   database: Executor,
   tenantId: string,
   filter: SQL | undefined,
   { limit, after }: EventRange,
 ): Promise<NetworkEvent[]> {
-  const { id, groupId, kind, severity, summary, affectedCount, occurredAt, clearedAt } = networkEvents;
-  return database
-    .select({
-      id,
-      groupId,
-      groupName: groups.name,
-      kind,
-      severity,
-      summary,
-      affectedCount,
-      occurredAt,
-      cleared: sql<boolean>`${clearedAt} is not null`,
-      clearedAt,
-    })
+  const { id, occurredAt } = networkEvents;
+  const rows = await database
+    .select({ event: EVENT_JSON })
     .from(networkEvents)
-    .innerJoin(groups, and(eq(groups.tenantId, networkEvents.tenantId), eq(groups.id, groupId)))
     .where(
       and(
         eq(networkEvents.tenantId, tenantId),
@@ -44,6 +46,7 @@ function selectEvents(
     )
     .orderBy(desc(occurredAt), desc(id))
     .limit(limit);
+  return rows.map((row) => row.event);
 }
 
 export function listRecentEvents(

@@ -1,5 +1,6 @@
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.js';
+import { definePreparedQuery } from '../../database/prepared-query.js';
 import { idempotencyKeys } from '../../database/schema/index.js';
 import type { Actor } from '../../http/authentication.js';
 import { problemSchema, type Problem } from '../../http/problems.js';
@@ -12,20 +13,44 @@ export interface StoredOutcome {
   outcome: Outcome;
 }
 
-function matchKey({ tenant, user }: Actor, key: string): SQL | undefined {
-  return and(
-    eq(idempotencyKeys.tenantId, tenant.id),
-    eq(idempotencyKeys.userId, user.id),
-    eq(idempotencyKeys.key, key),
-  );
-}
+const prepareOutcomeQuery = definePreparedQuery((database) =>
+  database
+    .select()
+    .from(idempotencyKeys)
+    .where(
+      and(
+        eq(idempotencyKeys.tenantId, sql.placeholder('tenantId')),
+        eq(idempotencyKeys.userId, sql.placeholder('userId')),
+        eq(idempotencyKeys.key, sql.placeholder('key')),
+      ),
+    )
+    .prepare('find_outcome'),
+);
+
+const prepareOutcomeInsert = definePreparedQuery((database) =>
+  database
+    .insert(idempotencyKeys)
+    .values({
+      tenantId: sql.placeholder('tenantId'),
+      userId: sql.placeholder('userId'),
+      key: sql.placeholder('key'),
+      operationId: sql.placeholder('operationId'),
+      requestHash: sql.placeholder('requestHash'),
+      status: sql.placeholder('status'),
+      recordId: sql.placeholder('recordId'),
+      // The column's own encoder would store a missing problem as the JSON value null.
+      problem: sql`${sql.placeholder('problem')}`,
+    })
+    .onConflictDoNothing()
+    .prepare('insert_outcome'),
+);
 
 export async function findOutcome(
   database: Executor,
-  actor: Actor,
+  { tenant, user }: Actor,
   key: string,
 ): Promise<StoredOutcome | undefined> {
-  const [row] = await database.select().from(idempotencyKeys).where(matchKey(actor, key));
+  const [row] = await prepareOutcomeQuery(database).execute({ tenantId: tenant.id, userId: user.id, key });
   if (!row?.status) return undefined;
   const { operationId, requestHash, status, recordId, problem } = row;
   const outcome = recordId ? { status, recordId } : { status, problem: problemSchema.parse(problem) };
@@ -33,27 +58,23 @@ export async function findOutcome(
 }
 
 /**
- * Inserts the key, or returns its stored outcome. The insert waits for a concurrent transaction that holds
- * the same key. A caller that receives `undefined` must call `saveOutcome` in the same transaction.
+ * Stores the outcome of `key`, or returns the outcome that it already has. The insert waits for a concurrent
+ * transaction that holds the same key.
  */
 export async function claimIdempotencyKey(
   database: Executor,
   actor: Actor,
   key: string,
-  request: Omit<StoredOutcome, 'outcome'>,
+  { outcome, ...request }: StoredOutcome,
 ): Promise<StoredOutcome | undefined> {
-  const { rowCount } = await database
-    .insert(idempotencyKeys)
-    .values({ tenantId: actor.tenant.id, userId: actor.user.id, key, ...request })
-    .onConflictDoNothing();
+  const { rowCount } = await prepareOutcomeInsert(database).execute({
+    tenantId: actor.tenant.id,
+    userId: actor.user.id,
+    key,
+    ...request,
+    recordId: null,
+    problem: null,
+    ...outcome,
+  });
   return rowCount === 1 ? undefined : findOutcome(database, actor, key);
-}
-
-export async function saveOutcome(
-  database: Executor,
-  actor: Actor,
-  key: string,
-  outcome: Outcome,
-): Promise<void> {
-  await database.update(idempotencyKeys).set(outcome).where(matchKey(actor, key));
 }

@@ -2,12 +2,7 @@ import { z } from 'zod';
 import { buildProblem, NotFoundError, problemSchema } from '../../http/problems.js';
 import { defineUserRoute, type Route, type UserScope } from '../../http/route.js';
 import { idInputSchema } from '../../http/schemas.js';
-import {
-  claimIdempotencyKey,
-  findOutcome,
-  saveOutcome,
-  type StoredOutcome,
-} from './idempotency-keys.repository.js';
+import { claimIdempotencyKey, findOutcome, type StoredOutcome } from './idempotency-keys.repository.js';
 
 const keyParamsSchema = z.object({ key: idInputSchema });
 
@@ -25,16 +20,9 @@ const writeOutcomeSchema = z
 type WriteOutcome = z.infer<typeof writeOutcomeSchema>;
 
 async function cancelIdempotencyKey(scope: UserScope, key: string): Promise<StoredOutcome> {
-  const request = { operationId: null, requestHash: null };
-  return scope.database.transaction(async (database) => {
-    const stored = await claimIdempotencyKey(database, scope.actor, key, request);
-    if (stored) return stored;
-
-    const problem = buildProblem('request_cancelled', `Idempotency-Key ${key} was cancelled.`);
-    const outcome = { status: problem.status, problem };
-    await saveOutcome(database, scope.actor, key, outcome);
-    return { ...request, outcome };
-  });
+  const problem = buildProblem('request_cancelled', `Idempotency-Key ${key} was cancelled.`);
+  const cancellation = { operationId: null, requestHash: null, outcome: { status: problem.status, problem } };
+  return (await claimIdempotencyKey(scope.database, scope.actor, key, cancellation)) ?? cancellation;
 }
 
 /** Builds the routes that report the outcome of a write to one of `resourceRoutes`. */

@@ -1,44 +1,45 @@
-import { and, eq, gt } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.js';
+import {
+  bindParameter,
+  defineJsonQuery,
+  matchRecordKey,
+  RECORD_ID,
+  ROW_LIMIT,
+  TENANT_ID,
+} from '../../database/prepared-query.js';
 import { notes } from '../../database/schema/index.js';
+import { NOTE_JSON } from './notes.projections.js';
 import type { Note, NoteParent } from './notes.schemas.js';
 
-type NoteRow = typeof notes.$inferSelect & { author: { name: string } };
 export type SequencedNote = Note & { sequenceNumber: number };
 
-export const NOTE_RELATIONS = { author: { columns: { name: true } } } as const;
+const queryNote = defineJsonQuery('find_note', NOTE_JSON, sql`${notes} where ${matchRecordKey(notes)}`);
 
-export function convertNoteRow({ taskId, ticketId, author, ...note }: NoteRow): SequencedNote {
-  if (taskId) return { ...note, parentType: 'task', parentId: taskId, authorName: author.name };
-  if (ticketId) return { ...note, parentType: 'ticket', parentId: ticketId, authorName: author.name };
-  throw new Error(`Note ${note.id} has neither taskId nor ticketId.`);
+function defineThreadQuery(parentColumn: typeof notes.taskId | typeof notes.ticketId) {
+  return defineJsonQuery(
+    `list_notes_by_${parentColumn.name}`,
+    NOTE_JSON,
+    sql`${notes} where tenant_id = ${TENANT_ID} and ${parentColumn} = ${RECORD_ID}
+      and sequence_number > ${bindParameter('afterSequenceNumber', 'bigint')}
+      order by sequence_number limit ${ROW_LIMIT}`,
+  );
 }
+
+const THREAD_QUERIES = { task: defineThreadQuery(notes.taskId), ticket: defineThreadQuery(notes.ticketId) };
 
 export async function findNote(database: Executor, tenantId: string, id: string): Promise<Note | undefined> {
-  const row = await database.query.notes.findFirst({
-    where: and(eq(notes.tenantId, tenantId), eq(notes.id, id)),
-    with: NOTE_RELATIONS,
-  });
-  return row && convertNoteRow(row);
+  const [note] = await queryNote(database, { tenantId, id });
+  return note;
 }
 
-export async function listNotes(
+export function listNotes(
   database: Executor,
   tenantId: string,
   { parentType, parentId }: NoteParent,
   page: { afterSequenceNumber: number; limit: number },
 ): Promise<SequencedNote[]> {
-  const rows = await database.query.notes.findMany({
-    where: and(
-      eq(notes.tenantId, tenantId),
-      eq(parentType === 'task' ? notes.taskId : notes.ticketId, parentId),
-      gt(notes.sequenceNumber, page.afterSequenceNumber),
-    ),
-    with: NOTE_RELATIONS,
-    orderBy: notes.sequenceNumber,
-    limit: page.limit,
-  });
-  return rows.map(convertNoteRow);
+  return THREAD_QUERIES[parentType](database, { tenantId, id: parentId, ...page });
 }
 
 /** Returns false if the tenant already has a note with this id. */

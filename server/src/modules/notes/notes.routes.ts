@@ -27,10 +27,8 @@ export const noteRoutes: Route[] = [
       response: noteSchema,
     },
     {
-      async write(scope, { body }) {
-        await addNote(scope, body, body);
-        return body.id;
-      },
+      getRecordId: ({ body }) => body.id,
+      write: (scope, { body }) => addNote(scope, body, body),
       loadRecord: getNote,
     },
   ),

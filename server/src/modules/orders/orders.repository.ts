@@ -1,7 +1,9 @@
 import { and, desc, eq, inArray, like, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.js';
 import { escapeLikePattern } from '../../database/like-patterns.js';
-import { orders, subscribers, tasks, type OrderHistoryEntry } from '../../database/schema/index.js';
+import { defineJsonQuery, matchRecordKey } from '../../database/prepared-query.js';
+import { orders, subscribers, type OrderHistoryEntry } from '../../database/schema/index.js';
+import { ORDER_JSON } from './orders.projections.js';
 import type { Order, OrderSummary } from './orders.schemas.js';
 
 const MAX_SEARCH_RESULT_COUNT = 20;
@@ -11,40 +13,15 @@ const SUBSCRIBER_JOIN = and(
   eq(subscribers.id, orders.subscriberId),
 );
 
-/** Selects the orders that satisfy `condition`, newest first. */
-async function selectOrders(database: Executor, tenantId: string, condition: SQL): Promise<Order[]> {
-  const rows = await database
-    .select({ order: orders, subscriber: subscribers, task: tasks })
-    .from(orders)
-    .innerJoin(subscribers, SUBSCRIBER_JOIN)
-    .leftJoin(tasks, and(eq(tasks.tenantId, orders.tenantId), eq(tasks.orderId, orders.id)))
-    .where(and(eq(orders.tenantId, tenantId), condition))
-    .orderBy(desc(orders.createdAt), desc(orders.number), tasks.dueAt, tasks.id);
-
-  const ordersById = new Map<string, Order>();
-  for (const { order, subscriber, task } of rows) {
-    const linkedTasks = ordersById.get(order.id)?.tasks ?? [];
-    if (task) linkedTasks.push({ ...task, subscriber });
-    ordersById.set(order.id, { ...order, subscriber, tasks: linkedTasks });
-  }
-  return [...ordersById.values()];
-}
+const queryOrder = defineJsonQuery('find_order', ORDER_JSON, sql`${orders} where ${matchRecordKey(orders)}`);
 
 export async function findOrder(
   database: Executor,
   tenantId: string,
   id: string,
 ): Promise<Order | undefined> {
-  const [order] = await selectOrders(database, tenantId, eq(orders.id, id));
+  const [order] = await queryOrder(database, { tenantId, id });
   return order;
-}
-
-export function listSubscriberOrders(
-  database: Executor,
-  tenantId: string,
-  subscriberIds: string[],
-): Promise<Order[]> {
-  return selectOrders(database, tenantId, inArray(orders.subscriberId, subscriberIds));
 }
 
 /** Lists the orders whose number contains `query`: an exact match, then the highest numbers. */

@@ -1,64 +1,60 @@
-import { and, desc, eq, inArray } from 'drizzle-orm';
+import { desc, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.js';
-import { devices, subscribers, tickets } from '../../database/schema/index.js';
-import { listSubscriberOrders } from '../orders/orders.repository.js';
-import { listRecentTexts } from '../texts/texts.repository.js';
+import { buildJsonObject, selectChildren } from '../../database/json-values.js';
+import { defineJsonQuery, matchRecordKey, matchRecordKeys } from '../../database/prepared-query.js';
+import { orders, subscribers, textMessages, tickets } from '../../database/schema/index.js';
+import { SUBSCRIBER_DEVICES_JSON } from '../devices/devices.projections.js';
+import { ORDER_JSON } from '../orders/orders.projections.js';
+import { TEXT_JSON } from '../texts/texts.projections.js';
+import { TICKET_SUMMARY_JSON } from '../tickets/tickets.projections.js';
 import type { Subscriber, SubscriberAccount } from './subscriber-account.schemas.js';
+import { SUBSCRIBER_SUMMARY_FIELDS } from './subscribers.projections.js';
 
-function listOpenTickets(
-  database: Executor,
-  tenantId: string,
-  subscriberIds: string[],
-): Promise<SubscriberAccount['openTickets']> {
-  return database
-    .select()
-    .from(tickets)
-    .where(
-      and(
-        eq(tickets.tenantId, tenantId),
-        inArray(tickets.subscriberId, subscriberIds),
-        inArray(tickets.status, ['open', 'pending']),
-      ),
-    )
-    .orderBy(desc(tickets.createdAt), tickets.id);
-}
+const RECENT_TEXT_COUNT = 20;
+
+const ACCOUNT_FIELDS = {
+  ...SUBSCRIBER_SUMMARY_FIELDS,
+  email: subscribers.email,
+  devices: SUBSCRIBER_DEVICES_JSON,
+  orders: selectChildren(ORDER_JSON, subscribers, orders.subscriberId, {
+    orderBy: [desc(orders.createdAt), desc(orders.number)],
+  }),
+  openTickets: selectChildren(TICKET_SUMMARY_JSON, subscribers, tickets.subscriberId, {
+    where: sql`${tickets.status} in ('open', 'pending')`,
+    orderBy: [desc(tickets.createdAt), tickets.id],
+  }),
+  texts: selectChildren(TEXT_JSON, subscribers, textMessages.subscriberId, {
+    orderBy: [desc(textMessages.sequenceNumber)],
+    limit: RECENT_TEXT_COUNT,
+  }),
+};
+
+const queryAccounts = defineJsonQuery(
+  'list_accounts',
+  buildJsonObject(ACCOUNT_FIELDS),
+  sql`${subscribers} where ${matchRecordKeys(subscribers)} order by ${subscribers.accountNo}`,
+);
+
+const queryFinancialFields = defineJsonQuery(
+  'find_financial_fields',
+  buildJsonObject({ balanceCents: subscribers.balanceCents, lastPaymentAt: subscribers.lastPaymentAt }),
+  sql`${subscribers} where ${matchRecordKey(subscribers)}`,
+);
 
 /** Lists the accounts in `ids` by account number, without their financial fields. */
-export async function listAccounts(
+export function listAccounts(
   database: Executor,
   tenantId: string,
   ids: string[],
 ): Promise<SubscriberAccount[]> {
-  if (ids.length === 0) return [];
-  const [rows, orders, openTickets, texts] = await Promise.all([
-    database.query.subscribers.findMany({
-      columns: { balanceCents: false, lastPaymentAt: false },
-      where: and(eq(subscribers.tenantId, tenantId), inArray(subscribers.id, ids)),
-      orderBy: subscribers.accountNo,
-      with: { devices: { orderBy: devices.serial } },
-    }),
-    listSubscriberOrders(database, tenantId, ids),
-    listOpenTickets(database, tenantId, ids),
-    listRecentTexts(database, tenantId, ids),
-  ]);
-  return rows.map((row) => {
-    const isOfAccount = ({ subscriberId }: { subscriberId: string }): boolean => subscriberId === row.id;
-    return {
-      ...row,
-      orders: orders.filter(isOfAccount),
-      openTickets: openTickets.filter(isOfAccount),
-      texts: texts.filter(isOfAccount),
-    };
-  });
+  return queryAccounts(database, { tenantId, ids });
 }
 
-export function findFinancialFields(
+export async function findFinancialFields(
   database: Executor,
   tenantId: string,
   id: string,
 ): Promise<Pick<Subscriber, 'balanceCents' | 'lastPaymentAt'> | undefined> {
-  return database.query.subscribers.findFirst({
-    columns: { balanceCents: true, lastPaymentAt: true },
-    where: and(eq(subscribers.tenantId, tenantId), eq(subscribers.id, id)),
-  });
+  const [financialFields] = await queryFinancialFields(database, { tenantId, id });
+  return financialFields;
 }

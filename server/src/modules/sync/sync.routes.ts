@@ -8,7 +8,7 @@ import { subscriberAccountSchema } from '../subscribers/subscriber-account.schem
 import { listAccounts } from '../subscribers/subscribers.repository.js';
 import { taskSchema } from '../tasks/tasks.schemas.js';
 import { listOfflineTasks } from '../tasks/tasks.service.js';
-import { listOfflineTickets } from '../tickets/tickets.repository.js';
+import { listTicketsByIds } from '../tickets/tickets.repository.js';
 import { ticketSchema } from '../tickets/tickets.schemas.js';
 
 const syncQuerySchema = z.object({
@@ -49,7 +49,11 @@ export const syncRoutes: Route[] = [
       ]);
       const subscriberIds = tasks.map((task) => task.subscriberId);
       const subscribers = await listAccounts(scope.database, scope.actor.tenant.id, subscriberIds);
-      const tickets = await listOfflineTickets(scope.database, scope.actor.tenant.id, tasks);
+      const ticketIds = [
+        ...tasks.flatMap((task) => task.tickets),
+        ...subscribers.flatMap((account) => account.openTickets),
+      ].map((ticket) => ticket.id);
+      const tickets = await listTicketsByIds(scope.database, scope.actor.tenant.id, ticketIds);
       return { ...profile, tasks, subscribers, tickets };
     },
   ),

@@ -6,12 +6,12 @@ import type { Device } from '../devices/devices.schemas.js';
 import { getStockDevice, resolveDeviceId } from '../devices/devices.service.js';
 import { addNote } from '../notes/notes.service.js';
 import { lockWritableTask } from './task-access.js';
-import { insertOntSwap, insertTaskDevices } from './tasks.repository.js';
-import type { SwapOntRequest, Task } from './tasks.schemas.js';
+import { insertOntSwap, insertTaskDevices, type LockedTask } from './tasks.repository.js';
+import type { SwapOntRequest } from './tasks.schemas.js';
 
 async function assertSubscriberHasNoOnt(
   { database }: WriteScope,
-  { tenantId, subscriberId }: Task,
+  { tenantId, subscriberId }: LockedTask,
 ): Promise<void> {
   const currentOnt = await lockSubscriberAndFindOnt(database, tenantId, subscriberId);
   if (!currentOnt) return;
@@ -23,7 +23,7 @@ async function assertSubscriberHasNoOnt(
 }
 
 /** Returns the ONT to take out, or throws if the subscriber no longer has it. */
-function getOldOnt(task: Task, lockedDevices: Device[], oldDeviceId: string): Device {
+function getOldOnt(task: LockedTask, lockedDevices: Device[], oldDeviceId: string): Device {
   const oldOnt = lockedDevices.find((device) => device.id === oldDeviceId);
   if (oldOnt?.kind === 'ONT' && oldOnt.subscriberId === task.subscriberId) return oldOnt;
   throw new ProblemError(

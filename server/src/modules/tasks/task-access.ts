@@ -1,13 +1,12 @@
 import { NotFoundError, ProblemError } from '../../http/problems.js';
 import type { UserScope } from '../../http/route.js';
-import { lockTask } from './tasks.repository.js';
-import type { Task } from './tasks.schemas.js';
+import { lockTask, type LockedTask } from './tasks.repository.js';
 
 /**
  * Locks a task for a write, or throws if the user may not write to it or it is final. A previous assignee
  * may write, because work done offline can arrive after a reassignment.
  */
-export async function lockWritableTask({ database, actor }: UserScope, id: string): Promise<Task> {
+export async function lockWritableTask({ database, actor }: UserScope, id: string): Promise<LockedTask> {
   const task = await lockTask(database, actor.tenant.id, id);
   if (!task) throw new NotFoundError('Task', id);
 

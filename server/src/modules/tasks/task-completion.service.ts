@@ -8,12 +8,13 @@ import { addNote } from '../notes/notes.service.js';
 import { assertRequiredFieldsPresent } from '../task-templates/field-validation.js';
 import { lockWritableTask } from './task-access.js';
 import { mergeFieldChanges } from './task-fields.js';
-import { insertTaskDevices, updateTaskRow } from './tasks.repository.js';
-import type { CompleteTaskRequest, Task } from './tasks.schemas.js';
+import { insertTaskDevices, updateTaskRow, type LockedTask } from './tasks.repository.js';
+import type { CompleteTaskRequest } from './tasks.schemas.js';
+import { getTask } from './tasks.service.js';
 
 async function resolveDeviceIds(
   scope: WriteScope,
-  task: Task,
+  task: LockedTask,
   request: CompleteTaskRequest,
 ): Promise<string[]> {
   const { deviceIds = [], deviceIdentifiers = [] } = request;
@@ -33,15 +34,12 @@ async function resolveDeviceIds(
   return [...uniqueIds];
 }
 
-function assertWorkRecorded(
-  task: Task,
-  userId: string,
-  submitted: { hasNote: boolean; hasDevice: boolean },
-): void {
-  if (submitted.hasNote || task.notes.some((note) => note.authorId === userId && note.isAddedAfterStart))
-    return;
+/** Checks a completion that comes without a note. */
+async function assertWorkRecorded(scope: WriteScope, taskId: string, hasDevice: boolean): Promise<void> {
+  const task = await getTask(scope, taskId);
+  if (task.notes.some((note) => note.authorId === scope.actor.user.id && note.isAddedAfterStart)) return;
 
-  if (task.type === 'assign_hardware' && !submitted.hasDevice) {
+  if (task.type === 'assign_hardware' && !hasDevice) {
     throw new ProblemError('device_or_note_required', `Task ${task.id} needs deviceIds or a non-blank note.`);
   }
   if (task.type === 'ont_swap' && task.swaps.length === 0) {
@@ -51,7 +49,7 @@ function assertWorkRecorded(
 
 async function installDevices(
   { database, actor, actionTime }: WriteScope,
-  task: Task,
+  task: LockedTask,
   deviceIds: string[],
 ): Promise<void> {
   if (deviceIds.length === 0) return;
@@ -82,7 +80,7 @@ export async function completeTask(
   assertRequiredFieldsPresent(task.template.fields, fields);
   const deviceIds = await resolveDeviceIds(scope, task, request);
   const note = request.note?.body ? request.note : undefined;
-  assertWorkRecorded(task, actor.user.id, { hasNote: note !== undefined, hasDevice: deviceIds.length > 0 });
+  if (!note) await assertWorkRecorded(scope, id, deviceIds.length > 0);
 
   await installDevices(scope, task, deviceIds);
   if (note) await addNote(scope, { parentType: 'task', parentId: id }, note);

@@ -27,10 +27,8 @@ function defineTaskWriteRoute<Body>(
   return defineWriteRoute(
     { ...declaration, params: idParamsSchema, response: taskSchema },
     {
-      async write(scope, { params, body }) {
-        await writeTask(scope, params.id, body);
-        return params.id;
-      },
+      getRecordId: ({ params }) => params.id,
+      write: (scope, { params, body }) => writeTask(scope, params.id, body),
       loadRecord: getTask,
     },
   );

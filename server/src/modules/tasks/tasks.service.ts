@@ -9,13 +9,8 @@ import { recordChange } from '../changes/changes.repository.js';
 import { markOrderInProgress } from '../orders/orders.repository.js';
 import { lockWritableTask } from './task-access.js';
 import { mergeFieldChanges } from './task-fields.js';
-import {
-  findTask,
-  listTasks,
-  listTaskSummaries,
-  updateTaskRow,
-  type TaskWindow,
-} from './tasks.repository.js';
+import { listTasks, listTaskSummaries, type TaskWindow } from './task-lists.repository.js';
+import { findTask, updateTaskFields, updateTaskRow } from './tasks.repository.js';
 import type { Task, TaskSummary, UpdateTaskRequest } from './tasks.schemas.js';
 
 /** Today and the seven days after it. */
@@ -84,5 +79,5 @@ export async function startTask(scope: WriteScope, id: string): Promise<void> {
 
 export async function updateTask(scope: WriteScope, id: string, request: UpdateTaskRequest): Promise<void> {
   const task = await lockWritableTask(scope, id);
-  await updateTaskRow(scope.database, task.tenantId, id, { fields: mergeFieldChanges(task, request) });
+  await updateTaskFields(scope.database, task.tenantId, id, mergeFieldChanges(task, request));
 }

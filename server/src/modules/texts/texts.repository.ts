@@ -1,39 +1,40 @@
-import { and, desc, eq, inArray, lt } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.js';
-import { subscribers, textMessages, users } from '../../database/schema/index.js';
+import {
+  bindParameter,
+  defineJsonQuery,
+  matchRecordKey,
+  RECORD_ID,
+  ROW_LIMIT,
+  TENANT_ID,
+} from '../../database/prepared-query.js';
+import { subscribers, textMessages } from '../../database/schema/index.js';
+import { TEXT_JSON } from './texts.projections.js';
 import type { TextMessage } from './texts.schemas.js';
 
 export type SequencedText = TextMessage & { sequenceNumber: number };
 export type Recipient = Pick<typeof subscribers.$inferSelect, 'id' | 'phone' | 'status'>;
 
-const RECENT_TEXT_COUNT = 20;
+const queryText = defineJsonQuery(
+  'find_text',
+  TEXT_JSON,
+  sql`${textMessages} where ${matchRecordKey(textMessages)}`,
+);
 
-function selectTexts(database: Executor) {
-  return database
-    .select({
-      id: textMessages.id,
-      sequenceNumber: textMessages.sequenceNumber,
-      subscriberId: textMessages.subscriberId,
-      senderId: textMessages.senderId,
-      senderName: users.name,
-      body: textMessages.body,
-      channel: textMessages.channel,
-      status: textMessages.status,
-      failureReason: textMessages.failureReason,
-      createdAt: textMessages.createdAt,
-    })
-    .from(textMessages)
-    .innerJoin(users, and(eq(users.tenantId, textMessages.tenantId), eq(users.id, textMessages.senderId)));
-}
+const queryTexts = defineJsonQuery(
+  'list_texts',
+  TEXT_JSON,
+  sql`${textMessages} where tenant_id = ${TENANT_ID} and subscriber_id = ${RECORD_ID}
+    and sequence_number < ${bindParameter('beforeSequenceNumber', 'bigint')}
+    order by sequence_number desc limit ${ROW_LIMIT}`,
+);
 
 export async function findText(
   database: Executor,
   tenantId: string,
   id: string,
 ): Promise<TextMessage | undefined> {
-  const [text] = await selectTexts(database).where(
-    and(eq(textMessages.tenantId, tenantId), eq(textMessages.id, id)),
-  );
+  const [text] = await queryText(database, { tenantId, id });
   return text;
 }
 
@@ -42,45 +43,9 @@ export function listTexts(
   database: Executor,
   tenantId: string,
   subscriberId: string,
-  { beforeSequenceNumber, limit }: { beforeSequenceNumber: number | undefined; limit: number },
+  { beforeSequenceNumber = Number.MAX_SAFE_INTEGER, limit }: { beforeSequenceNumber?: number; limit: number },
 ): Promise<SequencedText[]> {
-  return selectTexts(database)
-    .where(
-      and(
-        eq(textMessages.tenantId, tenantId),
-        eq(textMessages.subscriberId, subscriberId),
-        beforeSequenceNumber === undefined
-          ? undefined
-          : lt(textMessages.sequenceNumber, beforeSequenceNumber),
-      ),
-    )
-    .orderBy(desc(textMessages.sequenceNumber))
-    .limit(limit);
-}
-
-/** Lists the latest `RECENT_TEXT_COUNT` texts of each subscriber, newest first. */
-export async function listRecentTexts(
-  database: Executor,
-  tenantId: string,
-  subscriberIds: string[],
-): Promise<TextMessage[]> {
-  const recentTexts = selectTexts(database)
-    .where(and(eq(textMessages.tenantId, tenantId), eq(textMessages.subscriberId, subscribers.id)))
-    .orderBy(desc(textMessages.sequenceNumber))
-    .limit(RECENT_TEXT_COUNT)
-    .as('recent_texts');
-  const rows = await database
-    .select()
-    .from(
-      database
-        .select({ id: subscribers.id })
-        .from(subscribers)
-        .where(and(eq(subscribers.tenantId, tenantId), inArray(subscribers.id, subscriberIds)))
-        .as('subscribers'),
-    )
-    .crossJoinLateral(recentTexts)
-    .orderBy(desc(recentTexts.sequenceNumber));
-  return rows.map((row) => row.recent_texts);
+  return queryTexts(database, { tenantId, id: subscriberId, beforeSequenceNumber, limit });
 }
 
 export async function findRecipient(

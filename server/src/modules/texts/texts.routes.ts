@@ -32,10 +32,8 @@ export const textRoutes: Route[] = [
       response: textMessageSchema,
     },
     {
-      async write(scope, { params, body }) {
-        await addText(scope, params.id, body);
-        return body.id;
-      },
+      getRecordId: ({ body }) => body.id,
+      write: (scope, { params, body }) => addText(scope, params.id, body),
       loadRecord: getText,
     },
   ),

@@ -1,8 +1,8 @@
-import { and, eq, inArray, like, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, like, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.js';
 import { escapeLikePattern } from '../../database/like-patterns.js';
 import { subscribers, tickets } from '../../database/schema/index.js';
-import { NEWEST_FIRST, selectTickets } from './tickets.repository.js';
+import { listTicketsByIds } from './tickets.repository.js';
 import type { Ticket } from './tickets.schemas.js';
 
 interface TicketSearch {
@@ -22,17 +22,22 @@ export async function searchTickets(
     status && eq(tickets.status, status),
     before && sql`(${tickets.createdAt}, ${tickets.id}) < (${before[0]}, ${before[1]})`,
   );
-  if (!text) return selectTickets(database, tenantId, pageCondition, limit);
 
-  function selectIds(textCondition: SQL) {
+  function selectIds(textCondition?: SQL) {
     return database
       .select({ id: tickets.id })
       .from(tickets)
       .where(and(eq(tickets.tenantId, tenantId), pageCondition, textCondition))
-      .orderBy(...NEWEST_FIRST)
+      .orderBy(desc(tickets.createdAt), desc(tickets.id))
       .limit(limit);
   }
 
+  if (!text)
+    return listTicketsByIds(
+      database,
+      tenantId,
+      (await selectIds()).map(({ id }) => id),
+    );
   const pattern = sql`fold_search_text(${`%${escapeLikePattern(text)}%`})`;
   const subscriberIds = database
     .select({ id: subscribers.id })
@@ -43,5 +48,5 @@ export async function searchTickets(
     selectIds(inArray(tickets.subscriberId, subscriberIds)),
   );
   const candidateIds = candidates.map(({ id }) => id);
-  return selectTickets(database, tenantId, inArray(tickets.id, candidateIds), limit);
+  return (await listTicketsByIds(database, tenantId, candidateIds)).slice(0, limit);
 }

@@ -1,33 +1,24 @@
-import { and, desc, eq, inArray, or, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.js';
-import { notes, subscribers, tickets } from '../../database/schema/index.js';
-import { convertNoteRow, NOTE_RELATIONS } from '../notes/notes.repository.js';
+import { defineJsonQuery, matchRecordKey, matchRecordKeys } from '../../database/prepared-query.js';
+import { subscribers, tickets } from '../../database/schema/index.js';
+import { TICKET_JSON } from './tickets.projections.js';
 import type { Ticket, TicketFields } from './tickets.schemas.js';
 
-export const NEWEST_FIRST = [desc(tickets.createdAt), desc(tickets.id)];
+const queryTicket = defineJsonQuery(
+  'find_ticket',
+  TICKET_JSON,
+  sql`${tickets} where ${matchRecordKey(tickets)}`,
+);
+
+const queryTicketsByIds = defineJsonQuery(
+  'list_tickets_by_ids',
+  TICKET_JSON,
+  sql`${tickets} where ${matchRecordKeys(tickets)} order by created_at desc, id desc`,
+);
 
 function matchTicket(tenantId: string, id: string): SQL | undefined {
   return and(eq(tickets.tenantId, tenantId), eq(tickets.id, id));
-}
-
-export async function selectTickets(
-  database: Executor,
-  tenantId: string,
-  condition: SQL | undefined,
-  limit?: number,
-): Promise<Ticket[]> {
-  const rows = await database.query.tickets.findMany({
-    where: and(eq(tickets.tenantId, tenantId), condition),
-    orderBy: NEWEST_FIRST,
-    limit,
-    with: {
-      subscriber: true,
-      creator: { columns: { name: true } },
-      task: { columns: { id: true, type: true, dueAt: true } },
-      notes: { with: NOTE_RELATIONS, orderBy: notes.sequenceNumber },
-    },
-  });
-  return rows.map((row) => ({ ...row, creatorName: row.creator.name, notes: row.notes.map(convertNoteRow) }));
 }
 
 export async function findTicket(
@@ -35,26 +26,13 @@ export async function findTicket(
   tenantId: string,
   id: string,
 ): Promise<Ticket | undefined> {
-  const [ticket] = await selectTickets(database, tenantId, eq(tickets.id, id));
+  const [ticket] = await queryTicket(database, { tenantId, id });
   return ticket;
 }
 
-/** Lists the tickets that were raised from `tasks`, and the open and pending tickets of their subscribers. */
-export function listOfflineTickets(
-  database: Executor,
-  tenantId: string,
-  tasks: { id: string; subscriberId: string }[],
-): Promise<Ticket[]> {
-  const taskIds = tasks.map((task) => task.id);
-  const subscriberIds = tasks.map((task) => task.subscriberId);
-  return selectTickets(
-    database,
-    tenantId,
-    and(
-      inArray(tickets.subscriberId, subscriberIds),
-      or(inArray(tickets.taskId, taskIds), inArray(tickets.status, ['open', 'pending'])),
-    ),
-  );
+/** Lists the tickets in `ids`, newest first. */
+export function listTicketsByIds(database: Executor, tenantId: string, ids: string[]): Promise<Ticket[]> {
+  return queryTicketsByIds(database, { tenantId, ids });
 }
 
 export async function hasTicket(database: Executor, tenantId: string, id: string): Promise<boolean> {

@@ -32,10 +32,9 @@ export const ticketRoutes: Route[] = [
       response: ticketSchema,
     },
     {
-      async write(scope, { body: { note, ...ticket } }) {
-        await createTicket(scope, { ...ticket, taskId: null, notes: note ? [note] : [] });
-        return ticket.id;
-      },
+      getRecordId: ({ body }) => body.id,
+      write: (scope, { body: { note, ...ticket } }) =>
+        createTicket(scope, { ...ticket, taskId: null, notes: note ? [note] : [] }),
       loadRecord: getTicket,
     },
   ),
@@ -61,10 +60,8 @@ export const ticketRoutes: Route[] = [
       response: ticketSchema,
     },
     {
-      async write(scope, { params, body }) {
-        await updateTicket(scope, params.id, body);
-        return params.id;
-      },
+      getRecordId: ({ params }) => params.id,
+      write: (scope, { params, body }) => updateTicket(scope, params.id, body),
       loadRecord: getTicket,
     },
   ),

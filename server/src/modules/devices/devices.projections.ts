@@ -1,0 +1,24 @@
+import { buildJsonObject, selectChildren } from '../../database/json-values.js';
+import { devices, subscribers } from '../../database/schema/index.js';
+
+export const DEVICE_FIELDS = {
+  id: devices.id,
+  serial: devices.serial,
+  ponSerial: devices.ponSerial,
+  macAddress: devices.macAddress,
+  model: devices.model,
+  kind: devices.kind,
+  state: devices.state,
+  subscriberId: devices.subscriberId,
+};
+
+export const DEVICE_JSON = buildJsonObject(DEVICE_FIELDS);
+
+export const DEVICE_MATCH_JSON = buildJsonObject({
+  ...DEVICE_FIELDS,
+  accountNo: devices.subscriberAccountNo,
+});
+
+export const SUBSCRIBER_DEVICES_JSON = selectChildren(DEVICE_JSON, subscribers, devices.subscriberId, {
+  orderBy: [devices.serial],
+});

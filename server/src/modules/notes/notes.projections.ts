@@ -1,0 +1,16 @@
+import { sql } from 'drizzle-orm';
+import { buildJsonObject, selectParent } from '../../database/json-values.js';
+import { notes, users } from '../../database/schema/index.js';
+import type { Note } from './notes.schemas.js';
+
+export const NOTE_JSON = buildJsonObject({
+  id: notes.id,
+  sequenceNumber: notes.sequenceNumber,
+  parentType: sql<Note['parentType']>`case when ${notes.taskId} is null then 'ticket' else 'task' end`,
+  parentId: sql<string>`coalesce(${notes.taskId}, ${notes.ticketId})`,
+  authorId: notes.authorId,
+  authorName: selectParent(users.name, users, notes.authorId),
+  body: notes.body,
+  isAddedAfterStart: notes.isAddedAfterStart,
+  createdAt: notes.createdAt,
+});

@@ -1,0 +1,15 @@
+import { buildJsonObject } from '../../database/json-values.js';
+import { subscribers } from '../../database/schema/index.js';
+
+export const SUBSCRIBER_SUMMARY_FIELDS = {
+  id: subscribers.id,
+  accountNo: subscribers.accountNo,
+  name: subscribers.name,
+  phone: subscribers.phone,
+  address: subscribers.address,
+  plan: subscribers.plan,
+  status: subscribers.status,
+  groupId: subscribers.groupId,
+};
+
+export const SUBSCRIBER_SUMMARY_JSON = buildJsonObject(SUBSCRIBER_SUMMARY_FIELDS);
