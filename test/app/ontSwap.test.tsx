@@ -110,7 +110,7 @@ it('resumes at the confirmation, with its note, after an app kill', async () => 
 
   app.restart();
   await openTask('Priya Raman');
-  await pressButton('Start swap');
+  await pressButton('Continue swap');
 
   expect(await screen.findByDisplayValue('No power.')).toBeOnTheScreen();
   expect(screen.getByText(NEW_ONT_SERIAL)).toBeOnTheScreen();

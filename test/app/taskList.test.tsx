@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Linking, RefreshControl } from 'react-native';
 import { createTenantWithTechnician, insertRows, updateRow } from '../support/factories';
 import { createNamedTask, getTenantDate, getTenantInstant } from '../support/factories/taskDay';
@@ -21,6 +21,15 @@ async function showDate(dayOffset) {
   await pressButton(/^Day:/);
   await pressButton('Pick a date');
   await pickDate(getTenantDate(dayOffset));
+}
+
+async function escalateTask(subscriberName) {
+  fireEvent.press(await findTaskRow(subscriberName));
+  await pressButton("Can't finish this task?");
+  fireEvent.press(await screen.findByRole('radio', { name: 'Nobody home' }));
+  await pressButton('Tell the office');
+  await screen.findByText("Can't finish: nobody home");
+  await pressButton('Back');
 }
 
 function pullToRefresh() {
@@ -58,6 +67,15 @@ describe('today', () => {
     expect(await findTaskRow('Dana Okafor')).toBeOnTheScreen();
   });
 
+  it("marks a task that the user can't finish", async () => {
+    await createNamedTask(technician, 'Dana Okafor');
+    await renderSyncedApp();
+
+    await escalateTask('Dana Okafor');
+
+    expect(await findTaskRow('Dana Okafor')).toHaveTextContent(/Ticket raised/);
+  });
+
   it('keeps a cancelled task that has a draft reachable', async () => {
     const task = await createNamedTask(technician, 'Dana Okafor', { status: 'in_progress' });
     const app = await renderSyncedApp();
@@ -82,6 +100,16 @@ describe('the next task', () => {
     await renderSyncedApp();
 
     expect(screen.getByTestId('next-task')).toHaveTextContent(/In progress · 1 of 3 doneDana Okafor/);
+  });
+
+  it("moves on from a task that the user can't finish", async () => {
+    await createNamedTask(technician, 'Dana Okafor', { status: 'in_progress' });
+    await createNamedTask(technician, 'Priya Raman');
+    await renderSyncedApp();
+
+    await escalateTask('Dana Okafor');
+
+    await waitFor(() => expect(screen.getByTestId('next-task')).toHaveTextContent(/Priya Raman/));
   });
 
   it.each([

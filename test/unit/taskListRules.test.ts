@@ -21,6 +21,8 @@ function buildTask(values = {}) {
     dueAt: CLOCK.now,
     completedAt: null,
     cancelledAt: null,
+    startedAt: null,
+    tickets: [],
     ...values,
   };
 }
@@ -126,6 +128,32 @@ describe('findNextTask', () => {
     expect(findNextTask([buildTask({ dueAt: FRIDAY }), started], CLOCK)).toBe(started);
   });
 
+  it('returns the task that was started last of several in progress', () => {
+    const startedFirst = buildTask({ status: 'in_progress', dueAt: FRIDAY, startedAt: FRIDAY });
+    const startedLast = buildTask({ status: 'in_progress', startedAt: CLOCK.now });
+
+    expect(findNextTask([startedFirst, startedLast], CLOCK)).toBe(startedLast);
+  });
+
+  it.each(['open', 'in_progress'])('ranks an escalated task with status %s last', (status) => {
+    const escalated = buildTask({ status, dueAt: FRIDAY, tickets: [{ status: 'open' }] });
+    const other = buildTask();
+
+    expect(findNextTask([escalated, other], CLOCK)).toBe(other);
+  });
+
+  it('returns an escalated task when no other is due', () => {
+    const escalated = buildTask({ status: 'in_progress', tickets: [{ status: 'pending' }] });
+
+    expect(findNextTask([escalated], CLOCK)).toBe(escalated);
+  });
+
+  it('ignores a resolved ticket', () => {
+    const overdue = buildTask({ dueAt: FRIDAY, tickets: [{ status: 'resolved' }] });
+
+    expect(findNextTask([buildTask(), overdue], CLOCK)).toBe(overdue);
+  });
+
   it('returns the earliest open task', () => {
     const overdue = buildTask({ dueAt: FRIDAY });
 
@@ -134,6 +162,10 @@ describe('findNextTask', () => {
 
   it.each([
     ['due tomorrow', { dueAt: NEXT_MIDNIGHT }],
+    [
+      'escalated and rescheduled',
+      { status: 'in_progress', dueAt: NEXT_MIDNIGHT, tickets: [{ status: 'open' }] },
+    ],
     ['completed', { status: 'completed' }],
     ['cancelled', { status: 'in_progress', cancelledAt: FRIDAY }],
   ])('skips a task that is %s', (_description, values) => {

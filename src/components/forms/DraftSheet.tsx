@@ -22,7 +22,7 @@ export function DraftSheet({
       {children}
       {/* On Android the sheet's window covers toasts. */}
       {(hasStorageFailed || hasSaveFailed) && <StorageFailureBanner />}
-      {isConfirming && <LoseInputDialog visible onLeave={onClose} onStay={() => setIsConfirming(false)} />}
+      {isConfirming && <LoseInputDialog onLeave={onClose} onStay={() => setIsConfirming(false)} />}
     </Sheet>
   );
 }

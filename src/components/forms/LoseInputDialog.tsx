@@ -4,17 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 
 interface LoseInputDialogProps {
-  visible: boolean;
   onLeave: () => void;
   onStay: () => void;
 }
 
 /** Asks before the user leaves a form whose draft could not be stored. */
-export function LoseInputDialog({ visible, onLeave, onStay }: LoseInputDialogProps): ReactElement {
+export function LoseInputDialog({ onLeave, onStay }: LoseInputDialogProps): ReactElement {
   const { t } = useTranslation();
   return (
     <ConfirmDialog
-      visible={visible}
+      visible
       destructive
       icon={TriangleAlert}
       title={t('taskDetail.storage.leaveTitle')}

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useMutation } from '@tanstack/react-query';
 import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View } from 'react-native';
@@ -9,6 +8,7 @@ import { ScreenLayoutContext } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SPACING } from '@/constants/theme';
 import { useAccount } from '@/hooks/useAccount';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useTenantClock } from '@/hooks/useTenantClock';
 import { useTheme } from '@/hooks/useTheme';
 import { openAttachments } from '@/utils/attachments/openAttachments';
@@ -30,7 +30,7 @@ export function QueueList({ items, header, emptyState }: QueueListProps): ReactE
   const { bottomPadding } = use(ScreenLayoutContext);
   const { formatDateTime } = useTenantClock();
   const { refreshRecords } = useAccount();
-  const refresh = useMutation({ mutationFn: () => refreshRecords() });
+  const refreshProps = usePullToRefresh(refreshRecords);
 
   // The keys stop a recycled cell from carrying an open confirmation over to another card.
   function renderItem({ item }: { item: QueueItem }): ReactElement {
@@ -76,13 +76,7 @@ export function QueueList({ items, header, emptyState }: QueueListProps): ReactE
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
-      refreshControl={
-        <RefreshControl
-          refreshing={refresh.isPending}
-          onRefresh={() => refresh.mutate()}
-          tintColor={colors.textMuted}
-        />
-      }
+      refreshControl={<RefreshControl {...refreshProps} tintColor={colors.textMuted} />}
       contentContainerStyle={{ paddingHorizontal: SPACING.page, paddingBottom: bottomPadding }}
     />
   );

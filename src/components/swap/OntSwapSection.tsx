@@ -12,6 +12,7 @@ import { Pill } from '@/components/ui/Pill';
 import { ReadOnlyField } from '@/components/ui/ReadOnlyField';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SPACING } from '@/constants/theme';
+import { useDraftKeys } from '@/hooks/useDraftKeys';
 import { listSwapOutcomes } from '@/services/devices/swapOutcomes';
 import type { RecordView } from '@/services/queue/recordViews';
 import type { Task } from '@/types/api';
@@ -23,6 +24,29 @@ interface OntSwapSectionProps {
   view: RecordView<Task>;
   isReadOnly: boolean;
   onOpenSwap: () => void;
+}
+
+interface OpenSwapButtonProps {
+  taskId: string;
+  /** Replaced while the task has a swap draft. */
+  label: string;
+  onPress: () => void;
+}
+
+function OpenSwapButton({ taskId, label, onPress }: OpenSwapButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const hasDraft = useDraftKeys().some(
+    ({ recordId, formName }) => recordId === taskId && formName === 'ontSwap',
+  );
+  return (
+    <Button
+      variant="secondary"
+      size="compact"
+      icon={ArrowLeftRight}
+      label={hasDraft ? t('swap.resume') : label}
+      onPress={onPress}
+    />
+  );
 }
 
 function SwapEntry({ task, onOpenSwap }: { task: Task; onOpenSwap: () => void }): ReactElement {
@@ -39,10 +63,8 @@ function SwapEntry({ task, onOpenSwap }: { task: Task; onOpenSwap: () => void })
           <ListRow leading={<IconBadge icon={HardDrive} />} title={t('swap.current.noneTitle')} />
         )}
       </ListCard>
-      <Button
-        variant="secondary"
-        size="compact"
-        icon={ArrowLeftRight}
+      <OpenSwapButton
+        taskId={task.id}
         label={t(currentOnts.length > 0 ? 'swap.open' : 'swap.assign')}
         onPress={onOpenSwap}
       />
@@ -72,13 +94,7 @@ export function OntSwapSection({ view, isReadOnly, onOpenSwap }: OntSwapSectionP
         </View>
       ))}
       {!isReadOnly && swaps.every(({ status }) => status === 'done') && (
-        <Button
-          variant="secondary"
-          size="compact"
-          icon={ArrowLeftRight}
-          label={t('swap.openAgain')}
-          onPress={onOpenSwap}
-        />
+        <OpenSwapButton taskId={view.record.id} label={t('swap.openAgain')} onPress={onOpenSwap} />
       )}
     </View>
   );

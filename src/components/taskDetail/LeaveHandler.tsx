@@ -22,7 +22,6 @@ export function LeaveHandler({ hasUnstoredInput, onLeave }: LeaveHandlerProps): 
   if (!preventedAction) return null;
   return (
     <LoseInputDialog
-      visible
       onLeave={() => navigation.dispatch(preventedAction)}
       onStay={() => setPreventedAction(undefined)}
     />

@@ -5,6 +5,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { SubscriberStatusPill } from '@/components/subscribers/SubscriberStatusPill';
 import { showDirections, startCall } from '@/components/tasks/contactActions';
 import { TextButton } from '@/components/texts/TextButton';
 import { TextRefusalNotice } from '@/components/texts/TextRefusalNotice';
@@ -23,7 +24,7 @@ export function SubscriberCard({ task }: { task: Task }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { subscriber, orderId, orderNumber } = task;
-  const { name, address, plan, phone } = subscriber;
+  const { name, address, plan, phone, status } = subscriber;
   return (
     <>
       <Card style={styles.card}>
@@ -31,6 +32,7 @@ export function SubscriberCard({ task }: { task: Task }): ReactElement {
           leading={<Avatar name={name} />}
           title={name}
           subtitle={joinDetails(address, plan)}
+          trailing={status !== 'active' && <SubscriberStatusPill status={status} />}
           chevron
           onPress={() => navigation.navigate('SubscriberAccount', { subscriberId: subscriber.id })}
         />

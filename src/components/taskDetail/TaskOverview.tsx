@@ -7,6 +7,7 @@ import { Banner } from '@/components/ui/Banner';
 import { useTenantClock } from '@/hooks/useTenantClock';
 import type { Task } from '@/types/api';
 import { describeDueTime } from '@/utils/taskDetail/describeDueTime';
+import { isFinalTask } from '@/utils/taskDetail/taskAccess';
 import { SubscriberCard } from './SubscriberCard';
 
 /** Who the task is for, an outage there, its instructions, and a notice if it is rescheduled while on screen. */
@@ -16,7 +17,7 @@ export function TaskOverview({ task }: { task: Task }): ReactElement {
   const [initialDueAt] = useState(task.dueAt);
   return (
     <>
-      {task.status !== 'completed' && !task.cancelledAt && <OutageBanner groupId={task.subscriber.groupId} />}
+      {!isFinalTask(task) && <OutageBanner groupId={task.subscriber.groupId} />}
       {task.dueAt !== initialDueAt && (
         <Banner
           tone="warning"

@@ -12,6 +12,7 @@ import { ProgressSegments } from '@/components/ui/ProgressSegments';
 import { Text } from '@/components/ui/Text';
 import type { TenantClock } from '@/hooks/useTenantClock';
 import type { TaskSummary } from '@/types/api';
+import { joinDetails } from '@/utils/joinDetails';
 import { formatDueTime } from '@/utils/tasks/formatDueTime';
 import { findTextRefusal } from '@/utils/texts/findTextRefusal';
 import { showDirections, startCall } from './contactActions';
@@ -50,7 +51,7 @@ export function NextTaskCard({
         <Text variant="title" color="onAccent" numberOfLines={2}>
           {name}
         </Text>
-        <Text color="onAccent">{[t(`tasks.type.${task.type}`), formatDueTime(task, clock)].join(' · ')}</Text>
+        <Text color="onAccent">{joinDetails(t(`tasks.type.${task.type}`), formatDueTime(task, clock))}</Text>
         {address ? (
           <Text color="onAccent" numberOfLines={2}>
             {address}

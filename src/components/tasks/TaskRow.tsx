@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Clock from 'lucide-react-native/icons/clock';
+import Flag from 'lucide-react-native/icons/flag';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +9,7 @@ import { WaitingMark } from '@/components/queue/WaitingMark';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { IconBadge } from '@/components/ui/IconBadge';
+import { Pill } from '@/components/ui/Pill';
 import { PressableSurface } from '@/components/ui/PressableSurface';
 import { Text } from '@/components/ui/Text';
 import { SPACING, type Colors } from '@/constants/theme';
@@ -15,7 +17,7 @@ import type { TenantClock } from '@/hooks/useTenantClock';
 import type { TaskSummary } from '@/types/api';
 import type { UnsentChange } from '@/types/queue';
 import { formatDueTime } from '@/utils/tasks/formatDueTime';
-import { isOverdue } from '@/utils/tasks/taskListRules';
+import { isEscalated, isOverdue } from '@/utils/tasks/taskListRules';
 import { getDisplayStatus, STATUS_TONES, TYPE_ICONS } from './taskAppearance';
 import { TaskStatusPill } from './TaskStatusPill';
 
@@ -29,6 +31,7 @@ interface TaskRowProps {
 export function TaskRow({ task, unsentChanges = [], clock, onPress }: TaskRowProps): ReactElement {
   const { t } = useTranslation();
   const { name, address } = task.subscriber;
+  const hasTicket = isEscalated(task);
   return (
     <PressableSurface onPress={() => onPress()}>
       <Card style={styles.card}>
@@ -51,8 +54,9 @@ export function TaskRow({ task, unsentChanges = [], clock, onPress }: TaskRowPro
               color={isOverdue(task, clock.now) ? 'danger' : 'textMuted'}
             />
           </View>
-          {unsentChanges.length > 0 && (
-            <View style={styles.mark}>
+          {(hasTicket || unsentChanges.length > 0) && (
+            <View style={styles.marks}>
+              {hasTicket && <Pill icon={Flag} label={t('tasks.escalated')} />}
               <WaitingMark changes={unsentChanges} />
             </View>
           )}
@@ -93,5 +97,5 @@ const styles = StyleSheet.create({
   },
   detail: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 5, paddingTop: 2 },
   detailText: { flexShrink: 1 },
-  mark: { alignItems: 'flex-start', paddingTop: SPACING.small },
+  marks: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.tiny, paddingTop: SPACING.small },
 });

@@ -1,7 +1,8 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useAccount, useIsOffline } from '@/hooks/useAccount';
 import { useLastSyncTime } from '@/hooks/useLastSyncTime';
 import { useObservable } from '@/hooks/useObservable';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import type { TenantClock } from '@/hooks/useTenantClock';
 import { isUnreachableError } from '@/services/api/errors';
 import type { Task } from '@/types/api';
@@ -36,7 +37,9 @@ export function useTaskList(date: string, clock: TenantClock): TaskList {
   const lastSyncTime = useLastSyncTime();
   const isRemoteDate = typeof lastSyncTime === 'string' && !isDateSynced(date, lastSyncTime, clock);
   const remoteQuery = useRemoteTasks(date, isRemoteDate && !isOffline);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const { refreshing, onRefresh } = usePullToRefresh(() =>
+    Promise.all([account.refreshRecords(), storedQuery.refetch(), isRemoteDate && remoteQuery.refetch()]),
+  );
 
   const storedViews = storedQuery.data;
   const remoteTasks = isRemoteDate ? remoteQuery.data : undefined;
@@ -64,23 +67,13 @@ export function useTaskList(date: string, clock: TenantClock): TaskList {
     return remoteQuery.isError ? 'failed' : 'loading';
   }
 
-  async function refreshTasks(): Promise<void> {
-    setIsRefreshing(true);
-    await Promise.all([
-      account.refreshRecords(),
-      storedQuery.refetch(),
-      isRemoteDate && remoteQuery.refetch(),
-    ]);
-    setIsRefreshing(false);
-  }
-
   const state = getState();
   const hasEntries = state !== 'loading' && state !== 'failed';
   return {
     state,
     entries: hasEntries ? entries : [],
     nextTask,
-    isRefreshing,
-    refresh: () => void refreshTasks(),
+    isRefreshing: refreshing,
+    refresh: onRefresh,
   };
 }

@@ -1,6 +1,6 @@
-import type { Task, User } from '@/types/api';
+import type { Task, TaskSummary, User } from '@/types/api';
 
-export function isFinalTask({ status, cancelledAt }: Task): boolean {
+export function isFinalTask({ status, cancelledAt }: TaskSummary): boolean {
   return status === 'completed' || cancelledAt !== null;
 }
 

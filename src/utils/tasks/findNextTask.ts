@@ -1,14 +1,23 @@
 import type { Task } from '@/types/api';
 import { getDateInZone } from '@/utils/dates';
+import { isFinalTask } from '@/utils/taskDetail/taskAccess';
 import { compareDueTimes } from './compareDueTimes';
+import { isEscalated } from './taskListRules';
 
-/** Returns the earliest task in progress, else the earliest open one that is due today or overdue. */
+function compareStartTimes(left: Task, right: Task): number {
+  return Date.parse(left.startedAt ?? left.dueAt) - Date.parse(right.startedAt ?? right.dueAt);
+}
+
+/**
+ * Returns the task in progress that was started last, else the earliest one that is due today or overdue.
+ * An escalated task ranks last, because the user could not finish it.
+ */
 export function findNextTask(tasks: Task[], clock: { today: string; timeZone: string }): Task | undefined {
-  const activeTasks = tasks.filter((task) => !task.cancelledAt).sort(compareDueTimes);
-  return (
-    activeTasks.find((task) => task.status === 'in_progress') ??
-    activeTasks.find(
-      (task) => task.status === 'open' && getDateInZone(task.dueAt, clock.timeZone) <= clock.today,
-    )
-  );
+  const unfinishedTasks = tasks.filter((task) => !isFinalTask(task));
+  const startedTasks = unfinishedTasks.filter((task) => task.status === 'in_progress' && !isEscalated(task));
+  if (startedTasks.length > 0) return startedTasks.sort(compareStartTimes).at(-1);
+
+  const isDue = (task: Task): boolean => getDateInZone(task.dueAt, clock.timeZone) <= clock.today;
+  const sortedTasks = unfinishedTasks.sort(compareDueTimes);
+  return sortedTasks.find((task) => !isEscalated(task) && isDue(task)) ?? sortedTasks.find(isDue);
 }

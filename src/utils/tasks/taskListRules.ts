@@ -1,6 +1,8 @@
-import type { TaskSummary } from '@/types/api';
+import type { Task, TaskSummary } from '@/types/api';
 import type { UnsentChange } from '@/types/queue';
 import { getDateInZone, getDayOffset } from '@/utils/dates';
+import { isFinalTask } from '@/utils/taskDetail/taskAccess';
+import { isUnresolved } from '@/utils/tickets/ticketRules';
 import { compareDueTimes } from './compareDueTimes';
 
 /** `GET /sync` covers this many days after the day on which it is called. */
@@ -23,7 +25,12 @@ interface Calendar {
 }
 
 export function isOverdue(task: TaskSummary, now: string): boolean {
-  return task.status !== 'completed' && !task.cancelledAt && Date.parse(task.dueAt) < Date.parse(now);
+  return !isFinalTask(task) && Date.parse(task.dueAt) < Date.parse(now);
+}
+
+/** True while an unfinished task has an unresolved ticket. A summary from the server carries no tickets. */
+export function isEscalated(task: TaskSummary | Task): boolean {
+  return !isFinalTask(task) && 'tickets' in task && task.tickets.some(isUnresolved);
 }
 
 /** Today also lists the earlier tasks that are unfinished or were completed today. */

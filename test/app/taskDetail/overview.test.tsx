@@ -1,0 +1,43 @@
+import { screen } from '@testing-library/react-native';
+import {
+  createSubscriber,
+  createTask,
+  createTaskNote,
+  createTenantWithTechnician,
+} from '../../support/factories';
+import { renderApp } from '../../support/renderApp';
+import { openTask, pressButton } from './taskDetailActions';
+
+it("says that the subscriber's account is suspended", async () => {
+  const { tenant, technician } = await createTenantWithTechnician();
+  const subscriber = await createSubscriber(tenant, { status: 'suspended' });
+  await createTask(technician, { type: 'repair', subscriberId: subscriber.id });
+  await renderApp({ user: technician });
+
+  await openTask();
+
+  expect(screen.getByText('Suspended')).toBeOnTheScreen();
+});
+
+describe('a task with 12 notes', () => {
+  const listNoteTexts = () => screen.getAllByText(/^Visit \d+$/).map((text) => text.props.children);
+
+  beforeEach(async () => {
+    const { technician } = await createTenantWithTechnician();
+    const task = await createTask(technician);
+    for (let visitNumber = 1; visitNumber <= 12; visitNumber++)
+      await createTaskNote(task, { body: `Visit ${visitNumber}` });
+    await renderApp({ user: technician });
+    await openTask();
+  });
+
+  it('renders only the newest five', () => {
+    expect(listNoteTexts()).toEqual(['Visit 8', 'Visit 9', 'Visit 10', 'Visit 11', 'Visit 12']);
+  });
+
+  it('renders the earlier ones on request', async () => {
+    await pressButton('Show earlier notes');
+
+    expect(listNoteTexts()).toHaveLength(12);
+  });
+});
