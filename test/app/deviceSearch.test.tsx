@@ -1,7 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createDevice, createTask, createTenantWithTechnician } from '../support/factories';
-import { openTask, pressButton, typeSearch, typeWithWedge, waitForStockSync } from '../support/hardwareSteps';
+import { typeSearch, typeWithWedge, waitForStockSync } from '../support/hardwareSteps';
 import { renderApp } from '../support/renderApp';
+import { openTask, pressButton } from './taskDetail/taskDetailActions';
 
 const ONT_SERIAL = 'HWTC1A2B3C4D';
 const ROUTER_SERIAL = 'RT77120045';

@@ -9,8 +9,9 @@ import {
   getRow,
 } from '../support/factories';
 import { createInstalledDevice } from '../support/factories/swapTasks';
-import { openTask, pressButton, waitForStockSync } from '../support/hardwareSteps';
+import { waitForStockSync } from '../support/hardwareSteps';
 import { renderApp, scanBarcode } from '../support/renderApp';
+import { openTask, pressButton } from './taskDetail/taskDetailActions';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
@@ -75,6 +76,16 @@ it('neither shows nor sends a Wi-Fi payload', async () => {
   expect(await screen.findByText(/^We skipped a Wi-Fi code/)).toBeOnTheScreen();
   expect(screen.queryByText(/example-only/)).toBeNull();
   expect(app.requests).not.toContain('POST /devices/lookup');
+});
+
+it('does not ask for the serial when the Wi-Fi code follows it', async () => {
+  await openHardwareTask();
+  await scanLabels(SERIAL);
+  await screen.findByText('Added');
+
+  await scanBarcode('WIFI:T:WPA;S:Example;P:example-only;;');
+
+  expect(screen.queryByText(/^We skipped a Wi-Fi code/)).toBeNull();
 });
 
 it('says why an installed device is not added', async () => {

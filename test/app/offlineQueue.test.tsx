@@ -4,6 +4,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { createTask, createTenantWithTechnician, getRow, listRows, updateRow } from '../support/factories';
 import { renderApp } from '../support/renderApp';
 import { restartWithUnsentChanges } from '../support/restartWithUnsentChanges';
+import { openTask } from './taskDetail/taskDetailActions';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
@@ -34,13 +35,9 @@ async function launchOffline(changes, taskValues = {}) {
   return { app, task };
 }
 
-async function pressButton(name) {
+async function pressLastButton(name) {
   // A dialog's button follows the button of the same name that opened it.
   fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
-}
-
-async function openTask() {
-  fireEvent.press((await screen.findAllByText('Dana Okafor')).at(-1));
 }
 
 async function openQueue() {
@@ -130,7 +127,7 @@ describe('a failed process', () => {
     await openQueue();
     app.goOnline();
 
-    await pressButton('Retry');
+    await pressLastButton('Retry');
 
     expect(await screen.findByText(/attempt 2 of 3/)).toBeOnTheScreen();
   });
@@ -139,7 +136,7 @@ describe('a failed process', () => {
     await launchOffline([buildCompletion(buildFailure('write_failed', 3))]);
     await openQueue();
 
-    await pressButton('Copy');
+    await pressLastButton('Copy');
 
     expect(setStringAsync).toHaveBeenCalledWith(`Assign hardware for Dana Okafor\nNote: ${NOTE}`);
   });
@@ -160,7 +157,7 @@ describe('a failed process', () => {
     await launchOffline([buildCompletion(buildFailure('device_not_in_stock'))]);
     await openQueue();
 
-    await pressButton('Edit');
+    await pressLastButton('Edit');
 
     expect(await screen.findByDisplayValue(NOTE)).toBeOnTheScreen();
   });
@@ -169,9 +166,9 @@ describe('a failed process', () => {
     await launchOffline([{ kind: 'task_start', ...buildFailure('write_failed') }, buildCompletion()]);
     await openQueue();
 
-    await pressButton('Discard');
+    await pressLastButton('Discard');
     await screen.findByText('These depend on it and go with it');
-    await pressButton('Discard');
+    await pressLastButton('Discard');
 
     expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
   });
@@ -181,7 +178,7 @@ describe('a failed process', () => {
     await openQueue();
     app.disk.isFull = true;
 
-    await pressButton('Retry');
+    await pressLastButton('Retry');
 
     expect(await screen.findByText(/Free up some storage/)).toBeOnTheScreen();
     expect(screen.getByTestId('failed-process-queue')).toBeOnTheScreen();
@@ -193,7 +190,7 @@ describe('a failed process', () => {
     await openQueue();
     app.goOnline();
 
-    await pressButton('Send to office');
+    await pressLastButton('Send to office');
 
     await screen.findByText('Everything is sent');
     const ticket = await getRow('tickets', { taskId: task.id });
@@ -209,7 +206,7 @@ describe('an unconfirmed change', () => {
     await screen.findByText(/for Dana Okafor, so it was undone/);
     await app.setFault('none');
 
-    await pressButton(/^Redo$/);
+    await pressLastButton(/^Redo$/);
 
     await openQueue();
     await screen.findByText('Everything is sent');
@@ -219,7 +216,7 @@ describe('an unconfirmed change', () => {
   it('is redone offline from Home after a restart', async () => {
     await launchOffline([buildCompletion({ state: 'unconfirmed' })]);
 
-    await pressButton('Redo: Assign hardware for Dana Okafor');
+    await pressLastButton('Redo: Assign hardware for Dana Okafor');
 
     expect(await screen.findByRole('tab', { name: 'More, 1 waiting to send' })).toBeOnTheScreen();
   });
@@ -248,9 +245,9 @@ describe('an unconfirmed change', () => {
     await waitFor(() => expect(screen.queryByText(/^Offline · /)).not.toBeOnTheScreen());
     await openTask();
 
-    await pressButton('Dismiss');
+    await pressLastButton('Dismiss');
     await screen.findByText('Dismiss this change?');
-    await pressButton('Dismiss');
+    await pressLastButton('Dismiss');
 
     await waitFor(async () =>
       expect(await listRows('notes', { taskId: task.id })).toMatchObject([{ body: 'Gate was locked.' }]),

@@ -7,8 +7,9 @@ import {
   NEW_ONT_SERIAL,
   OLD_ONT_SERIAL,
 } from '../support/factories/swapTasks';
-import { openTask, pressButton, typeSearch, waitForStockSync } from '../support/hardwareSteps';
+import { typeSearch, waitForStockSync } from '../support/hardwareSteps';
 import { renderApp, scanBarcode } from '../support/renderApp';
+import { openTask, pressButton } from './taskDetail/taskDetailActions';
 
 async function openSwapTask(oldSerials?) {
   const { tenant, technician } = await createTenantWithTechnician();

@@ -6,10 +6,10 @@ import { renderApp } from '../support/renderApp';
 let app;
 let tenant;
 let technician;
-let openTask;
+let visibleTask;
 beforeEach(async () => {
   ({ tenant, technician } = await createTenantWithTechnician());
-  openTask = await createTask(technician);
+  visibleTask = await createTask(technician);
   app = await renderApp({ user: technician });
   fireEvent.press(await findTaskRow('Dana Okafor'));
   await screen.findByRole('heading', { name: 'Assign hardware' });
@@ -36,7 +36,7 @@ it("returns to a toast's task that is below the visible screen", async () => {
   await waitFor(() =>
     expect(screen.queryByRole('heading', { name: 'Assign hardware' })).not.toBeOnTheScreen(),
   );
-  pushTaskChange('rescheduled', openTask);
+  pushTaskChange('rescheduled', visibleTask);
 
   await pressButton('Open');
   await screen.findByRole('heading', { name: 'Assign hardware' });
@@ -46,7 +46,7 @@ it("returns to a toast's task that is below the visible screen", async () => {
 });
 
 it("stays on a toast's task that is the visible screen", async () => {
-  pushTaskChange('rescheduled', openTask);
+  pushTaskChange('rescheduled', visibleTask);
 
   await pressButton('Open');
   await pressButton('Back');

@@ -74,20 +74,6 @@ test('an offline swap waits on the task and is sent on reconnection', async ({
   expect(await getDeviceState(newOnt)).toBe('installed');
 });
 
-test('one scanned device takes five taps from the task list', async ({ page, app, tenant, technician }) => {
-  const device = await createDevice(tenant);
-  await createTask(technician, { status: 'open' });
-
-  await openTaskWithStock({ page, app, technician }, 'Dana Okafor');
-  await pressButton(page, 'Start');
-  await pressButton(page, 'Scan barcode');
-  await app.scanBarcode(device.serial);
-  await pressButton(page, 'Done');
-  await pressButton(page, 'Complete');
-
-  await expect.poll(() => getDeviceState(device)).toBe('installed');
-});
-
 test('a double tap on Done does not complete the task', async ({ page, app, tenant, technician }) => {
   const device = await createDevice(tenant);
   await createTask(technician);

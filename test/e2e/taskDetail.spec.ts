@@ -172,3 +172,15 @@ test('a double tap on Save note does not complete the task under the sheet', asy
   await getButton(page, 'Complete').click({ trial: true });
   await expect(page.getByText(/^Completed at/)).toBeHidden();
 });
+
+test("Can't finish focuses the note that the reason Other requires", async ({ page, app, technician }) => {
+  await createTask(technician);
+  await app.signIn(technician);
+  await openTask(page);
+  await getButton(page, "Can't finish this task?").click();
+  await page.getByRole('radio', { name: 'Other' }).click();
+
+  await getButton(page, 'Tell the office').click();
+
+  await expect(getTextbox(page, 'Note for the office')).toBeFocused();
+});

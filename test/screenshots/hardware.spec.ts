@@ -2,6 +2,7 @@ import { createDevice, createTask } from '../support/factories';
 import { createInstalledDevice } from '../support/factories/swapTasks';
 import { captureScreen, expect, test } from '../support/playwright';
 import { openTaskWithStock, pressButton } from '../support/playwright/hardwareSteps';
+import { injectSqliteFault } from '../support/playwright/sqliteFaults';
 
 test.beforeEach(async ({ page, app, tenant, technician }) => {
   await createDevice(tenant, { serial: 'HWTC8A41F2C7' });
@@ -43,6 +44,42 @@ test('scanner with camera access denied', async ({ page, app }) => {
   await pressButton(page, 'Scan barcode');
   await expect(page.getByText('Camera access is off')).toBeVisible();
   await captureScreen(page, 'scanner-denied');
+});
+
+test('scanner whose camera does not start', async ({ page, app }) => {
+  await app.setCameraPermission('failed');
+  await pressButton(page, 'Scan barcode');
+  await expect(page.getByText("The camera didn't start")).toBeVisible();
+  await captureScreen(page, 'scanner-error');
+});
+
+test('completed task with long serials', async ({ page, app, tenant }) => {
+  const serials = ['414C434CB2F41A77', '2102351NPE10K9000123-REFURBISHED-B'];
+  await pressButton(page, 'Scan barcode');
+  for (const serial of serials) {
+    await createDevice(tenant, { serial });
+    await app.scanBarcode(serial);
+  }
+  await expect(page.getByText('Added')).toHaveCount(serials.length);
+  await captureScreen(page, 'scanner-long-serials');
+
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Complete');
+  await expect(page.getByText(/saved to the office$/)).toBeVisible();
+  await captureScreen(page, 'hardware-completed');
+});
+
+test('stock search that cannot read the cache', async ({ page, app }) => {
+  await app.goOffline();
+  await pressButton(page, 'Search stock');
+  await injectSqliteFault(page, 'error', /"stock_devices"/);
+  await page.getByRole('searchbox').fill('HG8');
+  await expect(page.getByText("We couldn't load this")).toBeVisible();
+  await captureScreen(page, 'stock-search-error');
+
+  await injectSqliteFault(page, 'stall', /"stock_devices"/);
+  await page.getByRole('searchbox').fill('HWTC');
+  await captureScreen(page, 'stock-search-loading');
 });
 
 test('stock search', async ({ page }) => {

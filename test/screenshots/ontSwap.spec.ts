@@ -78,3 +78,46 @@ test('a subscriber with several ONTs and a different unit on the wall', async ({
   await pressButton(page, 'Add to note');
   await captureScreen(page, 'swap-1-several-onts');
 });
+
+test('changes by the office during the flow', async ({ page, app, tenant, technician }) => {
+  const { task, subscriber, oldOnts } = await createSwapTask(tenant, technician);
+  await openTaskWithStock({ page, app, technician }, 'Priya Raman');
+  await searchReplacement(page, 'HG8');
+  await createDevice(tenant, { serial: '414C434CB2F41A77', state: 'installed', subscriberId: subscriber.id });
+  await app.goOffline();
+  await updateRow('devices', oldOnts[0], { state: 'returned', subscriberId: null });
+  await app.goOnline();
+  await expect(page.getByText(/^The ONT on this account has changed/)).toBeVisible();
+  await captureScreen(page, 'swap-1-ont-changed');
+
+  await app.goOffline();
+  await updateRow('tasks', task, { cancelledAt: new Date().toISOString() });
+  await app.goOnline();
+  await expect(page.getByText('This task is closed')).toBeVisible();
+  await captureScreen(page, 'swap-closed');
+});
+
+test('an earlier change that fails during the flow', async ({ page, app, tenant, technician }) => {
+  await createSwapTask(tenant, technician);
+  await openTaskWithStock({ page, app, technician }, 'Priya Raman');
+  await app.goOffline();
+  await pressButton(page, 'Add note');
+  await page.getByLabel('Your note').fill('Old unit has no power.');
+  await pressButton(page, 'Save note');
+  await pressButton(page, 'Start swap');
+  await app.setFault('conflict', { code: 'write_failed' });
+  await app.goOnline();
+  await expect(page.getByText('This task needs attention')).toBeVisible();
+  await captureScreen(page, 'swap-blocked');
+});
+
+test('a swap that the server refuses at once', async ({ page, app, tenant, technician }) => {
+  await createSwapTask(tenant, technician);
+  await openTaskWithStock({ page, app, technician }, 'Priya Raman');
+  await searchReplacement(page, 'HG8');
+  await pressButton(page, new RegExp(NEW_ONT_SERIAL));
+  await app.setFault('conflict', { code: 'write_failed' });
+  await pressButton(page, 'Swap ONT');
+  await expect(page.getByText("The swap wasn't saved")).toBeVisible();
+  await captureScreen(page, 'swap-4-failed');
+});

@@ -11,6 +11,7 @@ import {
   scanDevice,
   timeOutWrite,
 } from '../support/playwright/queueSteps';
+import { injectSqliteFault } from '../support/playwright/sqliteFaults';
 
 const NOTE = 'ONT is on the garage wall, left of the breaker panel.';
 
@@ -33,6 +34,21 @@ test('empty queue', async ({ page, app, technician }) => {
   await expect(page.getByText(/^Last synced/)).toBeVisible();
   await captureScreen(page, 'queue-empty');
 });
+
+for (const [fault, name, locateState] of [
+  ['stall', 'queue-loading', (page) => page.getByRole('progressbar', { name: 'Loading' })],
+  ['error', 'queue-error', (page) => page.getByText('Your changes are still on this phone.')],
+] as const) {
+  test(`a read of the queue with the fault "${fault}"`, async ({ page, app, technician }) => {
+    await app.signIn(technician);
+    await page.getByText('No tasks assigned').waitFor();
+    await injectSqliteFault(page, fault, /^select .* from "attachments"/);
+    await app.restart();
+    await openQueue(page);
+    await expect(locateState(page).filter({ visible: true })).toBeVisible();
+    await captureScreen(page, name);
+  });
+}
 
 test('failed and pending processes', async ({ page, app, tenant, technician }) => {
   const subscriberNames = ['Marcus Lindqvist', 'Priya Raman'];

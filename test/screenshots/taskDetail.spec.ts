@@ -153,7 +153,7 @@ test('a failed completion', async ({ page, app, technician }) => {
 });
 
 test('a task that is not stored on the phone', async ({ page, app, technician }) => {
-  const dueAt = '2020-01-15T18:00:00Z';
+  const dueAt = '2020-01-15T11:30:00Z';
   const task = await createTask(technician, {
     status: 'completed',
     dueAt,

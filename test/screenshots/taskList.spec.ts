@@ -1,4 +1,4 @@
-import { updateRow } from '../support/factories';
+import { insertRows, updateRow } from '../support/factories';
 import { createNamedTask, getTenantDate, getTenantInstant } from '../support/factories/taskDay';
 import { captureScreen, test } from '../support/playwright';
 
@@ -106,6 +106,27 @@ test('task list with long content', async ({ page, app, technician }) => {
   await app.signIn(technician);
   await page.getByTestId('next-task').waitFor();
   await captureScreen(page, 'task-list-long-content');
+});
+
+test('500 tasks', async ({ page, app, technician }) => {
+  const [{ tenantId, assigneeId, subscriberId, templateId, type, dueAt }] = await createDay(technician);
+  await insertRows('tasks', Array(494).fill({ tenantId, assigneeId, subscriberId, templateId, type, dueAt }));
+  await app.signIn(technician);
+  await page.getByText('All 500').waitFor();
+  await captureScreen(page, 'task-list-500-tasks');
+});
+
+test('escalated task', async ({ page, app, technician }) => {
+  await createDay(technician);
+  await app.signIn(technician);
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await app.goOffline();
+  await page.getByRole('button', { name: "Can't finish this task?" }).click();
+  await page.getByRole('radio', { name: 'Nobody home' }).click();
+  await page.getByRole('button', { name: 'Tell the office' }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByText('Ticket raised', { exact: true }).waitFor();
+  await captureScreen(page, 'task-list-escalated');
 });
 
 test('draft on a cancelled task', async ({ page, app, technician }) => {

@@ -1,14 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-export async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
-
-export async function openTask(subscriberName) {
-  const rows = await screen.findAllByRole('button', { name: new RegExp(subscriberName) });
-  fireEvent.press(rows.at(-1));
-}
-
 export async function typeSearch(text) {
   fireEvent.changeText(await screen.findByLabelText('Search devices'), text);
 }

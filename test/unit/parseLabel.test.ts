@@ -3,7 +3,7 @@ import { hasWifiPayload, parseLabel } from '@/utils/devices/parseLabel';
 
 const MAX_LENGTH = 100;
 const MAX_IDENTIFIER_COUNT = 20;
-const OPTIONS = { seed: 20270110, numRuns: 500 };
+const PROPERTY_OPTIONS = { seed: 20270110, numRuns: 500 };
 
 const ponSerials = fc.stringMatching(/^[A-Z]{4}[0-9A-F]{8}$/);
 const fragments = fc.oneof(
@@ -25,14 +25,14 @@ it('gives only identifiers that the server accepts', () => {
     }
   });
 
-  fc.assert(property, OPTIONS);
+  fc.assert(property, PROPERTY_OPTIONS);
 });
 
 it('includes the unconverted value', () => {
   const texts = fc.string({ maxLength: MAX_LENGTH }).filter((text) => text.trim() && !hasWifiPayload(text));
   const property = fc.property(texts, (text) => parseLabel(text, MAX_LENGTH).includes(text.trim()));
 
-  fc.assert(property, OPTIONS);
+  fc.assert(property, PROPERTY_OPTIONS);
 });
 
 it('converts between the two spellings of any PON serial', () => {
@@ -43,7 +43,7 @@ it('converts between the two spellings of any PON serial', () => {
     expect(parseLabel(hexSerial, MAX_LENGTH)).toContain(serial);
   });
 
-  fc.assert(property, OPTIONS);
+  fc.assert(property, PROPERTY_OPTIONS);
 });
 
 it('removes the separators of any MAC address', () => {
@@ -52,7 +52,7 @@ it('removes the separators of any MAC address', () => {
     parseLabel(address.toLowerCase().match(/../g).join(separator), MAX_LENGTH).includes(address),
   );
 
-  fc.assert(property, OPTIONS);
+  fc.assert(property, PROPERTY_OPTIONS);
 });
 
 it('never shortens an alphanumeric value', () => {
@@ -60,7 +60,7 @@ it('never shortens an alphanumeric value', () => {
     parseLabel(value, MAX_LENGTH).every((identifier) => identifier === value || !value.includes(identifier)),
   );
 
-  fc.assert(property, OPTIONS);
+  fc.assert(property, PROPERTY_OPTIONS);
 });
 
 it('gives nothing for any text that holds a Wi-Fi payload', () => {
@@ -68,5 +68,5 @@ it('gives nothing for any text that holds a Wi-Fi payload', () => {
     expect(parseLabel(parts.join(''), MAX_LENGTH)).toEqual([]);
   });
 
-  fc.assert(property, OPTIONS);
+  fc.assert(property, PROPERTY_OPTIONS);
 });

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { ListCard } from '@/components/ui/ListCard';
-import { Text } from '@/components/ui/Text';
 import { RADII } from '@/constants/theme';
 import { createStylesHook } from '@/hooks/useTheme';
 import type { Device } from '@/types/api';
 import { DeviceRow } from './DeviceRow';
+import { SerialText } from './SerialText';
 
 /** The read-only, greyed list of a task's devices. */
 export function DeviceList({ devices }: { devices: Device[] }): ReactElement {
@@ -15,11 +15,7 @@ export function DeviceList({ devices }: { devices: Device[] }): ReactElement {
         <DeviceRow
           key={device.id}
           device={device}
-          title={
-            <Text variant="serial" color="textMuted" selectable>
-              {device.serial}
-            </Text>
-          }
+          title={<SerialText serial={device.serial} color="textMuted" selectable />}
         />
       ))}
     </ListCard>

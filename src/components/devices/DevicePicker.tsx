@@ -45,18 +45,15 @@ export function DevicePicker({ showsEmptyCard, ...options }: DevicePickerProps):
       {devices.length > 0 && (
         <ListCard>
           {devices.map((device, index) => (
-            <DeviceRow
-              key={`${index}:${getSelectionSerial(device)}`}
-              device={device}
-              trailing={
-                <IconButton
-                  icon={X}
-                  variant="plain"
-                  label={t('devices.remove', { serial: getSelectionSerial(device) })}
-                  onPress={() => onChange(devices.filter((other) => other !== device))}
-                />
-              }
-            />
+            <View key={`${index}:${getSelectionSerial(device)}`} style={styles.row}>
+              <DeviceRow device={device} style={styles.device} />
+              <IconButton
+                icon={X}
+                variant="plain"
+                label={t('devices.remove', { serial: getSelectionSerial(device) })}
+                onPress={() => onChange(devices.filter((other) => other !== device))}
+              />
+            </View>
           ))}
         </ListCard>
       )}
@@ -108,6 +105,8 @@ export function DevicePicker({ showsEmptyCard, ...options }: DevicePickerProps):
 
 const useStyles = createStylesHook(({ colors }) => ({
   section: { gap: SPACING.small },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  device: { flex: 1 },
   emptyCard: {
     paddingVertical: SPACING.card,
     paddingHorizontal: SPACING.card,

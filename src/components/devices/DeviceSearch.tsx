@@ -72,7 +72,12 @@ export function DeviceSearch({ target, isStockOnly, onScan, children }: DeviceSe
     if (labelResult && !matches) return <LabelResultList results={[labelResult]} target={target} />;
     if (isTooLong)
       return (
-        <Banner tone="warning" icon={Info} message={t('devices.search.tooLong', { limit: searchLength })} />
+        <Banner
+          alert
+          tone="warning"
+          icon={Info}
+          message={t('devices.search.tooLong', { limit: searchLength })}
+        />
       );
     if (search.isError) return <ErrorState onRetry={() => void search.refetch()} />;
     if (matches) return <SearchResultList result={matches} target={target} />;
@@ -115,7 +120,9 @@ export function DeviceSearch({ target, isStockOnly, onScan, children }: DeviceSe
       </View>
       <ScreenScrollView keyboardDismissMode="on-drag" contentContainerStyle={styles.results}>
         {children}
-        {input.wasWifiDropped && <Banner tone="info" icon={Info} message={t('devices.label.wifiTyped')} />}
+        {input.wasWifiDropped && (
+          <Banner alert tone="info" icon={Info} message={t('devices.label.wifiTyped')} />
+        )}
         {search.data?.isFromCache && (
           <Banner tone="warning" icon={CloudOff} message={t('devices.search.fromCache')} />
         )}

@@ -1,27 +1,26 @@
-import CameraOff from 'lucide-react-native/icons/camera-off';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import Info from 'lucide-react-native/icons/info';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { RADII, SPACING, THEMES } from '@/constants/theme';
-import { useCameraAccess, type CameraAccess } from '@/hooks/devices/useCameraAccess';
+import { useCameraAccess } from '@/hooks/devices/useCameraAccess';
 import { useLabelReader } from '@/hooks/devices/useLabelReader';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useServices } from '@/hooks/useServices';
 import { createStylesHook } from '@/hooks/useTheme';
 import type { DeviceTarget } from '@/utils/devices/deviceAvailability';
 import { hasWifiPayload } from '@/utils/devices/parseLabel';
+import { CameraUnavailable } from './CameraUnavailable';
 import { LabelResultList } from './LabelResultList';
 
-const VIEWFINDER_HEIGHT_RATIO = 0.44;
 /** Stands for every Wi-Fi payload among the repeated frames, so that no password is held. */
 const WIFI_SCAN_KEY = 'WIFI:';
 
@@ -31,51 +30,20 @@ interface LabelScannerProps {
   onClose: () => void;
 }
 
-function CameraUnavailable({
-  camera,
-  onTypeSerial,
-  onClose,
-}: Omit<LabelScannerProps, 'target'> & { camera: CameraAccess }): ReactElement {
-  const { t } = useTranslation();
-  const cause = camera.status === 'denied' ? 'denied' : 'failed';
-  return (
-    <StackScreen
-      title={t('devices.scanner.title')}
-      backVariant="close"
-      onBack={onClose}
-      footer={
-        <ButtonRow>
-          <Button
-            variant="secondary"
-            label={t(`devices.scanner.${cause}.action`)}
-            onPress={cause === 'denied' ? camera.openSettings : camera.requestAccess}
-          />
-          <Button icon={Keyboard} label={t('devices.scanner.typeSerial')} onPress={onTypeSerial} />
-        </ButtonRow>
-      }
-    >
-      <ScreenScrollView>
-        <EmptyState
-          icon={CameraOff}
-          title={t(`devices.scanner.${cause}.title`)}
-          message={t(`devices.scanner.${cause}.message`)}
-        />
-      </ScreenScrollView>
-    </StackScreen>
-  );
-}
-
 /** Stays open for several labels, and lists the result of each. */
 export function LabelScanner({ target, onTypeSerial, onClose }: LabelScannerProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { height } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const { Viewfinder } = useServices().barcodeScanner;
   const camera = useCameraAccess();
   const { results, isLookingUp, readLabel } = useLabelReader(target);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [skippedCode, setSkippedCode] = useState<'wifi' | 'unreadable' | null>(null);
   const scanKeys = useRef(new Set<string>());
+
+  // The camera reads a label's other codes too. Once its device is found, advice to try another code is wrong.
+  const hasFoundDevice = results.some(({ lookup }) => lookup.status === 'found');
 
   function handleScan(payload: string): void {
     const isWifi = hasWifiPayload(payload);
@@ -115,15 +83,17 @@ export function LabelScanner({ target, onTypeSerial, onClose }: LabelScannerProp
         </ButtonRow>
       }
     >
-      <View style={[styles.viewfinder, { height: height * VIEWFINDER_HEIGHT_RATIO }]}>
+      <View style={[styles.viewfinder, isLargeText && styles.shortViewfinder]}>
         {camera.status === 'granted' && (
           <Viewfinder isTorchOn={isTorchOn} onScan={handleScan} onError={camera.reportFailure} />
         )}
         <View style={styles.aimFrame} />
       </View>
       <ScreenScrollView>
-        {skippedCode && <Banner tone="info" icon={Info} message={t(`devices.label.${skippedCode}`)} />}
         <LabelResultList results={results} target={target} />
+        {skippedCode && !hasFoundDevice && (
+          <Banner alert tone="info" icon={Info} message={t(`devices.label.${skippedCode}`)} />
+        )}
       </ScreenScrollView>
     </StackScreen>
   );
@@ -131,6 +101,7 @@ export function LabelScanner({ target, onTypeSerial, onClose }: LabelScannerProp
 
 const useStyles = createStylesHook(({ colors }) => ({
   viewfinder: {
+    height: '57%',
     marginHorizontal: SPACING.page,
     marginBottom: SPACING.medium,
     overflow: 'hidden',
@@ -138,10 +109,11 @@ const useStyles = createStylesHook(({ colors }) => ({
     // The accent frame needs a dark ground until the camera starts.
     backgroundColor: THEMES.dark.colors.surfaceRaised,
   },
+  shortViewfinder: { height: '38%' },
   aimFrame: {
     position: 'absolute',
-    top: '31%',
-    bottom: '31%',
+    top: '28%',
+    bottom: '28%',
     left: '10%',
     right: '10%',
     borderRadius: RADII.card,

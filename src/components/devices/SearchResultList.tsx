@@ -12,6 +12,7 @@ import { startsWithQuery, type SearchableDevice } from '@/utils/devices/rankDevi
 import type { TextRange } from '@/utils/textRanges';
 import { AvailabilityPill } from './AvailabilityPill';
 import { DeviceRow } from './DeviceRow';
+import { SerialText } from './SerialText';
 
 /** Returns the range of `text` in which `query` matches the start of `value`, a part of that text. */
 function findMatchRanges(text: string, value: string | null | undefined, query: string): TextRange[] {
@@ -38,9 +39,7 @@ function SearchResultRow({ device, query, target }: SearchResultRowProps): React
   return (
     <DeviceRow
       device={device}
-      title={
-        <HighlightedText variant="serial" text={serial} ranges={findMatchRanges(serial, serial, query)} />
-      }
+      title={<SerialText serial={serial} ranges={findMatchRanges(serial, serial, query)} />}
       subtitle={
         <>
           <HighlightedText

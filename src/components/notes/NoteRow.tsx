@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { Note } from '@/types/api';
 import { joinDetails } from '@/utils/joinDetails';
 
@@ -12,9 +13,10 @@ interface NoteRowProps {
 }
 
 export function NoteRow({ note: { authorName, body }, time }: NoteRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.note}>
-      <Avatar name={authorName} />
+      {!isLargeText && <Avatar name={authorName} />}
       <View style={styles.text}>
         <Text variant="metadata" color="textMuted">
           {joinDetails(authorName, time)}

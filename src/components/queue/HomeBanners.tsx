@@ -12,6 +12,7 @@ import { useUploads } from '@/hooks/attachments/useUploads';
 import { useChangeSummaries } from '@/hooks/queue/useChangeSummaries';
 import { useLastSyncLabel } from '@/hooks/queue/useLastSyncLabel';
 import { useAccount, useIsOffline } from '@/hooks/useAccount';
+import { useLastSyncTime } from '@/hooks/useLastSyncTime';
 import { useObservable } from '@/hooks/useObservable';
 import { isWaiting } from '@/services/queue/queueRules';
 import { joinDetails } from '@/utils/joinDetails';
@@ -24,6 +25,7 @@ export function HomeBanners(): ReactElement | null {
   const account = useAccount();
   const isOffline = useIsOffline();
   const hasRefreshFailed = useObservable(account.hasRefreshFailed);
+  const hasSynced = Boolean(useLastSyncTime());
   const lastSyncLabel = useLastSyncLabel() ?? '';
   const { data: summaries = [] } = useChangeSummaries();
   const { data: uploads = [] } = useUploads();
@@ -44,7 +46,8 @@ export function HomeBanners(): ReactElement | null {
     isOffline && (
       <Banner key="offline" tone="warning" icon={CloudOff} message={offlineMessage} onPress={openQueue} />
     ),
-    !isOffline && hasRefreshFailed && (
+    // Before the first sync, the list's own error state offers the retry.
+    !isOffline && hasRefreshFailed && hasSynced && (
       <Banner
         key="refreshFailed"
         tone="warning"

@@ -8,6 +8,7 @@ import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { SIZES, SPACING, type Tone } from '@/constants/theme';
 import { useOpenRecord } from '@/hooks/queue/useOpenRecord';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { joinDetails } from '@/utils/joinDetails';
 import { getKindPresentation } from './processKinds';
 import type { WaitingItem, WaitingStatus } from './queueItems';
@@ -26,6 +27,7 @@ interface WaitingProcessRowProps {
 
 export function WaitingProcessRow({ item, time }: WaitingProcessRowProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const openRecord = useOpenRecord();
   const { summary, status, isFirst, isLast } = item;
   const { change, title, recordName } = summary;
@@ -41,7 +43,11 @@ export function WaitingProcessRow({ item, time }: WaitingProcessRowProps): React
         onPress={status === 'unsupported' ? undefined : () => openRecord(change)}
       />
       {explanationKey && (
-        <Text variant="metadata" color="textSecondary" style={styles.explanation}>
+        <Text
+          variant="metadata"
+          color="textSecondary"
+          style={[styles.explanation, !isLargeText && styles.indented]}
+        >
           {t(explanationKey)}
         </Text>
       )}
@@ -53,6 +59,6 @@ const styles = StyleSheet.create({
   explanation: {
     marginTop: -SPACING.small,
     marginBottom: SPACING.medium,
-    marginLeft: SIZES.badge + SPACING.medium,
   },
+  indented: { marginLeft: SIZES.badge + SPACING.medium },
 });

@@ -15,7 +15,7 @@ import type { RootNavigation } from '@/types/navigation';
 import type { UnsentChange } from '@/types/queue';
 import { openTask } from '@/utils/tasks/openTask';
 
-export interface KindPresentation {
+interface KindPresentation {
   icon: LucideIcon;
   /** Opens the form on the input of a failed process. Null if no form can edit the kind. */
   openEditor: ((navigation: RootNavigation, process: UnsentChange) => void) | null;

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DeviceRow } from '@/components/devices/DeviceRow';
+import { SerialText } from '@/components/devices/SerialText';
 import { StorageFailureBanner } from '@/components/forms/StorageFailureBanner';
 import { Button } from '@/components/ui/Button';
 import { HeroCard } from '@/components/ui/HeroCard';
@@ -19,6 +20,7 @@ import type { OntSwapForm } from '@/hooks/swap/useOntSwapForm';
 import type { Task } from '@/types/api';
 import type { DeviceSelection } from '@/types/drafts';
 import { getSelectionSerial, isResolvedDevice } from '@/utils/devices/deviceSelection';
+import { joinDetails } from '@/utils/joinDetails';
 import { SwapStepScreen } from './SwapStepScreen';
 
 interface ConfirmSwapStepProps {
@@ -80,15 +82,10 @@ export function ConfirmSwapStep({
           <Text variant="overline" color="onAccent" role="heading">
             {t('swap.goingIn')}
           </Text>
-          <Text variant="serialTitle" color="onAccent">
-            {getSelectionSerial(newDevice)}
-          </Text>
+          <SerialText variant="serialTitle" color="onAccent" serial={getSelectionSerial(newDevice)} />
           <Text color="onAccent">
             {isResolvedDevice(newDevice)
-              ? t('swap.confirm.modelAndAddress', {
-                  model: newDevice.model,
-                  address: task.subscriber.address,
-                })
+              ? joinDetails(newDevice.model, task.subscriber.address)
               : t('devices.checkedWhenSent')}
           </Text>
         </HeroCard>

@@ -13,7 +13,8 @@ import type { OntSwapForm } from '@/hooks/swap/useOntSwapForm';
 import { joinNoteBodies } from '@/services/queue/definitions/noteInput';
 import type { Device, Task } from '@/types/api';
 import { listCurrentOnts } from '@/utils/swap/swapSteps';
-import { CurrentOntCard, CurrentOntChoice } from './CurrentOntCard';
+import { CurrentOntCard } from './CurrentOntCard';
+import { CurrentOntChoice } from './CurrentOntChoice';
 import { SwapStepScreen } from './SwapStepScreen';
 import { WallUnitButton } from './WallUnitButton';
 

@@ -107,6 +107,7 @@ export function OntSwapFlow({ view, editedSequenceNumber, onClose }: OntSwapFlow
       <SwapMessageScreen onClose={onClose}>
         <EmptyState
           icon={isClosed ? Lock : TriangleAlert}
+          tone={isClosed ? 'neutral' : 'warning'}
           title={t(`swap.${cause}.title`)}
           message={t(`swap.${cause}.message`)}
           action={{ label: t('swap.backToTask'), onPress: onClose }}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { LiveRegion } from '@/components/ui/LiveRegion';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import type { SwapOutcome } from '@/services/devices/swapOutcomes';
 import type { Task } from '@/types/api';
@@ -18,6 +18,7 @@ interface SwapOutcomeStepProps {
 
 export function SwapOutcomeStep({ task, swap, onClose }: SwapOutcomeStepProps): ReactElement {
   const { t } = useTranslation();
+  const title = t(`swap.outcome.${swap.status}.title`);
   return (
     <SwapStepScreen
       task={task}
@@ -28,13 +29,13 @@ export function SwapOutcomeStep({ task, swap, onClose }: SwapOutcomeStepProps): 
       footer={<Button label={t('swap.backToTask')} onPress={onClose} />}
     >
       <ScreenScrollView>
-        <View aria-live="polite">
+        <LiveRegion announcement={title}>
           <EmptyState
             {...SWAP_STATUS_STYLES[swap.status]}
-            title={t(`swap.outcome.${swap.status}.title`)}
+            title={title}
             message={t(`swap.outcome.${swap.status}.message`)}
           />
-        </View>
+        </LiveRegion>
         <SwapSummary swap={swap} />
       </ScreenScrollView>
     </SwapStepScreen>

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useLabelInput } from '@/hooks/devices/useLabelInput';
 import { useProfile } from '@/hooks/useAccount';
@@ -38,7 +39,6 @@ export function WallUnitButton({ onAddToNote }: { onAddToNote: (text: string) =>
         visible={isOpen}
         onClose={() => setIsOpen(false)}
         title={t('swap.wallUnit.title')}
-        message={t('swap.wallUnit.message')}
         footer={<Button icon={NotebookPen} label={t('devices.label.addToNote')} onPress={addSerial} />}
       >
         <TextField
@@ -52,6 +52,8 @@ export function WallUnitButton({ onAddToNote }: { onAddToNote: (text: string) =>
           onChangeText={input.changeText}
           onSubmitEditing={addSerial}
         />
+        {/* Above the field, the message would push it behind the keyboard of a small phone. */}
+        <Text color="textSecondary">{t('swap.wallUnit.message')}</Text>
       </Sheet>
     </>
   );

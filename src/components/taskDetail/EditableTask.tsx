@@ -1,21 +1,16 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import Check from 'lucide-react-native/icons/check';
-import Flag from 'lucide-react-native/icons/flag';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { TaskAttachmentsRow } from '@/components/attachments/TaskAttachmentsRow';
 import { StorageFailureBanner } from '@/components/forms/StorageFailureBanner';
 import { AddNoteButton } from '@/components/notes/AddNoteButton';
 import { runQueueAction } from '@/components/queue/runQueueAction';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { IconBadge } from '@/components/ui/IconBadge';
-import { ListCard } from '@/components/ui/ListCard';
-import { ListRow } from '@/components/ui/ListRow';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { SPACING } from '@/constants/theme';
 import { useScrollToField } from '@/hooks/taskDetail/useScrollToField';
@@ -34,6 +29,7 @@ import { TaskActivity } from './TaskActivity';
 import { TaskFooter } from './TaskFooter';
 import { TaskFormFields } from './TaskFormFields';
 import { TaskFrame } from './TaskFrame';
+import { TaskLinks } from './TaskLinks';
 import { TaskOverview } from './TaskOverview';
 import { TaskStateBanner } from './TaskStateBanner';
 
@@ -141,17 +137,7 @@ export function EditableTask({
           <TaskOverview task={task} />
           <TaskFormFields view={view} form={form} registerField={registerField} />
           <TaskActivity task={task} />
-          {!editedChange && (
-            <ListCard>
-              <TaskAttachmentsRow taskId={task.id} />
-              <ListRow
-                leading={<IconBadge icon={Flag} />}
-                title={t('taskDetail.escalation.open')}
-                chevron
-                onPress={onEscalate}
-              />
-            </ListCard>
-          )}
+          {!editedChange && <TaskLinks task={task} onEscalate={onEscalate} />}
         </View>
       </ScreenScrollView>
       <LeaveHandler

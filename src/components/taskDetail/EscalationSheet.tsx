@@ -1,6 +1,8 @@
 import Flag from 'lucide-react-native/icons/flag';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
+import type { FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { DraftSheet } from '@/components/forms/DraftSheet';
 import { runQueueAction } from '@/components/queue/runQueueAction';
 import { Button } from '@/components/ui/Button';
@@ -39,6 +41,7 @@ export function EscalationSheet({
   const { t } = useTranslation();
   const { generateId } = useServices();
   const { noteLength } = useProfile().tenant.limits;
+  const noteInputRef = useRef<TextInput>(null);
   const form = useDraftForm<EscalationDraft>({
     initialValues: formDraft.initialDraft ?? {
       reason: editedEscalation?.reason ?? null,
@@ -67,6 +70,11 @@ export function EscalationSheet({
     return isSaved;
   }
 
+  /** The focus scrolls the note into view, which the reasons can push out of a small sheet. */
+  function focusInvalidNote(errors: FieldErrors<EscalationDraft>): void {
+    if (errors.note) noteInputRef.current?.focus();
+  }
+
   return (
     <DraftSheet
       title={t('taskDetail.escalation.title')}
@@ -78,7 +86,7 @@ export function EscalationSheet({
         <Button
           icon={Flag}
           label={t('taskDetail.escalation.submit')}
-          onPress={() => void form.submitValues(saveEscalation)}
+          onPress={() => void form.submitValues(saveEscalation, focusInvalidNote)}
         />
       }
     >
@@ -95,6 +103,7 @@ export function EscalationSheet({
         </ChipRow>
       </Field>
       <TextField
+        ref={noteInputRef}
         label={t('taskDetail.escalation.noteLabel')}
         placeholder={t('taskDetail.escalation.placeholder')}
         multiline

@@ -66,9 +66,9 @@ export function OpticalPowerField(props: FieldInputProps): ReactElement {
         trailing={isRatingInline && ratingPill}
       />
       {!isRatingInline && ratingPill && <View style={styles.rating}>{ratingPill}</View>}
-      {range && <OpticalPowerGauge range={range} power={power} />}
       {suggestedPower !== undefined && (
         <Banner
+          alert
           tone="warning"
           icon={CircleQuestionMark}
           message={t('taskDetail.opticalPower.signQuestion', { value: formatPower(suggestedPower) })}
@@ -80,6 +80,7 @@ export function OpticalPowerField(props: FieldInputProps): ReactElement {
           />
         </Banner>
       )}
+      {range && <OpticalPowerGauge range={range} power={power} />}
       {range && rating === 'out_of_range' && suggestedPower === undefined && (
         <Text variant="notice" color="warning" style={styles.hint}>
           {t('taskDetail.opticalPower.outOfRangeHint', {

@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
-import { TaskAttachmentsRow } from '@/components/attachments/TaskAttachmentsRow';
 import { BlockingChangeBanner } from '@/components/queue/BlockingChangeBanner';
-import { ListCard } from '@/components/ui/ListCard';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import type { RecordView } from '@/services/queue/recordViews';
 import type { Task } from '@/types/api';
@@ -10,6 +8,7 @@ import { ReadOnlyFields } from './ReadOnlyFields';
 import { ReadOnlyTaskFooter } from './ReadOnlyTaskFooter';
 import { TaskActivity } from './TaskActivity';
 import { TaskFrame } from './TaskFrame';
+import { TaskLinks } from './TaskLinks';
 import { TaskOverview } from './TaskOverview';
 import { TaskStateBanner } from './TaskStateBanner';
 
@@ -45,9 +44,7 @@ export function ReadOnlyTask({
         <TaskOverview task={task} />
         <ReadOnlyFields view={view} />
         <TaskActivity task={task} />
-        <ListCard>
-          <TaskAttachmentsRow taskId={task.id} />
-        </ListCard>
+        <TaskLinks task={task} />
       </ScreenScrollView>
     </TaskFrame>
   );

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import Navigation from 'lucide-react-native/icons/navigation';
-import Package from 'lucide-react-native/icons/package';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,61 +12,47 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
-import { IconBadge } from '@/components/ui/IconBadge';
-import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import type { Task } from '@/types/api';
 import { joinDetails } from '@/utils/joinDetails';
 
-/** Who the task is for, with links to their account and to the task's order. */
+/** Who the task is for, with a link to their account. */
 export function SubscriberCard({ task }: { task: Task }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { subscriber, orderId, orderNumber } = task;
+  const { subscriber } = task;
   const { name, address, plan, phone, status } = subscriber;
   return (
-    <>
-      <Card style={styles.card}>
-        <ListRow
-          leading={<Avatar name={name} />}
-          title={name}
-          subtitle={joinDetails(address, plan)}
-          trailing={status !== 'active' && <SubscriberStatusPill status={status} />}
-          chevron
-          onPress={() => navigation.navigate('SubscriberAccount', { subscriberId: subscriber.id })}
+    <Card style={styles.card}>
+      <ListRow
+        leading={<Avatar name={name} />}
+        title={name}
+        subtitle={joinDetails(address, plan)}
+        trailing={status !== 'active' && <SubscriberStatusPill status={status} />}
+        chevron
+        onPress={() => navigation.navigate('SubscriberAccount', { subscriberId: subscriber.id })}
+      />
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          size="compact"
+          icon={Navigation}
+          label={t('taskDetail.subscriber.directions')}
+          disabled={address === ''}
+          onPress={() => showDirections(address)}
         />
-        <ButtonRow>
-          <Button
-            variant="secondary"
-            size="compact"
-            icon={Navigation}
-            label={t('taskDetail.subscriber.directions')}
-            disabled={address === ''}
-            onPress={() => showDirections(address)}
-          />
-          <Button
-            variant="secondary"
-            size="compact"
-            icon={Phone}
-            label={t('taskDetail.subscriber.call')}
-            disabled={phone === ''}
-            onPress={() => startCall(phone)}
-          />
-          <TextButton variant="secondary" size="compact" subscriber={subscriber} taskId={task.id} />
-        </ButtonRow>
-        <TextRefusalNotice subscriber={subscriber} />
-      </Card>
-      {orderId && (
-        <ListCard>
-          <ListRow
-            leading={<IconBadge icon={Package} />}
-            title={t('orders.taskLink', { number: orderNumber })}
-            chevron
-            onPress={() => navigation.navigate('OrderStatus', { orderId })}
-          />
-        </ListCard>
-      )}
-    </>
+        <Button
+          variant="secondary"
+          size="compact"
+          icon={Phone}
+          label={t('taskDetail.subscriber.call')}
+          disabled={phone === ''}
+          onPress={() => startCall(phone)}
+        />
+        <TextButton variant="secondary" size="compact" subscriber={subscriber} taskId={task.id} />
+      </ButtonRow>
+      <TextRefusalNotice subscriber={subscriber} />
+    </Card>
   );
 }
 

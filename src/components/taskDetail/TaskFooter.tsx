@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { WaitingMark } from '@/components/queue/WaitingMark';
 import { ButtonRow } from '@/components/ui/ButtonRow';
+import { LiveRegion } from '@/components/ui/LiveRegion';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 import type { UnsentChange } from '@/types/queue';
@@ -17,22 +19,23 @@ interface TaskFooterProps {
 }
 
 export function TaskFooter({ unsentChanges, caption, error, children }: TaskFooterProps): ReactElement {
+  // On a small phone, the keyboard and a status line together would leave no room for the focused field.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const hasStatus = Boolean(error ?? caption) || unsentChanges.length > 0;
   return (
     <>
-      {(error || caption || unsentChanges.length > 0) && (
-        <View style={styles.status}>
+      {hasStatus && !isKeyboardVisible && (
+        <LiveRegion announcement={error} style={styles.status}>
           <Text
             variant={error ? 'notice' : 'metadata'}
             color={error ? 'danger' : 'textMuted'}
-            aria-live="polite"
             numberOfLines={3}
-            maxFontSizeMultiplier={1.5}
             style={styles.caption}
           >
             {error ?? caption}
           </Text>
           <WaitingMark changes={unsentChanges} />
-        </View>
+        </LiveRegion>
       )}
       <ButtonRow>{children}</ButtonRow>
     </>

@@ -48,15 +48,11 @@ export function NextTaskCard({
         <ProgressSegments onAccent label={progress} completedCount={completedCount} totalCount={totalCount} />
       )}
       <View style={styles.summary}>
-        <Text variant="title" color="onAccent" numberOfLines={2}>
+        <Text variant="title" color="onAccent">
           {name}
         </Text>
         <Text color="onAccent">{joinDetails(t(`tasks.type.${task.type}`), formatDueTime(task, clock))}</Text>
-        {address ? (
-          <Text color="onAccent" numberOfLines={2}>
-            {address}
-          </Text>
-        ) : null}
+        {address ? <Text color="onAccent">{address}</Text> : null}
       </View>
       <View style={styles.actions}>
         <Button
@@ -66,30 +62,32 @@ export function NextTaskCard({
           onPress={onOpen}
           style={styles.mainAction}
         />
-        {address ? (
-          <IconButton
-            variant="onAccent"
-            icon={Navigation}
-            label={t('tasks.next.directions')}
-            onPress={() => showDirections(address)}
-          />
-        ) : null}
-        {phone ? (
-          <IconButton
-            variant="onAccent"
-            icon={Phone}
-            label={t('tasks.next.call')}
-            onPress={() => startCall(phone)}
-          />
-        ) : null}
-        {!findTextRefusal(task.subscriber) && (
-          <IconButton
-            variant="onAccent"
-            icon={MessageSquare}
-            label={t('texts.action.textSubscriber')}
-            onPress={() => navigation.navigate('TextSubscriber', { subscriberId, taskId: task.id })}
-          />
-        )}
+        <View style={styles.contactActions}>
+          {address ? (
+            <IconButton
+              variant="onAccent"
+              icon={Navigation}
+              label={t('tasks.next.directions')}
+              onPress={() => showDirections(address)}
+            />
+          ) : null}
+          {phone ? (
+            <IconButton
+              variant="onAccent"
+              icon={Phone}
+              label={t('tasks.next.call')}
+              onPress={() => startCall(phone)}
+            />
+          ) : null}
+          {!findTextRefusal(task.subscriber) && (
+            <IconButton
+              variant="onAccent"
+              icon={MessageSquare}
+              label={t('texts.action.textSubscriber')}
+              onPress={() => navigation.navigate('TextSubscriber', { subscriberId, taskId: task.id })}
+            />
+          )}
+        </View>
       </View>
     </HeroCard>
   );
@@ -98,5 +96,6 @@ export function NextTaskCard({
 const styles = StyleSheet.create({
   summary: { gap: 2 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
+  contactActions: { flexDirection: 'row', gap: 6 },
   mainAction: { flexGrow: 1 },
 });

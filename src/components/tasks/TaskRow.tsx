@@ -13,6 +13,7 @@ import { Pill } from '@/components/ui/Pill';
 import { PressableSurface } from '@/components/ui/PressableSurface';
 import { Text } from '@/components/ui/Text';
 import { SPACING, type Colors } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { TenantClock } from '@/hooks/useTenantClock';
 import type { TaskSummary } from '@/types/api';
 import type { UnsentChange } from '@/types/queue';
@@ -30,12 +31,15 @@ interface TaskRowProps {
 
 export function TaskRow({ task, unsentChanges = [], clock, onPress }: TaskRowProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { name, address } = task.subscriber;
   const hasTicket = isEscalated(task);
   return (
     <PressableSurface onPress={() => onPress()}>
       <Card style={styles.card}>
-        <IconBadge icon={TYPE_ICONS[task.type]} tone={STATUS_TONES[getDisplayStatus(task)]} />
+        {!isLargeText && (
+          <IconBadge icon={TYPE_ICONS[task.type]} tone={STATUS_TONES[getDisplayStatus(task)]} />
+        )}
         <View style={styles.content}>
           <View style={styles.line}>
             <Text variant="metadata" color="textMuted">
@@ -43,9 +47,7 @@ export function TaskRow({ task, unsentChanges = [], clock, onPress }: TaskRowPro
             </Text>
             <TaskStatusPill task={task} />
           </View>
-          <Text variant="rowTitle" numberOfLines={2}>
-            {name}
-          </Text>
+          <Text variant="rowTitle">{name}</Text>
           <View style={styles.line}>
             {address ? <Detail icon={MapPin} text={address} color="textMuted" /> : null}
             <Detail
@@ -78,7 +80,7 @@ function Detail({
   return (
     <View style={styles.detail}>
       <Icon icon={icon} size={14} color={color} />
-      <Text variant="metadata" color={color} numberOfLines={2} style={styles.detailText}>
+      <Text variant="metadata" color={color} style={styles.detailText}>
         {text}
       </Text>
     </View>

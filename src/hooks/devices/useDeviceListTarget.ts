@@ -34,9 +34,9 @@ export function useDeviceListTarget({
       return getUnavailableReason(selection, rules) ?? (isOverLimit ? 'limitReached' : undefined);
     },
     selectDevice(selection) {
-      const current = latestDevices.current;
-      if (current.length >= devicesPerTask || includesDevice(current, selection)) return;
-      latestDevices.current = [...current, selection];
+      const selectedDevices = latestDevices.current;
+      if (selectedDevices.length >= devicesPerTask || includesDevice(selectedDevices, selection)) return;
+      latestDevices.current = [...selectedDevices, selection];
       onChange(latestDevices.current);
     },
     addToNote: onAddToNote,

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { hasWifiPayload } from '@/utils/devices/parseLabel';
 
-export interface LabelInput {
+interface LabelInput {
   text: string;
   /** True from a Wi-Fi payload until the next accepted text. */
   wasWifiDropped: boolean;

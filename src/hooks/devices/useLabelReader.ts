@@ -13,7 +13,7 @@ export interface LabelResult {
   lookup: LookupResult | { status: 'pending' };
 }
 
-export interface LabelReader {
+interface LabelReader {
   /** Newest first, with one result per device however many of its barcodes were read. */
   results: LabelResult[];
   isLookingUp: boolean;

@@ -1,7 +1,7 @@
 import type { TemplateField } from '@/types/api';
 
 export type FieldValues = Record<string, string>;
-export type FieldValueError = 'not_a_number' | 'out_of_range' | 'not_an_option';
+type FieldValueError = 'not_a_number' | 'out_of_range' | 'not_an_option';
 
 const DECIMAL_PATTERN = /^-?\d+(\.\d+)?$/;
 /** The hyphen, the dashes that keyboards substitute for it, and the minus sign (U+2212). */

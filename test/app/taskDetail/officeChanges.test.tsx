@@ -43,7 +43,8 @@ describe('a change by the office while the task is open', () => {
   });
 
   it("shows a new due time in the tenant's time zone and keeps the input", async () => {
-    const { app, task } = await renderTaskDetail();
+    const { app, tenant, task } = await renderTaskDetail();
+    await updateRow('tenants', tenant, { timezone: 'America/Chicago' });
     await typeText('Note', 'Half done.');
 
     await changeTaskOnServer(app, task, { dueAt: '2020-01-12T00:30:00Z' });

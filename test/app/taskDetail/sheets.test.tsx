@@ -40,6 +40,19 @@ describe('Add note', () => {
     expect(await screen.findByLabelText('Your note')).toHaveDisplayValue('Half a');
   });
 
+  it('keeps text that could not be stored when the user stays', async () => {
+    const { app } = await renderTaskDetail();
+    await pressButton('Add note');
+    app.disk.isFull = true;
+    await typeText('Your note', 'Half a');
+    await screen.findByText(/^Your phone couldn't save what you entered/);
+
+    await pressButton('Close');
+    await pressButton('Stay');
+
+    expect(screen.getByLabelText('Your note')).toHaveDisplayValue('Half a');
+  });
+
   it('refuses a blank note', async () => {
     await renderTaskDetail();
 

@@ -18,7 +18,7 @@ export async function typeText(label, text) {
 export async function openTask(subscriberName = 'Dana Okafor') {
   fireEvent.press((await screen.findAllByText(subscriberName)).at(-1));
   await screen.findByText(/^Due /);
-  await screen.findByText(/418 Alder Street, Unit 2 · /);
+  await screen.findByText(/ · Fiber /);
 }
 
 export async function renderTaskDetail(taskValues = {}) {
