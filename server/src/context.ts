@@ -1,6 +1,7 @@
 import { EventEmitter } from 'node:events';
 import type { Logger } from 'pino';
 import { connectDatabase, type Database } from './database/connection.js';
+import { createActorLoader, type ActorLoader } from './http/authentication.js';
 import { createKeyedQueue, type KeyedQueue } from './http/keyed-queue.js';
 import type { BroadcastEmitter } from './integrations/realtime/broadcasts.js';
 import { createRelyingParty, type RelyingParty } from './integrations/oidc/relying-party.js';
@@ -15,6 +16,7 @@ export interface ServerContext {
   settings: Settings;
   logger: Logger;
   database: Database;
+  actorLoader: ActorLoader;
   loginRateLimiter: LoginRateLimiter;
   /** Serializes the provider API's writes by tenant id. */
   enqueueProviderWrite: KeyedQueue;
@@ -38,6 +40,7 @@ export function createServerContext(settings: Settings): ServerContext {
     settings,
     logger,
     database,
+    actorLoader: createActorLoader(database),
     loginRateLimiter: createLoginRateLimiter(database.$client),
     enqueueProviderWrite: createKeyedQueue(),
     fileStorage: createFileStorage(settings),

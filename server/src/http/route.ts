@@ -106,8 +106,8 @@ export function defineUserRoute<Params, Query, Body, Result>(
     declaration,
     security: 'session',
     async handleRequest(request, response, context) {
-      const { database } = context;
-      const actor = await authenticateRequest(database, request);
+      const { database, actorLoader } = context;
+      const actor = await authenticateRequest(actorLoader, request);
       sendResult(
         response,
         declaration,

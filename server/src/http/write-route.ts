@@ -90,8 +90,8 @@ export function defineWriteRoute<Params, Query, Body, Result>(
     declaration,
     security: 'session',
     loadRecord,
-    async handleRequest(request, response, { database }) {
-      const actor = await authenticateRequest(database, request);
+    async handleRequest(request, response, { database, actorLoader }) {
+      const actor = await authenticateRequest(actorLoader, request);
       const headers = parseInput(writeHeadersSchema, request.headers, 'headers');
       const input = parseRouteInput(declaration, request);
       const key = headers['idempotency-key'];

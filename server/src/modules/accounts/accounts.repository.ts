@@ -1,7 +1,13 @@
 import { and, eq, getTableColumns, gt, lt, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.js';
 import { buildJsonObject } from '../../database/json-values.js';
-import { defineJsonQuery, definePreparedQuery, RECORD_ID, TENANT_ID } from '../../database/prepared-query.js';
+import {
+  bindParameter,
+  defineJsonQuery,
+  definePreparedQuery,
+  RECORD_ID,
+  TENANT_ID,
+} from '../../database/prepared-query.js';
 import { CURRENT_TIME } from '../../database/schema/columns.js';
 import { sessions, tenants, userGroups, users } from '../../database/schema/index.js';
 
@@ -40,17 +46,27 @@ const prepareActorQuery = definePreparedQuery((database) =>
     .innerJoin(tenants, eq(tenants.id, sessions.tenantId))
     .where(
       and(
-        eq(sessions.tokenHash, sql.placeholder('tokenHash')),
+        sql`${sessions.tokenHash} = any(${bindParameter('tokenHashes', 'text[]')})`,
         gt(sessions.expiresAt, CURRENT_TIME),
         eq(users.isActive, true),
       ),
     )
-    .prepare('find_actor'),
+    .prepare('list_actors'),
 );
 
+/** Returns the actor of each hash, in order, or undefined for a hash that has no valid session. */
+export async function findActors(
+  database: Executor,
+  tokenHashes: readonly string[],
+): Promise<(Actor | undefined)[]> {
+  const rows = await prepareActorQuery(database).execute({ tokenHashes });
+  const actorsByHash = new Map(rows.map(({ actor }) => [actor.session.tokenHash, actor]));
+  return tokenHashes.map((tokenHash) => actorsByHash.get(tokenHash));
+}
+
 export async function findActor(database: Executor, tokenHash: string): Promise<Actor | undefined> {
-  const [row] = await prepareActorQuery(database).execute({ tokenHash });
-  return row?.actor;
+  const [actor] = await findActors(database, [tokenHash]);
+  return actor;
 }
 
 export async function findActiveUserByEmail(database: Executor, email: string): Promise<UserRow | undefined> {

@@ -34,7 +34,7 @@ function defineFileRoute<Target>(
     security: 'session',
     async handleRequest(request, response, context) {
       const { database } = context;
-      const actor = await authenticateRequest(database, request);
+      const actor = await authenticateRequest(context.actorLoader, request);
       const { id } = parseInput(idParamsSchema, request.params, 'path');
       await handle(context, await resolveTarget({ database, actor }, id), request, response);
     },

@@ -8,17 +8,9 @@ import {
   TENANT_ID,
 } from '../../database/prepared-query.js';
 import { tasks } from '../../database/schema/index.js';
+import type { TaskWindow } from './task-window.js';
 import { TASK_JSON, TASK_SUMMARY_JSON } from './tasks.projections.js';
 import type { Task, TaskSummary } from './tasks.schemas.js';
-
-/** Selects a user's tasks that are due from `start` (inclusive) to `end` (exclusive). */
-export interface TaskWindow {
-  assigneeId: string;
-  start: string;
-  end: string;
-  /** Adds earlier tasks that are unfinished or were completed since `start`. */
-  includesOverdue: boolean;
-}
 
 const START = bindParameter('start', 'timestamptz');
 const INCLUDES_OVERDUE = bindParameter('includesOverdue', 'boolean');

@@ -1,4 +1,3 @@
-import { DateTime } from 'luxon';
 import { z } from 'zod';
 import { buildPage, decodeCursor, type Page } from '../../http/pagination.js';
 import { NotFoundError } from '../../http/problems.js';
@@ -9,7 +8,8 @@ import { recordChange } from '../changes/changes.repository.js';
 import { markOrderInProgress } from '../orders/orders.repository.js';
 import { lockWritableTask } from './task-access.js';
 import { mergeFieldChanges } from './task-fields.js';
-import { listTasks, listTaskSummaries, type TaskWindow } from './task-lists.repository.js';
+import { listTasks, listTaskSummaries } from './task-lists.repository.js';
+import { buildTaskWindow } from './task-window.js';
 import { findTask, updateTaskFields, updateTaskRow } from './tasks.repository.js';
 import type { Task, TaskSummary, UpdateTaskRequest } from './tasks.schemas.js';
 
@@ -18,19 +18,6 @@ const OFFLINE_DAY_COUNT = 8;
 
 const taskSortKeySchema = z.tuple([instantInputSchema, z.uuid()]);
 
-/** Builds the window of `dayCount` days in the tenant's time zone, from `date` or today. */
-function buildTaskWindow({ actor }: UserScope, date: string | undefined, dayCount: number): TaskWindow {
-  const zone = actor.tenant.timezone;
-  const today = DateTime.now().setZone(zone).startOf('day');
-  const firstDay = date ? DateTime.fromISO(date, { zone }) : today;
-  return {
-    assigneeId: actor.user.id,
-    start: firstDay.toJSDate().toISOString(),
-    end: firstDay.plus({ days: dayCount }).startOf('day').toJSDate().toISOString(),
-    includesOverdue: firstDay.hasSame(today, 'day'),
-  };
-}
-
 export async function getTaskPage(
   scope: UserScope,
   query: { date?: string; limit: number; cursor?: string },
@@ -38,7 +25,7 @@ export async function getTaskPage(
   const rows = await listTaskSummaries(
     scope.database,
     scope.actor.tenant.id,
-    buildTaskWindow(scope, query.date, 1),
+    buildTaskWindow(scope.actor, query.date, 1),
     {
       after: decodeCursor(taskSortKeySchema, query.cursor),
       limit: query.limit + 1,
@@ -51,7 +38,7 @@ export function listOfflineTasks(scope: UserScope, extraTaskIds: string[]): Prom
   return listTasks(
     scope.database,
     scope.actor.tenant.id,
-    buildTaskWindow(scope, undefined, OFFLINE_DAY_COUNT),
+    buildTaskWindow(scope.actor, undefined, OFFLINE_DAY_COUNT),
     extraTaskIds,
   );
 }
