@@ -27,24 +27,6 @@ export const TENANT_ID = bindParameter('tenantId', 'uuid');
 export const RECORD_ID = bindParameter('id', 'uuid');
 export const ROW_LIMIT = bindParameter('limit', 'int');
 
-/**
- * Defines the prepared statement `select <value> from <source>`, where `source` holds every later clause too.
- * The returned function takes the values of the statement's placeholders.
- */
-export function defineJsonQuery<Value>(
-  name: string,
-  value: SQL<Value>,
-  source: SQL,
-): (database: Executor, parameters: { tenantId: string } & Record<string, unknown>) => Promise<Value[]> {
-  const prepareQuery = definePreparedQuery((database) =>
-    database
-      .select({ values: sql<Value[]>`array_to_json(array(select ${value} from ${source}))` })
-      .from(sql`(select) as single_row`)
-      .prepare(name),
-  );
-  return async (database, parameters) => (await prepareQuery(database).execute(parameters))[0]?.values ?? [];
-}
-
 /** Matches the row of `table` with the placeholders `tenantId` and `id`. */
 export function matchRecordKey(table: PgTable): SQL {
   return sql`${table}.tenant_id = ${TENANT_ID} and ${table}.id = ${RECORD_ID}`;

@@ -35,7 +35,8 @@ export const networkEvents = pgTable(
     buildTenantForeignKey('network_events_group_fk', [table.tenantId, table.groupId], groups),
     uniqueIndex('network_events_external_id_key').on(table.tenantId, table.externalId),
     index('network_events_feed_index').on(table.tenantId, table.occurredAt, table.id),
-    index('network_events_group_index').on(table.tenantId, table.groupId, table.occurredAt),
+    // `clearedAt` lets the counts of GET /groups read the index alone.
+    index('network_events_group_index').on(table.tenantId, table.groupId, table.occurredAt, table.clearedAt),
     index('network_events_outage_index')
       .on(table.tenantId, table.occurredAt, table.id)
       .where(sql`${table.kind} = 'outage' and ${table.clearedAt} is null`),

@@ -1,6 +1,12 @@
 import { sql } from 'drizzle-orm';
 import { index, jsonb, pgEnum, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
-import { buildTenantForeignKey, CURRENT_TIME, instant, tenantRecordColumns } from './columns.js';
+import {
+  buildSearchKey,
+  buildTenantForeignKey,
+  CURRENT_TIME,
+  instant,
+  tenantRecordColumns,
+} from './columns.js';
 import { subscribers } from './subscribers.js';
 
 export const orderStatus = pgEnum('order_status', [
@@ -32,10 +38,12 @@ export const orders = pgTable(
     buildTenantForeignKey('orders_subscriber_fk', [table.tenantId, table.subscriberId], subscribers),
     uniqueIndex('orders_number_key').on(table.tenantId, sql`lower(${table.number})`),
     index('orders_subscriber_index').on(table.tenantId, table.subscriberId),
-    index('orders_number_search_index').using(
+    // order-search.repository.ts repeats the expressions of these two indexes.
+    index('orders_number_prefix_index').on(table.tenantId, buildSearchKey(table.number)),
+    index('orders_number_infix_index').using(
       'gin',
       table.tenantId,
-      sql`lower(${table.number}) gin_trgm_ops`,
+      sql`substr(lower(${table.number}), 2) gin_trgm_ops`,
     ),
   ],
 );

@@ -1,13 +1,8 @@
-import { and, eq, getTableColumns, gt, lt, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, lt, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.js';
-import { buildJsonObject } from '../../database/json-values.js';
-import {
-  bindParameter,
-  defineJsonQuery,
-  definePreparedQuery,
-  RECORD_ID,
-  TENANT_ID,
-} from '../../database/prepared-query.js';
+import { buildProjection } from '../../database/projections.js';
+import { defineJsonQuery } from '../../database/json-queries.js';
+import { bindParameter, RECORD_ID, TENANT_ID } from '../../database/prepared-query.js';
 import { CURRENT_TIME } from '../../database/schema/columns.js';
 import { sessions, tenants, userGroups, users } from '../../database/schema/index.js';
 
@@ -20,16 +15,16 @@ export interface Actor {
   tenant: typeof tenants.$inferSelect;
 }
 
-const ACTOR_JSON = buildJsonObject({
-  session: buildJsonObject({ tokenHash: sessions.tokenHash, expiresAt: sessions.expiresAt }),
-  user: buildJsonObject({
+const ACTOR_PROJECTION = buildProjection({
+  session: buildProjection({ tokenHash: sessions.tokenHash, expiresAt: sessions.expiresAt }),
+  user: buildProjection({
     id: users.id,
     tenantId: users.tenantId,
     name: users.name,
     email: users.email,
     role: users.role,
   }),
-  tenant: buildJsonObject(getTableColumns(tenants)),
+  tenant: buildProjection(getTableColumns(tenants)),
 });
 
 const queryGroupIds = defineJsonQuery(
@@ -38,20 +33,13 @@ const queryGroupIds = defineJsonQuery(
   sql`${userGroups} where tenant_id = ${TENANT_ID} and user_id = ${RECORD_ID}`,
 );
 
-const prepareActorQuery = definePreparedQuery((database) =>
-  database
-    .select({ actor: ACTOR_JSON })
-    .from(sessions)
-    .innerJoin(users, and(eq(users.tenantId, sessions.tenantId), eq(users.id, sessions.userId)))
-    .innerJoin(tenants, eq(tenants.id, sessions.tenantId))
-    .where(
-      and(
-        sql`${sessions.tokenHash} = any(${bindParameter('tokenHashes', 'text[]')})`,
-        gt(sessions.expiresAt, CURRENT_TIME),
-        eq(users.isActive, true),
-      ),
-    )
-    .prepare('list_actors'),
+const queryActors = defineJsonQuery(
+  'list_actors',
+  ACTOR_PROJECTION,
+  sql`${sessions}
+    join users on users.tenant_id = sessions.tenant_id and users.id = sessions.user_id
+    join tenants on tenants.id = sessions.tenant_id
+    where token_hash = any(${bindParameter('tokenHashes', 'text[]')}) and expires_at > now() and is_active`,
 );
 
 /** Returns the actor of each hash, in order, or undefined for a hash that has no valid session. */
@@ -59,8 +47,8 @@ export async function findActors(
   database: Executor,
   tokenHashes: readonly string[],
 ): Promise<(Actor | undefined)[]> {
-  const rows = await prepareActorQuery(database).execute({ tokenHashes });
-  const actorsByHash = new Map(rows.map(({ actor }) => [actor.session.tokenHash, actor]));
+  const actors = await queryActors(database, { tokenHashes });
+  const actorsByHash = new Map(actors.map((actor) => [actor.session.tokenHash, actor]));
   return tokenHashes.map((tokenHash) => actorsByHash.get(tokenHash));
 }
 

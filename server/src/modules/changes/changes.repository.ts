@@ -1,37 +1,38 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.js';
-import { buildJsonObject, selectParent } from '../../database/json-values.js';
-import { bindParameter, defineJsonQuery, ROW_LIMIT, TENANT_ID } from '../../database/prepared-query.js';
+import { buildProjection, selectParent } from '../../database/projections.js';
+import { defineJsonQuery } from '../../database/json-queries.js';
+import { bindParameter, ROW_LIMIT, TENANT_ID } from '../../database/prepared-query.js';
 import { changes, subscribers, tasks, tickets, users } from '../../database/schema/index.js';
 import type { WriteScope } from '../../http/write-route.js';
-import { TASK_JSON } from '../tasks/tasks.projections.js';
-import { TICKET_JSON } from '../tickets/tickets.projections.js';
+import { TASK_PROJECTION } from '../tasks/tasks.projections.js';
+import { TICKET_PROJECTION } from '../tickets/tickets.projections.js';
 
 type NewChange = Pick<
   typeof changes.$inferInsert,
   'tenantId' | 'type' | 'recordId' | 'taskId' | 'ticketId' | 'userId' | 'occurredAt'
 >;
 
-const CHANGE_JSON = buildJsonObject({
+const CHANGE_PROJECTION = buildProjection({
   id: changes.id,
   feedIndex: changes.feedIndex,
   type: changes.type,
   recordId: changes.recordId,
   user: selectParent(
-    buildJsonObject({ id: users.id, email: users.email, name: users.name }),
+    buildProjection({ id: users.id, email: users.email, name: users.name }),
     users,
     changes.userId,
   ),
   occurredAt: changes.occurredAt,
   receivedAt: changes.receivedAt,
-  task: selectParent(TASK_JSON, tasks, changes.taskId),
-  ticket: selectParent(TICKET_JSON, tickets, changes.ticketId),
+  task: selectParent(TASK_PROJECTION, tasks, changes.taskId),
+  ticket: selectParent(TICKET_PROJECTION, tickets, changes.ticketId),
 });
-export type SequencedChange = typeof CHANGE_JSON._.type;
+export type SequencedChange = typeof CHANGE_PROJECTION._.type;
 
 const queryChanges = defineJsonQuery(
   'list_changes',
-  CHANGE_JSON,
+  CHANGE_PROJECTION,
   sql`${changes} where tenant_id = ${TENANT_ID} and feed_index > ${bindParameter('afterFeedIndex', 'bigint')}
     order by feed_index limit ${ROW_LIMIT}`,
 );

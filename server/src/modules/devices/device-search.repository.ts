@@ -1,8 +1,9 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.js';
-import { bindParameter, defineJsonQuery, ROW_LIMIT, TENANT_ID } from '../../database/prepared-query.js';
+import { defineJsonQuery } from '../../database/json-queries.js';
+import { bindParameter, ROW_LIMIT, TENANT_ID } from '../../database/prepared-query.js';
 import { buildSearchKey } from '../../database/schema/columns.js';
-import { DEVICE_MATCH_JSON } from './devices.projections.js';
+import { DEVICE_MATCH_PROJECTION } from './devices.projections.js';
 import type { DeviceMatch, DeviceSearchQuery } from './devices.schemas.js';
 
 // A short prefix matches most of a tenant's devices, too many to sort. Each field therefore reads only its
@@ -131,8 +132,12 @@ export function buildDeviceSearchSource(isStockOnly: boolean): SQL {
     order by ${RANK_ORDER}`;
 }
 
-const queryAllDevices = defineJsonQuery('search_devices', DEVICE_MATCH_JSON, buildDeviceSearchSource(false));
-const queryStock = defineJsonQuery('search_stock', DEVICE_MATCH_JSON, buildDeviceSearchSource(true));
+const queryAllDevices = defineJsonQuery(
+  'search_devices',
+  DEVICE_MATCH_PROJECTION,
+  buildDeviceSearchSource(false),
+);
+const queryStock = defineJsonQuery('search_stock', DEVICE_MATCH_PROJECTION, buildDeviceSearchSource(true));
 
 /** Lists the devices whose serial, model or account number starts with `q`, ignoring case. */
 export function searchDevices(

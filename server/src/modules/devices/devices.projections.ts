@@ -1,4 +1,4 @@
-import { buildJsonObject, selectChildren } from '../../database/json-values.js';
+import { buildProjection, selectChildren } from '../../database/projections.js';
 import { devices, subscribers } from '../../database/schema/index.js';
 
 export const DEVICE_FIELDS = {
@@ -12,13 +12,18 @@ export const DEVICE_FIELDS = {
   subscriberId: devices.subscriberId,
 };
 
-export const DEVICE_JSON = buildJsonObject(DEVICE_FIELDS);
+export const DEVICE_PROJECTION = buildProjection(DEVICE_FIELDS);
 
-export const DEVICE_MATCH_JSON = buildJsonObject({
+export const DEVICE_MATCH_PROJECTION = buildProjection({
   ...DEVICE_FIELDS,
   accountNo: devices.subscriberAccountNo,
 });
 
-export const SUBSCRIBER_DEVICES_JSON = selectChildren(DEVICE_JSON, subscribers, devices.subscriberId, {
-  orderBy: [devices.serial],
-});
+export const SUBSCRIBER_DEVICES_PROJECTION = selectChildren(
+  DEVICE_PROJECTION,
+  subscribers,
+  devices.subscriberId,
+  {
+    orderBy: [devices.serial],
+  },
+);

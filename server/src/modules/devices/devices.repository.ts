@@ -1,8 +1,9 @@
 import { and, eq, getTableColumns, inArray, or, sql, type Column, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.js';
-import { bindParameter, defineJsonQuery, ROW_LIMIT, TENANT_ID } from '../../database/prepared-query.js';
+import { defineJsonQuery } from '../../database/json-queries.js';
+import { bindParameter, ROW_LIMIT, TENANT_ID } from '../../database/prepared-query.js';
 import { devices, deviceStateChanges, subscribers } from '../../database/schema/index.js';
-import { DEVICE_JSON } from './devices.projections.js';
+import { DEVICE_PROJECTION } from './devices.projections.js';
 import type { Device, DeviceMatch } from './devices.schemas.js';
 
 const IDENTIFIER_PRECEDENCE = ['serial', 'ponSerial', 'macAddress'] as const;
@@ -42,7 +43,7 @@ export async function listDevicesByIdentifiers(
 
 const queryDevicesByState = defineJsonQuery(
   'list_devices_by_state',
-  DEVICE_JSON,
+  DEVICE_PROJECTION,
   sql`${devices} where tenant_id = ${TENANT_ID} and state = ${bindParameter('state', 'device_state')}
     and lower(serial) > lower(${bindParameter('afterSerial', 'text')})
     order by lower(serial) limit ${ROW_LIMIT}`,

@@ -1,6 +1,7 @@
-import { and, count, desc, eq, gte, inArray, lt, or, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, gte, inArray, lt, or, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.js';
-import { buildJsonObject } from '../../database/json-values.js';
+import { runJsonQuery } from '../../database/json-queries.js';
+import { buildProjection } from '../../database/projections.js';
 import { devices, deviceState } from '../../database/schema/index.js';
 import { DEVICE_FIELDS } from './devices.projections.js';
 import type { Device } from './devices.schemas.js';
@@ -11,7 +12,7 @@ export type ChangeKey = [changeTransactionId: string, id: string];
 /** A PostgreSQL snapshot: every transaction below `xmax` had ended, except those in `openIds`. */
 export type Checkpoint = { xmax: string; openIds: string[] };
 
-const DEVICE_ROW_JSON = buildJsonObject({
+const DEVICE_ROW_PROJECTION = buildProjection({
   ...DEVICE_FIELDS,
   changeTransactionId: devices.changeTransactionId,
 });
@@ -51,19 +52,18 @@ export function matchNotOlderThan([transactionId, id]: ChangeKey): SQL {
   return sql`${CHANGE_KEY} >= (${transactionId}, ${id})`;
 }
 
-export async function listNewestDevices(
+export function listNewestDevices(
   database: Executor,
   tenantId: string,
   condition: SQL | undefined,
   limit: number,
 ): Promise<DeviceRow[]> {
-  const rows = await database
-    .select({ device: DEVICE_ROW_JSON })
-    .from(devices)
-    .where(and(eq(devices.tenantId, tenantId), condition))
-    .orderBy(desc(devices.changeTransactionId), desc(devices.id))
-    .limit(limit);
-  return rows.map((row) => row.device);
+  return runJsonQuery(
+    database,
+    DEVICE_ROW_PROJECTION,
+    sql`${devices} where ${and(eq(devices.tenantId, tenantId), condition)}
+      order by change_transaction_id desc, id desc limit ${limit}`,
+  );
 }
 
 /** Counts the matching devices, and stops at `maxCount`. */

@@ -1,6 +1,8 @@
-import { and, count, desc, eq, gt, gte, inArray, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gte, inArray, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.js';
-import { buildJsonObject, selectParent } from '../../database/json-values.js';
+import { defineJsonQuery, runJsonQuery } from '../../database/json-queries.js';
+import { bindParameter, ROW_LIMIT, TENANT_ID } from '../../database/prepared-query.js';
+import { buildProjection, selectParent } from '../../database/projections.js';
 import { groups, networkEvents } from '../../database/schema/index.js';
 import { FEED_DAY_COUNT, type EventGroup, type NetworkEvent } from './events.schemas.js';
 
@@ -14,7 +16,7 @@ function buildRecencyFilter(dayCount: number): SQL {
   return gte(networkEvents.occurredAt, sql`now() - make_interval(days => ${dayCount})`);
 }
 
-const EVENT_JSON = buildJsonObject({
+const EVENT_PROJECTION = buildProjection({
   id: networkEvents.id,
   groupId: networkEvents.groupId,
   groupName: selectParent(groups.name, groups, networkEvents.groupId),
@@ -27,26 +29,38 @@ const EVENT_JSON = buildJsonObject({
   clearedAt: networkEvents.clearedAt,
 });
 
-async function selectEvents(
+const queryGroups = defineJsonQuery(
+  'list_event_groups',
+  buildProjection({
+    id: groups.id,
+    name: groups.name,
+    eventCount: sql<number>`event_count`,
+    activeEventCount: sql<number>`event_count - cleared_count`,
+  }),
+  sql`(
+      select * from groups where tenant_id = ${TENANT_ID} and lower(name) > lower(${bindParameter('afterName', 'text')})
+      order by lower(name) limit ${ROW_LIMIT}
+    ) as groups
+    cross join lateral (
+      select count(*) as event_count, count(cleared_at) as cleared_count from network_events
+      where tenant_id = groups.tenant_id and group_id = groups.id and ${buildRecencyFilter(FEED_DAY_COUNT)}
+    ) as counts
+    order by lower(name)`,
+);
+
+function selectEvents(
   database: Executor,
   tenantId: string,
   filter: SQL | undefined,
   { limit, after }: EventRange,
 ): Promise<NetworkEvent[]> {
-  const { id, occurredAt } = networkEvents;
-  const rows = await database
-    .select({ event: EVENT_JSON })
-    .from(networkEvents)
-    .where(
-      and(
-        eq(networkEvents.tenantId, tenantId),
-        filter,
-        after && sql`(${occurredAt}, ${id}) < (${after[0]}, ${after[1]})`,
-      ),
-    )
-    .orderBy(desc(occurredAt), desc(id))
-    .limit(limit);
-  return rows.map((row) => row.event);
+  const isAfterCursor = after && sql`(occurred_at, id) < (${after[0]}, ${after[1]})`;
+  return runJsonQuery(
+    database,
+    EVENT_PROJECTION,
+    sql`${networkEvents} where ${and(eq(networkEvents.tenantId, tenantId), filter, isAfterCursor)}
+      order by occurred_at desc, id desc limit ${limit}`,
+  );
 }
 
 export function listRecentEvents(
@@ -79,27 +93,7 @@ export function listEventsByIds(
 export function listEventGroups(
   database: Executor,
   tenantId: string,
-  { limit, afterName }: { limit: number; afterName?: string },
+  { limit, afterName = '' }: { limit: number; afterName?: string },
 ): Promise<EventGroup[]> {
-  const sortKey = sql`lower(${groups.name})`;
-  return database
-    .select({
-      id: groups.id,
-      name: groups.name,
-      eventCount: count(networkEvents.id),
-      activeEventCount: sql`count(${networkEvents.id}) - count(${networkEvents.clearedAt})`.mapWith(Number),
-    })
-    .from(groups)
-    .leftJoin(
-      networkEvents,
-      and(
-        eq(networkEvents.tenantId, groups.tenantId),
-        eq(networkEvents.groupId, groups.id),
-        buildRecencyFilter(FEED_DAY_COUNT),
-      ),
-    )
-    .where(and(eq(groups.tenantId, tenantId), afterName ? gt(sortKey, sql`lower(${afterName})`) : undefined))
-    .groupBy(groups.tenantId, groups.id)
-    .orderBy(sortKey)
-    .limit(limit);
+  return queryGroups(database, { tenantId, afterName, limit });
 }

@@ -1,9 +1,9 @@
 import { sql } from 'drizzle-orm';
-import { buildJsonObject, selectParent } from '../../database/json-values.js';
+import { buildProjection, selectParent } from '../../database/projections.js';
 import { notes, users } from '../../database/schema/index.js';
 import type { Note } from './notes.schemas.js';
 
-export const NOTE_JSON = buildJsonObject({
+export const NOTE_PROJECTION = buildProjection({
   id: notes.id,
   sequenceNumber: notes.sequenceNumber,
   parentType: sql<Note['parentType']>`case when ${notes.taskId} is null then 'ticket' else 'task' end`,

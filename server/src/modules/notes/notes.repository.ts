@@ -1,25 +1,25 @@
 import { sql } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.js';
+import { defineJsonQuery } from '../../database/json-queries.js';
 import {
   bindParameter,
-  defineJsonQuery,
   matchRecordKey,
   RECORD_ID,
   ROW_LIMIT,
   TENANT_ID,
 } from '../../database/prepared-query.js';
 import { notes } from '../../database/schema/index.js';
-import { NOTE_JSON } from './notes.projections.js';
+import { NOTE_PROJECTION } from './notes.projections.js';
 import type { Note, NoteParent } from './notes.schemas.js';
 
 export type SequencedNote = Note & { sequenceNumber: number };
 
-const queryNote = defineJsonQuery('find_note', NOTE_JSON, sql`${notes} where ${matchRecordKey(notes)}`);
+const queryNote = defineJsonQuery('find_note', NOTE_PROJECTION, sql`${notes} where ${matchRecordKey(notes)}`);
 
 function defineThreadQuery(parentColumn: typeof notes.taskId | typeof notes.ticketId) {
   return defineJsonQuery(
     `list_notes_by_${parentColumn.name}`,
-    NOTE_JSON,
+    NOTE_PROJECTION,
     sql`${notes} where tenant_id = ${TENANT_ID} and ${parentColumn} = ${RECORD_ID}
       and sequence_number > ${bindParameter('afterSequenceNumber', 'bigint')}
       order by sequence_number limit ${ROW_LIMIT}`,

@@ -1,7 +1,7 @@
-import { buildJsonObject, selectChildren, selectParent } from '../../database/json-values.js';
+import { buildProjection, selectChildren, selectParent } from '../../database/projections.js';
 import { orders, subscribers, tasks } from '../../database/schema/index.js';
-import { SUBSCRIBER_SUMMARY_JSON } from '../subscribers/subscribers.projections.js';
-import { TASK_SUMMARY_JSON } from '../tasks/tasks.projections.js';
+import { SUBSCRIBER_SUMMARY_PROJECTION } from '../subscribers/subscribers.projections.js';
+import { TASK_SUMMARY_PROJECTION } from '../tasks/tasks.projections.js';
 
 const ORDER_SUMMARY_FIELDS = {
   id: orders.id,
@@ -9,13 +9,13 @@ const ORDER_SUMMARY_FIELDS = {
   type: orders.type,
   status: orders.status,
   subscriberId: orders.subscriberId,
-  subscriber: selectParent(SUBSCRIBER_SUMMARY_JSON, subscribers, orders.subscriberId),
+  subscriber: selectParent(SUBSCRIBER_SUMMARY_PROJECTION, subscribers, orders.subscriberId),
 };
 
-export const ORDER_SUMMARY_JSON = buildJsonObject(ORDER_SUMMARY_FIELDS);
+export const ORDER_SUMMARY_PROJECTION = buildProjection(ORDER_SUMMARY_FIELDS);
 
-export const ORDER_JSON = buildJsonObject({
+export const ORDER_PROJECTION = buildProjection({
   ...ORDER_SUMMARY_FIELDS,
   history: orders.history,
-  tasks: selectChildren(TASK_SUMMARY_JSON, orders, tasks.orderId, { orderBy: [tasks.dueAt, tasks.id] }),
+  tasks: selectChildren(TASK_SUMMARY_PROJECTION, orders, tasks.orderId, { orderBy: [tasks.dueAt, tasks.id] }),
 });

@@ -3,7 +3,8 @@ import { NotFoundError } from '../../http/problems.js';
 import { defineUserRoute, type Route } from '../../http/route.js';
 import { idParamsSchema } from '../../http/schemas.js';
 import { searchQuerySchema } from '../subscribers/subscribers.schemas.js';
-import { findOrder, searchOrders } from './orders.repository.js';
+import { searchOrders } from './order-search.repository.js';
+import { findOrder } from './orders.repository.js';
 import { orderSchema, orderSummarySchema } from './orders.schemas.js';
 
 export const orderRoutes: Route[] = [

@@ -1,4 +1,4 @@
-import { buildJsonObject } from '../../database/json-values.js';
+import { buildProjection } from '../../database/projections.js';
 import { subscribers } from '../../database/schema/index.js';
 
 export const SUBSCRIBER_SUMMARY_FIELDS = {
@@ -12,4 +12,4 @@ export const SUBSCRIBER_SUMMARY_FIELDS = {
   groupId: subscribers.groupId,
 };
 
-export const SUBSCRIBER_SUMMARY_JSON = buildJsonObject(SUBSCRIBER_SUMMARY_FIELDS);
+export const SUBSCRIBER_SUMMARY_PROJECTION = buildProjection(SUBSCRIBER_SUMMARY_FIELDS);

@@ -1,12 +1,13 @@
 import { desc, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.js';
-import { buildJsonObject, selectChildren } from '../../database/json-values.js';
-import { defineJsonQuery, matchRecordKey, matchRecordKeys } from '../../database/prepared-query.js';
+import { buildProjection, selectChildren } from '../../database/projections.js';
+import { defineJsonQuery } from '../../database/json-queries.js';
+import { matchRecordKey, matchRecordKeys } from '../../database/prepared-query.js';
 import { orders, subscribers, textMessages, tickets } from '../../database/schema/index.js';
-import { SUBSCRIBER_DEVICES_JSON } from '../devices/devices.projections.js';
-import { ORDER_JSON } from '../orders/orders.projections.js';
-import { TEXT_JSON } from '../texts/texts.projections.js';
-import { TICKET_SUMMARY_JSON } from '../tickets/tickets.projections.js';
+import { SUBSCRIBER_DEVICES_PROJECTION } from '../devices/devices.projections.js';
+import { ORDER_PROJECTION } from '../orders/orders.projections.js';
+import { TEXT_PROJECTION } from '../texts/texts.projections.js';
+import { TICKET_SUMMARY_PROJECTION } from '../tickets/tickets.projections.js';
 import type { Subscriber, SubscriberAccount } from './subscriber-account.schemas.js';
 import { SUBSCRIBER_SUMMARY_FIELDS } from './subscribers.projections.js';
 
@@ -15,15 +16,15 @@ const RECENT_TEXT_COUNT = 20;
 const ACCOUNT_FIELDS = {
   ...SUBSCRIBER_SUMMARY_FIELDS,
   email: subscribers.email,
-  devices: SUBSCRIBER_DEVICES_JSON,
-  orders: selectChildren(ORDER_JSON, subscribers, orders.subscriberId, {
+  devices: SUBSCRIBER_DEVICES_PROJECTION,
+  orders: selectChildren(ORDER_PROJECTION, subscribers, orders.subscriberId, {
     orderBy: [desc(orders.createdAt), desc(orders.number)],
   }),
-  openTickets: selectChildren(TICKET_SUMMARY_JSON, subscribers, tickets.subscriberId, {
+  openTickets: selectChildren(TICKET_SUMMARY_PROJECTION, subscribers, tickets.subscriberId, {
     where: sql`${tickets.status} in ('open', 'pending')`,
     orderBy: [desc(tickets.createdAt), tickets.id],
   }),
-  texts: selectChildren(TEXT_JSON, subscribers, textMessages.subscriberId, {
+  texts: selectChildren(TEXT_PROJECTION, subscribers, textMessages.subscriberId, {
     orderBy: [desc(textMessages.sequenceNumber)],
     limit: RECENT_TEXT_COUNT,
   }),
@@ -31,13 +32,13 @@ const ACCOUNT_FIELDS = {
 
 const queryAccounts = defineJsonQuery(
   'list_accounts',
-  buildJsonObject(ACCOUNT_FIELDS),
+  buildProjection(ACCOUNT_FIELDS),
   sql`${subscribers} where ${matchRecordKeys(subscribers)} order by ${subscribers.accountNo}`,
 );
 
 const queryFinancialFields = defineJsonQuery(
   'find_financial_fields',
-  buildJsonObject({ balanceCents: subscribers.balanceCents, lastPaymentAt: subscribers.lastPaymentAt }),
+  buildProjection({ balanceCents: subscribers.balanceCents, lastPaymentAt: subscribers.lastPaymentAt }),
   sql`${subscribers} where ${matchRecordKey(subscribers)}`,
 );
 

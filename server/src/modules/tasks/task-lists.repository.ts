@@ -1,15 +1,10 @@
 import { sql } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.js';
-import {
-  bindParameter,
-  defineJsonQuery,
-  matchRecordKeys,
-  ROW_LIMIT,
-  TENANT_ID,
-} from '../../database/prepared-query.js';
+import { defineJsonQuery } from '../../database/json-queries.js';
+import { bindParameter, matchRecordKeys, ROW_LIMIT, TENANT_ID } from '../../database/prepared-query.js';
 import { tasks } from '../../database/schema/index.js';
 import type { TaskWindow } from './task-window.js';
-import { TASK_JSON, TASK_SUMMARY_JSON } from './tasks.projections.js';
+import { TASK_PROJECTION, TASK_SUMMARY_PROJECTION } from './tasks.projections.js';
 import type { Task, TaskSummary } from './tasks.schemas.js';
 
 const START = bindParameter('start', 'timestamptz');
@@ -30,14 +25,14 @@ const TASKS_IN_WINDOW = sql`
 
 const queryTasks = defineJsonQuery(
   'list_tasks',
-  TASK_JSON,
+  TASK_PROJECTION,
   sql`(${TASKS_IN_WINDOW} union select * from tasks where ${matchRecordKeys(tasks)}) as tasks order by due_at, id`,
 );
 
 // MATERIALIZED keeps the cursor and the limit out of the choice of indexes.
 const queryTaskSummaries = defineJsonQuery(
   'list_task_summaries',
-  TASK_SUMMARY_JSON,
+  TASK_SUMMARY_PROJECTION,
   sql`(with window_tasks as materialized (${TASKS_IN_WINDOW}) select * from window_tasks) as tasks
     where (due_at, id) > (${bindParameter('afterDueAt', 'timestamptz')}, ${bindParameter('afterId', 'uuid')})
     order by due_at, id limit ${ROW_LIMIT}`,

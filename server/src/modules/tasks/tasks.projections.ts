@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { buildJsonObject, selectChildren, selectParent } from '../../database/json-values.js';
+import { buildProjection, selectChildren, selectParent } from '../../database/projections.js';
 import {
   devices,
   notes,
@@ -12,21 +12,21 @@ import {
   tickets,
   users,
 } from '../../database/schema/index.js';
-import { DEVICE_JSON, SUBSCRIBER_DEVICES_JSON } from '../devices/devices.projections.js';
-import { NOTE_JSON } from '../notes/notes.projections.js';
-import { SUBSCRIBER_SUMMARY_JSON } from '../subscribers/subscribers.projections.js';
-import { TICKET_SUMMARY_JSON } from '../tickets/tickets.projections.js';
+import { DEVICE_PROJECTION, SUBSCRIBER_DEVICES_PROJECTION } from '../devices/devices.projections.js';
+import { NOTE_PROJECTION } from '../notes/notes.projections.js';
+import { SUBSCRIBER_SUMMARY_PROJECTION } from '../subscribers/subscribers.projections.js';
+import { TICKET_SUMMARY_PROJECTION } from '../tickets/tickets.projections.js';
 
-const TEMPLATE_JSON = buildJsonObject({
+const TEMPLATE_PROJECTION = buildProjection({
   id: taskTemplates.id,
   fields: taskTemplates.fields,
   acceptsDevices: sql<boolean>`${taskTemplates.type} in ('install', 'repair', 'assign_hardware')`,
 });
 
-const SWAP_JSON = buildJsonObject({
+const SWAP_PROJECTION = buildProjection({
   id: ontSwaps.id,
-  oldDevice: selectParent(DEVICE_JSON, devices, ontSwaps.oldDeviceId),
-  newDevice: selectParent(DEVICE_JSON, devices, ontSwaps.newDeviceId),
+  oldDevice: selectParent(DEVICE_PROJECTION, devices, ontSwaps.oldDeviceId),
+  newDevice: selectParent(DEVICE_PROJECTION, devices, ontSwaps.newDeviceId),
   swappedAt: ontSwaps.swappedAt,
 });
 
@@ -47,23 +47,23 @@ const COMMON_FIELDS = {
 
 const SUMMARY_FIELDS = {
   ...COMMON_FIELDS,
-  subscriber: selectParent(SUBSCRIBER_SUMMARY_JSON, subscribers, tasks.subscriberId),
+  subscriber: selectParent(SUBSCRIBER_SUMMARY_PROJECTION, subscribers, tasks.subscriberId),
 };
 
 const FORM_FIELDS = {
   previousAssigneeIds: tasks.previousAssigneeIds,
-  template: selectParent(TEMPLATE_JSON, taskTemplates, tasks.templateId),
+  template: selectParent(TEMPLATE_PROJECTION, taskTemplates, tasks.templateId),
   fields: tasks.fields,
 };
 
 const ASSIGNMENT_ORDER = { orderBy: [taskDevices.sequenceNumber] };
 
-export const TASK_SUMMARY_JSON = buildJsonObject(SUMMARY_FIELDS);
+export const TASK_SUMMARY_PROJECTION = buildProjection(SUMMARY_FIELDS);
 
 /** The task's own columns and its immutable template. */
-export const LOCKED_TASK_JSON = buildJsonObject({ ...COMMON_FIELDS, ...FORM_FIELDS });
+export const LOCKED_TASK_PROJECTION = buildProjection({ ...COMMON_FIELDS, ...FORM_FIELDS });
 
-export const TASK_JSON = buildJsonObject({
+export const TASK_PROJECTION = buildProjection({
   ...SUMMARY_FIELDS,
   ...FORM_FIELDS,
   assigneeName: selectParent(users.name, users, tasks.assigneeId),
@@ -72,14 +72,14 @@ export const TASK_JSON = buildJsonObject({
   templateId: tasks.templateId,
   assignedDeviceIds: selectChildren(taskDevices.deviceId, tasks, taskDevices.taskId, ASSIGNMENT_ORDER),
   assignedDevices: selectChildren(
-    selectParent(DEVICE_JSON, devices, taskDevices.deviceId),
+    selectParent(DEVICE_PROJECTION, devices, taskDevices.deviceId),
     tasks,
     taskDevices.taskId,
     ASSIGNMENT_ORDER,
   ),
-  subscriberDevices: selectParent(SUBSCRIBER_DEVICES_JSON, subscribers, tasks.subscriberId),
-  swaps: selectChildren(SWAP_JSON, tasks, ontSwaps.taskId, { orderBy: [ontSwaps.swappedAt] }),
-  notes: selectChildren(NOTE_JSON, tasks, notes.taskId, { orderBy: [notes.sequenceNumber] }),
+  subscriberDevices: selectParent(SUBSCRIBER_DEVICES_PROJECTION, subscribers, tasks.subscriberId),
+  swaps: selectChildren(SWAP_PROJECTION, tasks, ontSwaps.taskId, { orderBy: [ontSwaps.swappedAt] }),
+  notes: selectChildren(NOTE_PROJECTION, tasks, notes.taskId, { orderBy: [notes.sequenceNumber] }),
   completionNoteId: tasks.completionNoteId,
-  tickets: selectChildren(TICKET_SUMMARY_JSON, tasks, tickets.taskId, { orderBy: [tickets.createdAt] }),
+  tickets: selectChildren(TICKET_SUMMARY_PROJECTION, tasks, tickets.taskId, { orderBy: [tickets.createdAt] }),
 });

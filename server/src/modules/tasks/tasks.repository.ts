@@ -1,15 +1,16 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.js';
-import { defineJsonQuery, definePreparedQuery, matchRecordKey } from '../../database/prepared-query.js';
+import { defineJsonQuery } from '../../database/json-queries.js';
+import { definePreparedQuery, matchRecordKey } from '../../database/prepared-query.js';
 import { ontSwaps, taskDevices, tasks } from '../../database/schema/index.js';
-import { LOCKED_TASK_JSON, TASK_JSON } from './tasks.projections.js';
+import { LOCKED_TASK_PROJECTION, TASK_PROJECTION } from './tasks.projections.js';
 import type { Task } from './tasks.schemas.js';
 
-export type LockedTask = typeof LOCKED_TASK_JSON._.type;
+export type LockedTask = typeof LOCKED_TASK_PROJECTION._.type;
 
 const TASK_BY_KEY = sql`${tasks} where ${matchRecordKey(tasks)}`;
 
-const queryTask = defineJsonQuery('find_task', TASK_JSON, TASK_BY_KEY);
+const queryTask = defineJsonQuery('find_task', TASK_PROJECTION, TASK_BY_KEY);
 const queryTaskStatus = defineJsonQuery(
   'find_task_status',
   sql<Task['status']>`${tasks.status}`,
@@ -17,7 +18,7 @@ const queryTaskStatus = defineJsonQuery(
 );
 const queryTaskWithLock = defineJsonQuery(
   'lock_task',
-  LOCKED_TASK_JSON,
+  LOCKED_TASK_PROJECTION,
   sql`${TASK_BY_KEY} for no key update`,
 );
 

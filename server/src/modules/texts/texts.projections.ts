@@ -1,7 +1,7 @@
-import { buildJsonObject, selectParent } from '../../database/json-values.js';
+import { buildProjection, selectParent } from '../../database/projections.js';
 import { textMessages, users } from '../../database/schema/index.js';
 
-export const TEXT_JSON = buildJsonObject({
+export const TEXT_PROJECTION = buildProjection({
   id: textMessages.id,
   sequenceNumber: textMessages.sequenceNumber,
   subscriberId: textMessages.subscriberId,

@@ -1,15 +1,15 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.js';
+import { defineJsonQuery } from '../../database/json-queries.js';
 import {
   bindParameter,
-  defineJsonQuery,
   matchRecordKey,
   RECORD_ID,
   ROW_LIMIT,
   TENANT_ID,
 } from '../../database/prepared-query.js';
 import { subscribers, textMessages } from '../../database/schema/index.js';
-import { TEXT_JSON } from './texts.projections.js';
+import { TEXT_PROJECTION } from './texts.projections.js';
 import type { TextMessage } from './texts.schemas.js';
 
 export type SequencedText = TextMessage & { sequenceNumber: number };
@@ -17,13 +17,13 @@ export type Recipient = Pick<typeof subscribers.$inferSelect, 'id' | 'phone' | '
 
 const queryText = defineJsonQuery(
   'find_text',
-  TEXT_JSON,
+  TEXT_PROJECTION,
   sql`${textMessages} where ${matchRecordKey(textMessages)}`,
 );
 
 const queryTexts = defineJsonQuery(
   'list_texts',
-  TEXT_JSON,
+  TEXT_PROJECTION,
   sql`${textMessages} where tenant_id = ${TENANT_ID} and subscriber_id = ${RECORD_ID}
     and sequence_number < ${bindParameter('beforeSequenceNumber', 'bigint')}
     order by sequence_number desc limit ${ROW_LIMIT}`,

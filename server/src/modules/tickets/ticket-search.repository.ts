@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, like, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gte, inArray, like, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.js';
 import { escapeLikePattern } from '../../database/like-patterns.js';
 import { subscribers, tickets } from '../../database/schema/index.js';
@@ -12,41 +12,51 @@ interface TicketSearch {
   limit: number;
 }
 
-/** Lists the matching tickets, newest first. */
-export async function searchTickets(
+type TicketKey = Pick<Ticket, 'id' | 'createdAt'>;
+
+/** Selects the page's newest tickets that satisfy `textCondition`. */
+function selectTicketKeys(
   database: Executor,
   tenantId: string,
-  { text, status, before, limit }: TicketSearch,
-): Promise<Ticket[]> {
-  const pageCondition = and(
-    status && eq(tickets.status, status),
-    before && sql`(${tickets.createdAt}, ${tickets.id}) < (${before[0]}, ${before[1]})`,
-  );
+  { status, before, limit }: TicketSearch,
+  textCondition?: SQL,
+): Promise<TicketKey[]> {
+  return database
+    .select({ id: tickets.id, createdAt: tickets.createdAt })
+    .from(tickets)
+    .where(
+      and(
+        eq(tickets.tenantId, tenantId),
+        status && eq(tickets.status, status),
+        before && sql`(${tickets.createdAt}, ${tickets.id}) < (${before[0]}, ${before[1]})`,
+        textCondition,
+      ),
+    )
+    .orderBy(desc(tickets.createdAt), desc(tickets.id))
+    .limit(limit);
+}
 
-  function selectIds(textCondition?: SQL) {
-    return database
-      .select({ id: tickets.id })
-      .from(tickets)
-      .where(and(eq(tickets.tenantId, tenantId), pageCondition, textCondition))
-      .orderBy(desc(tickets.createdAt), desc(tickets.id))
-      .limit(limit);
-  }
+/** Runs one query per table, because PostgreSQL uses no index for an OR across the two. */
+async function listCandidates(database: Executor, tenantId: string, search: TicketSearch): Promise<TicketKey[]> {
+  if (!search.text) return selectTicketKeys(database, tenantId, search);
 
-  if (!text)
-    return listTicketsByIds(
-      database,
-      tenantId,
-      (await selectIds()).map(({ id }) => id),
-    );
-  const pattern = sql`fold_search_text(${`%${escapeLikePattern(text)}%`})`;
+  const pattern = sql`fold_search_text(${`%${escapeLikePattern(search.text)}%`})`;
+  const subjectMatches = await selectTicketKeys(database, tenantId, search, like(tickets.searchText, pattern));
+  // If the subjects fill the page, no older ticket can be on it.
+  const oldestOnPage = subjectMatches[search.limit - 1];
   const subscriberIds = database
     .select({ id: subscribers.id })
     .from(subscribers)
     .where(and(eq(subscribers.tenantId, tenantId), like(subscribers.searchText, pattern)));
-  // One limited query per table, because PostgreSQL uses no index for an OR across the two.
-  const candidates = await selectIds(like(tickets.searchText, pattern)).unionAll(
-    selectIds(inArray(tickets.subscriberId, subscriberIds)),
+  const matchesSubscriber = and(
+    inArray(tickets.subscriberId, subscriberIds),
+    oldestOnPage && gte(tickets.createdAt, oldestOnPage.createdAt),
   );
-  const candidateIds = candidates.map(({ id }) => id);
-  return (await listTicketsByIds(database, tenantId, candidateIds)).slice(0, limit);
+  return [...subjectMatches, ...(await selectTicketKeys(database, tenantId, search, matchesSubscriber))];
+}
+
+/** Lists the matching tickets, newest first. */
+export async function searchTickets(database: Executor, tenantId: string, search: TicketSearch): Promise<Ticket[]> {
+  const candidateIds = (await listCandidates(database, tenantId, search)).map(({ id }) => id);
+  return (await listTicketsByIds(database, tenantId, candidateIds)).slice(0, search.limit);
 }

@@ -1,7 +1,7 @@
-import { buildJsonObject, selectChildren, selectParent } from '../../database/json-values.js';
+import { buildProjection, selectChildren, selectParent } from '../../database/projections.js';
 import { notes, subscribers, tasks, tickets, users } from '../../database/schema/index.js';
-import { NOTE_JSON } from '../notes/notes.projections.js';
-import { SUBSCRIBER_SUMMARY_JSON } from '../subscribers/subscribers.projections.js';
+import { NOTE_PROJECTION } from '../notes/notes.projections.js';
+import { SUBSCRIBER_SUMMARY_PROJECTION } from '../subscribers/subscribers.projections.js';
 
 const TICKET_SUMMARY_FIELDS = {
   id: tickets.id,
@@ -14,17 +14,17 @@ const TICKET_SUMMARY_FIELDS = {
   createdAt: tickets.createdAt,
 };
 
-export const TICKET_SUMMARY_JSON = buildJsonObject(TICKET_SUMMARY_FIELDS);
+export const TICKET_SUMMARY_PROJECTION = buildProjection(TICKET_SUMMARY_FIELDS);
 
-export const TICKET_JSON = buildJsonObject({
+export const TICKET_PROJECTION = buildProjection({
   ...TICKET_SUMMARY_FIELDS,
   tenantId: tickets.tenantId,
-  subscriber: selectParent(SUBSCRIBER_SUMMARY_JSON, subscribers, tickets.subscriberId),
+  subscriber: selectParent(SUBSCRIBER_SUMMARY_PROJECTION, subscribers, tickets.subscriberId),
   creatorName: selectParent(users.name, users, tickets.createdBy),
   task: selectParent(
-    buildJsonObject({ id: tasks.id, type: tasks.type, dueAt: tasks.dueAt }),
+    buildProjection({ id: tasks.id, type: tasks.type, dueAt: tasks.dueAt }),
     tasks,
     tickets.taskId,
   ),
-  notes: selectChildren(NOTE_JSON, tickets, notes.ticketId, { orderBy: [notes.sequenceNumber] }),
+  notes: selectChildren(NOTE_PROJECTION, tickets, notes.ticketId, { orderBy: [notes.sequenceNumber] }),
 });

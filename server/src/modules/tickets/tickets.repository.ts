@@ -1,19 +1,20 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.js';
-import { defineJsonQuery, matchRecordKey, matchRecordKeys } from '../../database/prepared-query.js';
+import { defineJsonQuery } from '../../database/json-queries.js';
+import { matchRecordKey, matchRecordKeys } from '../../database/prepared-query.js';
 import { subscribers, tickets } from '../../database/schema/index.js';
-import { TICKET_JSON } from './tickets.projections.js';
+import { TICKET_PROJECTION } from './tickets.projections.js';
 import type { Ticket, TicketFields } from './tickets.schemas.js';
 
 const queryTicket = defineJsonQuery(
   'find_ticket',
-  TICKET_JSON,
+  TICKET_PROJECTION,
   sql`${tickets} where ${matchRecordKey(tickets)}`,
 );
 
 const queryTicketsByIds = defineJsonQuery(
   'list_tickets_by_ids',
-  TICKET_JSON,
+  TICKET_PROJECTION,
   sql`${tickets} where ${matchRecordKeys(tickets)} order by created_at desc, id desc`,
 );
 
