@@ -22,7 +22,7 @@ const SERVER_TIMEOUTS = {
   keepAliveTimeout: 75_000,
 };
 
-export interface RunningServer {
+interface RunningServer {
   port: number;
   metricsPort: number | undefined;
   /** Stops accepting connections, waits for open requests and jobs, and closes the database pool. */

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { groups, sessions, userGroups, users } from '../src/database/schema/index.js';
+import { updateUser } from '../src/modules/users/users.service.js';
 import {
   createTenant,
   createUser,
@@ -94,6 +95,15 @@ describe('POST /auth/login', () => {
     setCurrentTime(Date.now() + 16 * 60_000);
 
     expect((await logIn(user.email)).status).toBe(200);
+  });
+
+  it('accepts the new password at once after a reset', async () => {
+    const { email } = await createUserWithPassword(tenant);
+    await sendWrongPasswords(email, 10);
+
+    await updateUser(database, tenant.id, email, { password: 'a new long password' });
+
+    expect((await logIn(email, 'a new long password')).status).toBe(200);
   });
 
   it('limits each client address behind the reverse proxy separately', async () => {

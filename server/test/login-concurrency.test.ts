@@ -3,7 +3,7 @@ import { sql } from 'drizzle-orm';
 import { expect, it, vi } from 'vitest';
 import { createUser, updateUser } from '../src/modules/users/users.service.js';
 import { createTenant } from './support/factories.js';
-import { anonymousClient, database } from './support/test-server.js';
+import { anonymousClient, createClient, database } from './support/test-server.js';
 
 const tenant = await createTenant();
 const password = 'correct horse';
@@ -47,4 +47,16 @@ it("admits a login during a transaction that repeats the user's record", async (
   });
 
   expect(status).toBe(200);
+});
+
+it('gives each of several concurrent requests the user of its own token', async () => {
+  const users = await Promise.all([createPasswordUser(), createPasswordUser(), createPasswordUser()]);
+  const clients = await Promise.all(users.map(createClient));
+
+  const responses = await Promise.all([
+    anonymousClient.get('/me').auth('unknown', { type: 'bearer' }),
+    ...clients.map((client) => client.get('/me')),
+  ]);
+
+  expect(responses.map(({ body }) => body.user?.id)).toEqual([undefined, ...users.map(({ id }) => id)]);
 });

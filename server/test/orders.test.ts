@@ -1,6 +1,7 @@
+import { sql } from 'drizzle-orm';
 import { beforeEach, expect, it } from 'vitest';
 import { createOrder, createSubscriber, createTask, createTenant, createUser } from './support/factories.js';
-import { createClient } from './support/test-server.js';
+import { createClient, database } from './support/test-server.js';
 
 let tenant;
 let technician;
@@ -54,3 +55,18 @@ it.each(['%', '_'])('matches %s literally', async (character) => {
 
   expect(await searchNumbers(character)).toEqual([`SO${character}2`]);
 });
+
+it.each(['SO-1', 'so-10', 'O-10', '100', '55', '5', '1999', '1999-A', 'QQ', 'QQQ'])(
+  'returns the 20 highest of 3,000 numbers that contain %s',
+  async (query) => {
+    const numbers = Array.from({ length: 3_000 }, (_, index) =>
+      index % 2 ? `SO-${10_000 + index}` : `${10_001 + index}-A`,
+    );
+    await database.execute(sql`
+      insert into orders (tenant_id, subscriber_id, type, number)
+      select ${tenant.id}, ${subscriber.id}, 'New service', unnest(${sql.param(numbers)}::text[])`);
+    const matches = numbers.filter((number) => number.includes(query.toUpperCase()));
+
+    expect(await searchNumbers(query)).toEqual(matches.sort().reverse().slice(0, 20));
+  },
+);

@@ -50,3 +50,16 @@ describe('GET /tickets', () => {
     expect(await listSubjects(query)).toEqual(expectedSubjects);
   });
 });
+
+it("lists a subscriber's newer ticket before subjects that would fill the page", async () => {
+  const subscriber = await createSubscriber(tenant, { name: 'Ana Splicer' });
+  await createTicket(technician, { subject: 'Bad splice', createdAt: '2026-12-01T00:00:00Z' });
+  await createTicket(technician, { subject: 'Redo splice', createdAt: '2026-12-02T00:00:00Z' });
+  await createTicket(technician, {
+    subject: 'Slow',
+    subscriberId: subscriber.id,
+    createdAt: '2026-12-03T00:00:00Z',
+  });
+
+  expect(await listSubjects({ q: 'splice', limit: 1 })).toEqual(['Slow', 'Redo splice', 'Bad splice']);
+});

@@ -13,11 +13,24 @@ const LATEST_MIGRATION_TIME = readMigrationFiles({ migrationsFolder: MIGRATIONS_
   -1,
 )?.folderMillis;
 
+/** In another encoding, lengths and case-insensitive matches are wrong. A database that holds data is accepted. */
+async function assertUtf8Database(client: pg.Client): Promise<void> {
+  const { rows } = await client.query<{ encoding: string }>(`
+    select encoding from current_setting('server_encoding') as encoding
+    where encoding <> 'UTF8' and to_regclass('tenants') is null`);
+  if (rows[0]) {
+    throw new Error(
+      `The database has encoding ${rows[0].encoding}; expected UTF8. Create it with "createdb --template template0 --encoding UTF8".`,
+    );
+  }
+}
+
 /** Applies the pending migrations. An advisory lock serializes instances that start together. */
 export async function migrateDatabase(databaseUrl: string): Promise<void> {
   const client = new pg.Client({ connectionString: databaseUrl });
   await client.connect();
   try {
+    await assertUtf8Database(client);
     await client.query(`select pg_advisory_lock(hashtext('demarc.migrations'))`);
     await migrateJobTables({
       connectionString: databaseUrl,

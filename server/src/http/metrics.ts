@@ -2,7 +2,7 @@ import express, { type Express, type RequestHandler } from 'express';
 import type pg from 'pg';
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
 
-export interface Metrics {
+interface Metrics {
   /** Measures each API request. */
   middleware: RequestHandler;
   /** Serves GET /metrics. It listens on its own port, apart from the API. */

@@ -48,7 +48,7 @@ const STATUS_BY_CODE = {
   storage_full: 507,
 } as const;
 
-export type ProblemCode = keyof typeof STATUS_BY_CODE;
+type ProblemCode = keyof typeof STATUS_BY_CODE;
 
 export const problemSchema = z
   .object({

@@ -29,9 +29,9 @@ async function dropDatabase(name: string) {
 }
 
 /** Creates a temporary database as a copy of `templateName`. */
-export async function createTemporaryDatabase(templateName = 'template0') {
+export async function createTemporaryDatabase(templateName = 'template0', options = "encoding 'UTF8'") {
   const name = `demarc_test_${randomUUID().replaceAll('-', '')}`;
-  await runMaintenanceStatement(`create database ${name} template ${templateName} encoding 'UTF8'`);
+  await runMaintenanceStatement(`create database ${name} template ${templateName} ${options}`);
   return {
     name,
     url: buildDatabaseUrl(name),

@@ -15,6 +15,11 @@ export function buildSearchKey(value: SQLWrapper): SQL {
   return sql`(lower(${value}) collate "C")`;
 }
 
+/** Builds the end of the range of search keys that start with `prefix`: it and then the highest code point. */
+export function buildPrefixEnd(prefix: SQLWrapper): SQL {
+  return sql`(${prefix} || '\u{10FFFF}')`;
+}
+
 export const CURRENT_TIME = sql`now()`;
 
 /** The columns of every tenant table. The table declares `(tenantId, id)` as its primary key. */

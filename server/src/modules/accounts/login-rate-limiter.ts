@@ -1,5 +1,7 @@
+import { sql } from 'drizzle-orm';
 import type pg from 'pg';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import type { Executor } from '../../database/connection.js';
 import { ProblemError } from '../../http/problems.js';
 import { hashToken } from './credentials.js';
 
@@ -31,16 +33,16 @@ export function createLoginRateLimiter(pool: pg.Pool): LoginRateLimiter {
   const rules: { limiter: RateLimiterPostgres; getKey(attempt: LoginAttempt): string }[] = [
     {
       limiter: createLimiter('login_pair', 10),
-      getKey: (attempt) => `${attempt.clientAddress} ${attempt.email}`,
+      getKey: (attempt) => `${hashToken(attempt.email)}:${hashToken(attempt.clientAddress)}`,
     },
-    { limiter: createLimiter('login_address', 200), getKey: (attempt) => attempt.clientAddress },
-    { limiter: createLimiter('login_email', 100), getKey: (attempt) => attempt.email },
+    { limiter: createLimiter('login_address', 200), getKey: (attempt) => hashToken(attempt.clientAddress) },
+    { limiter: createLimiter('login_email', 100), getKey: (attempt) => hashToken(attempt.email) },
   ];
 
   return {
     async consumeAttempt(attempt) {
       try {
-        for (const { limiter, getKey } of rules) await limiter.consume(hashToken(getKey(attempt)));
+        for (const { limiter, getKey } of rules) await limiter.consume(getKey(attempt));
       } catch (error) {
         if (!(error instanceof RateLimiterRes)) throw error;
         const retryAfterSeconds = Math.ceil(error.msBeforeNext / 1000);
@@ -50,7 +52,14 @@ export function createLoginRateLimiter(pool: pg.Pool): LoginRateLimiter {
       }
     },
     async refundAttempt(attempt) {
-      await Promise.all(rules.map(({ limiter, getKey }) => limiter.reward(hashToken(getKey(attempt)))));
+      await Promise.all(rules.map(({ limiter, getKey }) => limiter.reward(getKey(attempt))));
     },
   };
+}
+
+/** Forgets the failed logins to `email` from every address. rate-limiter-flexible stores `<keyPrefix>:<key>`. */
+export async function clearLoginAttempts(database: Executor, email: string): Promise<void> {
+  const emailHash = hashToken(email.toLowerCase());
+  await database.execute(sql`
+    delete from rate_limits where key = ${`login_email:${emailHash}`} or starts_with(key, ${`login_pair:${emailHash}:`})`);
 }

@@ -2,7 +2,7 @@ import { sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.js';
 import { defineJsonQuery } from '../../database/json-queries.js';
 import { bindParameter, ROW_LIMIT, TENANT_ID } from '../../database/prepared-query.js';
-import { buildSearchKey } from '../../database/schema/columns.js';
+import { buildPrefixEnd, buildSearchKey } from '../../database/schema/columns.js';
 import { DEVICE_MATCH_PROJECTION } from './devices.projections.js';
 import type { DeviceMatch, DeviceSearchQuery } from './devices.schemas.js';
 
@@ -13,8 +13,7 @@ import type { DeviceMatch, DeviceSearchQuery } from './devices.schemas.js';
 const MAX_SORTED_SUBSCRIBER_COUNT = 250;
 
 const PREFIX = sql`(select lower(${sql.placeholder('q')}))`;
-/** The prefix and then the highest code point. */
-const PREFIX_END = sql`(select lower(${sql.placeholder('q')}) || chr(1114111))`;
+const PREFIX_END = buildPrefixEnd(PREFIX);
 const PREFIX_LENGTH = sql`length(${bindParameter('q', 'text')})`;
 const SUBSCRIBER_LIMIT = sql.raw(String(MAX_SORTED_SUBSCRIBER_COUNT));
 

@@ -88,7 +88,7 @@ export async function lockSubscriberAndFindOnt(
   });
 }
 
-export interface DeviceStateChange {
+interface DeviceStateChange {
   toState: Device['state'];
   /** The subscriber that receives or gives up the devices. */
   subscriberId: string;

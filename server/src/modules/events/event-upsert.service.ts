@@ -35,7 +35,7 @@ export const eventRecordSchema = z.strictObject({
   cleared: z.boolean().optional(),
   clearedAt: pastInstantSchema.optional(),
 });
-export type EventRecord = z.infer<typeof eventRecordSchema>;
+type EventRecord = z.infer<typeof eventRecordSchema>;
 
 export type EventRow = Omit<typeof networkEvents.$inferSelect, 'tenantId'>;
 

@@ -12,7 +12,7 @@ import { notes } from '../../database/schema/index.js';
 import { NOTE_PROJECTION } from './notes.projections.js';
 import type { Note, NoteParent } from './notes.schemas.js';
 
-export type SequencedNote = Note & { sequenceNumber: number };
+type SequencedNote = Note & { sequenceNumber: number };
 
 const queryNote = defineJsonQuery('find_note', NOTE_PROJECTION, sql`${notes} where ${matchRecordKey(notes)}`);
 

@@ -3,7 +3,7 @@ import type { Executor } from '../../database/connection.js';
 import { defineJsonQuery } from '../../database/json-queries.js';
 import { escapeLikePattern } from '../../database/like-patterns.js';
 import { bindParameter, TENANT_ID } from '../../database/prepared-query.js';
-import { buildSearchKey } from '../../database/schema/columns.js';
+import { buildPrefixEnd, buildSearchKey } from '../../database/schema/columns.js';
 import { ORDER_SUMMARY_PROJECTION } from './orders.projections.js';
 import type { OrderSummary } from './orders.schemas.js';
 
@@ -34,7 +34,7 @@ const queryOrders = defineJsonQuery(
         (${TENANT_ORDERS} and lower(number) = lower(${bindParameter('query', 'text')}))
         union select * from sample_matches
         union (
-          ${TENANT_ORDERS} and ${NUMBER_KEY} >= ${QUERY_KEY} and ${NUMBER_KEY} < ${QUERY_KEY} || chr(1114111)
+          ${TENANT_ORDERS} and ${NUMBER_KEY} >= ${QUERY_KEY} and ${NUMBER_KEY} < ${buildPrefixEnd(QUERY_KEY)}
           order by number_key desc limit ${RESULT_LIMIT}
         )
         union (

@@ -12,7 +12,7 @@ import { subscribers, textMessages } from '../../database/schema/index.js';
 import { TEXT_PROJECTION } from './texts.projections.js';
 import type { TextMessage } from './texts.schemas.js';
 
-export type SequencedText = TextMessage & { sequenceNumber: number };
+type SequencedText = TextMessage & { sequenceNumber: number };
 export type Recipient = Pick<typeof subscribers.$inferSelect, 'id' | 'phone' | 'status'>;
 
 const queryText = defineJsonQuery(

@@ -37,11 +37,20 @@ function selectTicketKeys(
 }
 
 /** Runs one query per table, because PostgreSQL uses no index for an OR across the two. */
-async function listCandidates(database: Executor, tenantId: string, search: TicketSearch): Promise<TicketKey[]> {
+async function listCandidates(
+  database: Executor,
+  tenantId: string,
+  search: TicketSearch,
+): Promise<TicketKey[]> {
   if (!search.text) return selectTicketKeys(database, tenantId, search);
 
   const pattern = sql`fold_search_text(${`%${escapeLikePattern(search.text)}%`})`;
-  const subjectMatches = await selectTicketKeys(database, tenantId, search, like(tickets.searchText, pattern));
+  const subjectMatches = await selectTicketKeys(
+    database,
+    tenantId,
+    search,
+    like(tickets.searchText, pattern),
+  );
   // If the subjects fill the page, no older ticket can be on it.
   const oldestOnPage = subjectMatches[search.limit - 1];
   const subscriberIds = database
@@ -56,7 +65,11 @@ async function listCandidates(database: Executor, tenantId: string, search: Tick
 }
 
 /** Lists the matching tickets, newest first. */
-export async function searchTickets(database: Executor, tenantId: string, search: TicketSearch): Promise<Ticket[]> {
+export async function searchTickets(
+  database: Executor,
+  tenantId: string,
+  search: TicketSearch,
+): Promise<Ticket[]> {
   const candidateIds = (await listCandidates(database, tenantId, search)).map(({ id }) => id);
   return (await listTicketsByIds(database, tenantId, candidateIds)).slice(0, search.limit);
 }

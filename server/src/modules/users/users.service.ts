@@ -1,6 +1,7 @@
 import type { Executor } from '../../database/connection.js';
 import { NotFoundError, ProblemError } from '../../http/problems.js';
 import { hashPassword } from '../accounts/credentials.js';
+import { clearLoginAttempts } from '../accounts/login-rate-limiter.js';
 import { findOrCreateGroups } from '../groups/groups.service.js';
 import {
   deleteUserSessions,
@@ -67,6 +68,7 @@ export async function updateUser(
     }
     if (groups) await setUserGroups(transaction, tenantId, id, groups);
     if (passwordHash || isActive === false) await deleteUserSessions(transaction, tenantId, id);
+    if (passwordHash) await clearLoginAttempts(transaction, stored.email);
     return getUserByEmail(transaction, tenantId, email);
   });
 }
