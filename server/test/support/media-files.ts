@@ -10,7 +10,7 @@ function encodeIntegers(...values: number[]): Buffer {
 }
 
 /** Builds a box of the ISO base media file format. */
-function buildBox(type: string, ...parts: (Buffer | string)[]): Buffer {
+export function buildBox(type: string, ...parts: (Buffer | string)[]): Buffer {
   const content = Buffer.concat(parts.map((part) => (typeof part === 'string' ? Buffer.from(part) : part)));
   return Buffer.concat([encodeIntegers(content.length + 8), Buffer.from(type), content]);
 }

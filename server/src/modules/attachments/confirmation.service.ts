@@ -8,8 +8,9 @@ import {
   type AttachmentKey,
   type AttachmentRow,
 } from './attachments.repository.js';
-import { FileRefusedError, inspectFile } from './file-inspection.js';
+import { inspectFile } from './file-inspection.js';
 import { IMAGE_TYPES } from './file-rules.js';
+import { FileRefusedError } from './stored-file.js';
 
 async function acceptFile(
   database: Executor,

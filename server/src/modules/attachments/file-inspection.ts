@@ -1,33 +1,17 @@
 import { buffer } from 'node:stream/consumers';
 import { fileTypeFromBuffer } from 'file-type';
-import mediaInfoFactory from 'mediainfo.js';
 import sharp from 'sharp';
-import { ProblemError } from '../../http/problems.js';
 import type { FileStorage } from '../../integrations/storage/file-storage.js';
-import { LIMITS } from '../../limits.js';
 import type { AttachmentRow } from './attachments.repository.js';
 import type { Attachment } from './attachments.schemas.js';
 import { IMAGE_TYPES, MAX_PIXEL_COUNT, MIME_TYPES_BY_KIND } from './file-rules.js';
+import { FileRefusedError, type StoredFile } from './stored-file.js';
 import { renderThumbnail } from './thumbnails.js';
+import { getVideoDurationSeconds } from './video-inspection.js';
 
 const SIGNATURE_BYTES = 4100;
 /** PDF readers look for the end-of-file marker in this many final bytes. */
 const PDF_TRAILER_BYTES = 1024;
-
-interface StoredFile {
-  sizeBytes: number;
-  readBytes(length: number, offset: number): Promise<Buffer>;
-}
-
-/** A verdict on the file itself, as opposed to a failure of the server. */
-export class FileRefusedError extends ProblemError {
-  constructor(
-    readonly code: NonNullable<Attachment['failureCode']>,
-    detail: string,
-  ) {
-    super(code, detail);
-  }
-}
 
 export function assertTypeAllowed(kind: Attachment['kind'], mime: string): void {
   const mimeTypes = MIME_TYPES_BY_KIND[kind];
@@ -62,27 +46,6 @@ async function assertPdfIntact(file: StoredFile): Promise<void> {
   if (!trailer.includes('%%EOF')) {
     throw new FileRefusedError('file_damaged', 'The PDF is truncated: it has no end-of-file marker.');
   }
-}
-
-async function getVideoDurationSeconds(file: StoredFile): Promise<number> {
-  const mediaInfo = await mediaInfoFactory();
-  const { media } = await mediaInfo
-    .analyzeData(file.sizeBytes, file.readBytes)
-    .finally(() => mediaInfo.close());
-  const container = media?.track.find((track) => track['@type'] === 'General');
-  const hasVideoTrack = media?.track.some((track) => track['@type'] === 'Video');
-  if (!container?.Duration || !hasVideoTrack || container.extra?.IsTruncated === 'Yes') {
-    throw new FileRefusedError('file_damaged', 'The video is truncated or has no video track.');
-  }
-  // A camera that stops at the limit records a few frames more.
-  const durationSeconds = Math.round(container.Duration);
-  if (durationSeconds > LIMITS.videoSeconds) {
-    throw new FileRefusedError(
-      'video_too_long',
-      `The video lasts ${durationSeconds} seconds; the limit is ${LIMITS.videoSeconds}.`,
-    );
-  }
-  return durationSeconds;
 }
 
 /** Returns what the stored bytes are, or throws a `FileRefusedError`. */

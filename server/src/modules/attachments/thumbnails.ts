@@ -1,6 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import sharp from 'sharp';
 import type { ServerContext } from '../../context.js';
+import { createKeyedQueue } from '../../http/keyed-queue.js';
 import {
   getAttachment,
   updateAttachment,
@@ -18,12 +19,13 @@ const THUMBNAIL_FORMATS = [
   { edgePixels: 160, quality: 55 },
 ];
 
+const enqueueDecoding = createKeyedQueue();
+
 export function getThumbnailKey({ fileKey }: AttachmentRow): string {
   return `${fileKey}.thumbnail`;
 }
 
-/** Returns an upright JPEG without metadata, in the best format that fits `MAX_THUMBNAIL_BYTES`. */
-export async function renderThumbnail(image: Buffer): Promise<Buffer> {
+async function encodeThumbnail(image: Buffer): Promise<Buffer> {
   // The default, 'warning', also refuses the harmless marker errors that some phone cameras write.
   const options = { limitInputPixels: MAX_PIXEL_COUNT, autoOrient: true, failOn: 'error' } as const;
   for (const { edgePixels, quality } of THUMBNAIL_FORMATS) {
@@ -35,6 +37,12 @@ export async function renderThumbnail(image: Buffer): Promise<Buffer> {
     if (thumbnail.length <= MAX_THUMBNAIL_BYTES) return thumbnail;
   }
   throw new Error(`The thumbnail exceeds ${MAX_THUMBNAIL_BYTES} bytes in every format.`);
+}
+
+/** Returns an upright JPEG without metadata, in the best format that fits `MAX_THUMBNAIL_BYTES`. */
+export function renderThumbnail(image: Buffer): Promise<Buffer> {
+  // One image at a time, because a progressive or interlaced one is decoded whole in memory.
+  return enqueueDecoding('image', () => encodeThumbnail(image));
 }
 
 export async function createThumbnail(
