@@ -45,6 +45,12 @@ it.each([
   expect(() => readSettings({ DATABASE_URL: 'postgres://localhost/demarc', [name]: value })).toThrow(name);
 });
 
+it('does not start with a MEDIA_DIRECTORY that cannot be created', () => {
+  expect(() => createContext({ MEDIA_DIRECTORY: `${import.meta.filename}/media` })).toThrow(
+    'MEDIA_DIRECTORY',
+  );
+});
+
 it('is not ready before the database is migrated', async () => {
   const app = createApp(createContext({ DATABASE_URL: await createEmptyDatabase() }));
 

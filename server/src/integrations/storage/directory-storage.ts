@@ -1,8 +1,11 @@
+import { accessSync, constants, mkdirSync } from 'node:fs';
 import { mkdir, open, rm, writeFile, type FileHandle } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
 import type { Readable } from 'node:stream';
 import { ProblemError } from '../../http/problems.js';
 import type { ByteRange, FileStorage } from './file-storage.js';
+
+const DIRECTORY_MODE = 0o750;
 
 function rethrowWriteError(error: NodeJS.ErrnoException): never {
   if (error.code !== 'ENOSPC' && error.code !== 'EDQUOT') throw error;
@@ -21,11 +24,23 @@ async function withOpenFile<Result>(
   }
 }
 
+/** Fails at start, where the first upload would otherwise fail on a technician's phone. */
+function createWritableDirectory(path: string): void {
+  try {
+    mkdirSync(path, { recursive: true, mode: DIRECTORY_MODE });
+    accessSync(path, constants.W_OK);
+  } catch (cause) {
+    const { code } = cause as NodeJS.ErrnoException;
+    throw new Error(`MEDIA_DIRECTORY is "${path}"; expected a writable directory (${code}).`, { cause });
+  }
+}
+
 export class DirectoryStorage implements FileStorage {
   private readonly directory: string;
 
   constructor(directory: string) {
     this.directory = resolve(directory);
+    createWritableDirectory(this.directory);
   }
 
   async getSize(key: string): Promise<number> {
@@ -44,7 +59,7 @@ export class DirectoryStorage implements FileStorage {
 
   async appendBytes(key: string, chunks: Uint8Array[]): Promise<void> {
     const path = this.getPath(key);
-    await mkdir(dirname(path), { recursive: true, mode: 0o750 }).catch(rethrowWriteError);
+    await mkdir(dirname(path), { recursive: true, mode: DIRECTORY_MODE }).catch(rethrowWriteError);
     await writeFile(path, chunks, { flag: 'a', mode: 0o640 }).catch(rethrowWriteError);
   }
 
