@@ -2,6 +2,7 @@ import { expect, it } from 'vitest';
 import { templateFieldsInputSchema } from '../src/modules/task-templates/template-input.schemas.js';
 import { DEFAULT_TEMPLATE_FIELDS } from '../src/modules/task-templates/default-templates.js';
 import { runAdmin } from './support/admin-cli.js';
+import { createGroup } from './support/events.js';
 import { createSubscriber, createTask, createTenant, createUser } from './support/factories.js';
 import { createProviderClient } from './support/provider-client.js';
 import { createClient } from './support/test-server.js';
@@ -34,6 +35,14 @@ it('renames a group', async () => {
 
   const { stdout } = await runAdmin(`list-groups --tenant ${tenant.id} --json`);
   expect(JSON.parse(stdout)).toMatchObject([{ name: 'Harbor' }]);
+});
+
+it('keeps the name of a group that is created again in another case', async () => {
+  const group = await createGroup(await createTenant(), 'Harbor');
+
+  const { stdout } = await runAdmin(`create-group --tenant ${group.tenantId} --name harbor --json`);
+
+  expect(JSON.parse(stdout)).toEqual(group);
 });
 
 it('gives a new template version to new tasks only', async () => {

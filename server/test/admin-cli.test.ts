@@ -33,6 +33,30 @@ it('changes only the given setting of a tenant that it finds by name', async () 
   expect(JSON.parse(stdout)).toEqual({ ...storedTenant, messagingEnabled: false });
 });
 
+it('refuses to create a second tenant of the same name', async () => {
+  const { id } = await createTenant({ name: 'Summit' });
+
+  const result = await runAdmin('create-tenant --name summit --timezone UTC');
+
+  expect(result).toMatchObject({ exitCode: 1, stderr: `Tenant "Summit" already exists, with id ${id}.\n` });
+});
+
+it("refuses to give a tenant another tenant's name", async () => {
+  await createTenant({ name: 'Lakeside' });
+
+  const result = await runAdmin(`update-tenant --tenant ${tenant.id} --name Lakeside`);
+
+  expect(result).toMatchObject({ exitCode: 1, stderr: expect.stringContaining('already exists') });
+});
+
+it('changes a setting of a tenant that shares its name with another', async () => {
+  const { id } = await createTenant({ name: tenant.name, messagingSenderNumber: '+12025550199' });
+
+  const { stdout } = await runAdmin(`update-tenant --tenant ${id} --messaging-sender-number= --json`);
+
+  expect(JSON.parse(stdout).messagingSenderNumber).toBeNull();
+});
+
 it('creates a user who can sign in with the password from standard input', async () => {
   await runAdmin(
     `create-user --tenant ${tenant.id} --email Noor@Example.com --name Noor --role office --groups Harbor`,
@@ -116,6 +140,13 @@ it('prints the row, column and cause of a refused file', async () => {
 
 it.each([
   ['an invalid time zone', 'create-tenant --name A --timezone CST', 1, 'IANA time zone'],
+  [
+    'the option of an invalid value',
+    'create-tenant --name A --timezone UTC --phone-region UK',
+    1,
+    '--phone-region: ',
+  ],
+  ['a missing file', `import devices absent.csv --tenant ${tenant.id}`, 1, 'absent.csv does not exist'],
   ['an unknown tenant', 'list-users --tenant nobody', 1, 'Tenant "nobody" does not exist'],
   [
     'a missing password',

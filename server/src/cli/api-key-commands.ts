@@ -1,5 +1,4 @@
 import type { Command } from 'commander';
-import type { Database } from '../database/connection.js';
 import { buildTextSchema, idInputSchema, parseInput } from '../http/schemas.js';
 import {
   createApiKey,
@@ -7,8 +6,12 @@ import {
   revokeApiKey,
   type ApiKeySummary,
 } from '../modules/api-keys/api-keys.service.js';
-import { getTenantByIdOrName } from '../modules/tenants/tenants.service.js';
-import { buildAction, createTenantOption, type CommandOutput } from './command-action.js';
+import {
+  buildTenantAction,
+  createTenantOption,
+  type CommandOutput,
+  type TenantScope,
+} from './command-action.js';
 import { formatTable } from './text-output.js';
 
 function formatApiKeys(apiKeys: ApiKeySummary[]): string {
@@ -19,14 +22,13 @@ function formatApiKeys(apiKeys: ApiKeySummary[]): string {
 }
 
 async function runCreateApiKey(
-  database: Database,
-  options: { tenant: string; name: string },
+  { database, tenant }: TenantScope,
+  options: { name: string },
 ): Promise<CommandOutput> {
-  const tenant = await getTenantByIdOrName(database, options.tenant);
   const apiKey = await createApiKey(
     database,
     tenant.id,
-    parseInput(buildTextSchema(200).trim().min(1), options.name, 'name'),
+    parseInput(buildTextSchema(200).trim().min(1), options.name, '--name'),
   );
   return {
     result: apiKey,
@@ -34,18 +36,16 @@ async function runCreateApiKey(
   };
 }
 
-async function runListApiKeys(database: Database, options: { tenant: string }): Promise<CommandOutput> {
-  const tenant = await getTenantByIdOrName(database, options.tenant);
+async function runListApiKeys({ database, tenant }: TenantScope): Promise<CommandOutput> {
   const apiKeys = await listApiKeys(database, tenant.id);
   return { result: apiKeys, text: formatApiKeys(apiKeys) };
 }
 
 async function runRevokeApiKey(
-  database: Database,
-  options: { tenant: string; id: string },
+  { database, tenant }: TenantScope,
+  options: { id: string },
 ): Promise<CommandOutput> {
-  const tenant = await getTenantByIdOrName(database, options.tenant);
-  const apiKey = await revokeApiKey(database, tenant.id, parseInput(idInputSchema, options.id, 'id'));
+  const apiKey = await revokeApiKey(database, tenant.id, parseInput(idInputSchema, options.id, '--id'));
   return { result: apiKey, text: formatApiKeys([apiKey]) };
 }
 
@@ -55,16 +55,16 @@ export function addApiKeyCommands(program: Command): void {
     .description('create a key for the provider API and print it once')
     .addOption(createTenantOption())
     .option('--name <name>', 'what the key is for', 'Provider system')
-    .action(buildAction(runCreateApiKey));
+    .action(buildTenantAction(runCreateApiKey));
   program
     .command('list-api-keys')
     .description("list a tenant's API keys, without their secrets")
     .addOption(createTenantOption())
-    .action(buildAction(runListApiKeys));
+    .action(buildTenantAction(runListApiKeys));
   program
     .command('revoke-api-key')
     .description('refuse a key from now on')
     .addOption(createTenantOption())
     .requiredOption('--id <id>', 'the id that list-api-keys shows')
-    .action(buildAction(runRevokeApiKey));
+    .action(buildTenantAction(runRevokeApiKey));
 }

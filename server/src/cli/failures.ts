@@ -1,6 +1,7 @@
 import { CommanderError } from 'commander';
 import pg from 'pg';
 import { unwrapQueryError } from '../database/errors.js';
+import { ValidationError } from '../http/problems.js';
 import { CsvImportError, type RowMessage } from '../modules/imports/csv/csv-errors.js';
 
 export const EXIT_CODES = { refused: 1, usage: 2, database: 3 } as const;
@@ -36,6 +37,10 @@ function describeFailure(error: unknown): Failure {
   }
   if (error instanceof DatabaseUnavailableError)
     return { exitCode: EXIT_CODES.database, message: error.message };
+  if (error instanceof ValidationError) {
+    const lines = error.problem.errors?.map(({ field, message }) => `${field}: ${message}`) ?? [];
+    return { exitCode: EXIT_CODES.refused, message: lines.join('\n') };
+  }
 
   const cause = unwrapQueryError(error);
   if (cause instanceof pg.DatabaseError && MISSING_SCHEMA_SQLSTATES.includes(cause.code ?? '')) {

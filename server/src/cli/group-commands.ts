@@ -1,7 +1,5 @@
 import type { Command } from 'commander';
-import type { Database } from '../database/connection.js';
 import { NotFoundError } from '../http/problems.js';
-import { parseInput } from '../http/schemas.js';
 import {
   findGroup,
   groupRecordSchema,
@@ -9,12 +7,16 @@ import {
   upsertGroup,
   type Group,
 } from '../modules/groups/groups.service.js';
-import { getTenantByIdOrName } from '../modules/tenants/tenants.service.js';
-import { buildAction, createTenantOption, type CommandOutput } from './command-action.js';
+import {
+  buildTenantAction,
+  createTenantOption,
+  parseOptions,
+  type CommandOutput,
+  type TenantScope,
+} from './command-action.js';
 import { formatTable } from './text-output.js';
 
 interface GroupOptions {
-  tenant: string;
   name: string;
   newName?: string;
 }
@@ -27,11 +29,10 @@ function formatGroups(groups: Group[]): string {
 }
 
 async function runSaveGroup(
-  database: Database,
-  { tenant: tenantName, name, newName }: GroupOptions,
+  { database, tenant }: TenantScope,
+  { name, newName }: GroupOptions,
 ): Promise<CommandOutput> {
-  const tenant = await getTenantByIdOrName(database, tenantName);
-  const record = parseInput(groupRecordSchema, { name, newName }, 'options');
+  const record = parseOptions(groupRecordSchema, { name, newName });
   if (newName && !(await findGroup(database, tenant.id, record.name)))
     throw new NotFoundError('Group', `"${name}"`);
 
@@ -40,8 +41,7 @@ async function runSaveGroup(
   return { result: result.row, text: formatGroups([result.row]) };
 }
 
-async function runListGroups(database: Database, options: { tenant: string }): Promise<CommandOutput> {
-  const tenant = await getTenantByIdOrName(database, options.tenant);
+async function runListGroups({ database, tenant }: TenantScope): Promise<CommandOutput> {
   const groups = await listGroups(database, tenant.id);
   return { result: groups, text: formatGroups(groups) };
 }
@@ -52,17 +52,17 @@ export function addGroupCommands(program: Command): void {
     .description('create a group, unless it exists')
     .addOption(createTenantOption())
     .requiredOption('--name <name>', 'the name, unique in the tenant')
-    .action(buildAction(runSaveGroup));
+    .action(buildTenantAction(runSaveGroup));
   program
     .command('update-group')
     .description('rename a group')
     .addOption(createTenantOption())
     .requiredOption('--name <name>', 'the current name')
     .requiredOption('--new-name <name>', 'the new name')
-    .action(buildAction(runSaveGroup));
+    .action(buildTenantAction(runSaveGroup));
   program
     .command('list-groups')
     .description("list a tenant's groups")
     .addOption(createTenantOption())
-    .action(buildAction(runListGroups));
+    .action(buildTenantAction(runListGroups));
 }

@@ -2,7 +2,6 @@ import { resolve } from 'node:path';
 import { SingleBar } from 'cli-progress';
 import { Argument, InvalidArgumentError, Option, type Command } from 'commander';
 import iconv from 'iconv-lite';
-import type { Database } from '../database/connection.js';
 import { CSV_FORMATS, type ImportResource } from '../modules/imports/csv/csv-formats.js';
 import {
   importCsvFile,
@@ -10,13 +9,16 @@ import {
   type CsvImportReport,
 } from '../modules/imports/csv/csv-import.service.js';
 import { DATE_ORDERS } from '../modules/imports/csv/date-cells.js';
-import { getTenantByIdOrName } from '../modules/tenants/tenants.service.js';
-import { buildAction, createTenantOption, type CommandOutput } from './command-action.js';
+import {
+  buildTenantAction,
+  createTenantOption,
+  type CommandOutput,
+  type TenantScope,
+} from './command-action.js';
 import { formatRowMessage } from './failures.js';
 import { formatTable } from './text-output.js';
 
 interface ImportOptions extends CsvImportOptions {
-  tenant: string;
   restock?: boolean;
 }
 
@@ -47,13 +49,12 @@ function formatReport(
 }
 
 async function runImport(
-  database: Database,
+  { database, tenant }: TenantScope,
   options: ImportOptions,
   operands: string[],
 ): Promise<CommandOutput> {
   const [resource, path] = operands as [ImportResource, string];
   const { dryRun = false, restock } = options;
-  const tenant = await getTenantByIdOrName(database, options.tenant);
 
   // The bar writes to standard error, and only if that is a terminal.
   const progressBar = new SingleBar({
@@ -99,5 +100,5 @@ export function addImportCommand(program: Command): void {
     .option('--encoding <name>', 'the encoding, if it is not UTF-8, UTF-16 or Windows-1252', parseEncoding)
     .option('--restock', "apply each device's state even where that reverses an installation or a return")
     .addHelpText('after', `\n${columnTable}`)
-    .action(buildAction(runImport));
+    .action(buildTenantAction(runImport));
 }

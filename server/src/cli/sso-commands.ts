@@ -1,5 +1,4 @@
 import type { Command } from 'commander';
-import type { Database } from '../database/connection.js';
 import { parseInput } from '../http/schemas.js';
 import { encryptionKeySchema } from '../integrations/oidc/oidc-settings.js';
 import {
@@ -9,8 +8,13 @@ import {
 } from '../modules/sso/sso-providers.service.js';
 import { deleteProvider } from '../modules/sso/sso.repository.js';
 import { providerInputSchema } from '../modules/sso/sso.schemas.js';
-import { getTenantByIdOrName } from '../modules/tenants/tenants.service.js';
-import { buildAction, createTenantOption, type CommandOutput } from './command-action.js';
+import {
+  buildTenantAction,
+  createTenantOption,
+  parseOptions,
+  type CommandOutput,
+  type TenantScope,
+} from './command-action.js';
 import { readPassword } from './password-input.js';
 import { formatTable } from './text-output.js';
 
@@ -19,21 +23,19 @@ function buildOutput(provider: ProviderSummary): CommandOutput {
   return { result: provider, text: formatTable(['ISSUER', 'CLIENT ID', 'DOMAINS'], [row]) };
 }
 
-async function runConfigureSso(database: Database, options: { tenant: string }): Promise<CommandOutput> {
+async function runConfigureSso({ database, tenant }: TenantScope, options: object): Promise<CommandOutput> {
   const encryptionKey = parseInput(encryptionKeySchema, process.env.SSO_ENCRYPTION_KEY, 'SSO_ENCRYPTION_KEY');
-  const tenant = await getTenantByIdOrName(database, options.tenant);
   const clientSecret = await readPassword('client secret');
-  const input = parseInput(providerInputSchema, { ...options, clientSecret }, 'options');
+  const input = parseOptions(providerInputSchema, options, { clientSecret });
   return buildOutput(await configureProvider(database, encryptionKey, tenant.id, input));
 }
 
-async function runShowSso(database: Database, options: { tenant: string }): Promise<CommandOutput> {
-  const tenant = await getTenantByIdOrName(database, options.tenant);
+async function runShowSso({ database, tenant }: TenantScope): Promise<CommandOutput> {
   return buildOutput(await getProviderSummary(database, tenant.id));
 }
 
-async function runDisableSso(database: Database, options: { tenant: string }): Promise<CommandOutput> {
-  const { id, name } = await getTenantByIdOrName(database, options.tenant);
+async function runDisableSso({ database, tenant }: TenantScope): Promise<CommandOutput> {
+  const { id, name } = tenant;
   await deleteProvider(database, id);
   return { result: { id }, text: `Single sign-on is off for ${name}.` };
 }
@@ -46,15 +48,15 @@ export function addSsoCommands(program: Command): void {
     .requiredOption('--issuer <url>', 'the https issuer identifier of the OpenID Connect provider')
     .requiredOption('--client-id <id>', 'the client id that the provider issued')
     .requiredOption('--domains <domains...>', 'all of the email domains that sign on with this provider')
-    .action(buildAction(runConfigureSso));
+    .action(buildTenantAction(runConfigureSso));
   program
     .command('show-sso')
     .description("show a tenant's identity provider, without its secret")
     .addOption(createTenantOption())
-    .action(buildAction(runShowSso));
+    .action(buildTenantAction(runShowSso));
   program
     .command('disable-sso')
     .description("remove a tenant's identity provider and its secret")
     .addOption(createTenantOption())
-    .action(buildAction(runDisableSso));
+    .action(buildTenantAction(runDisableSso));
 }

@@ -1,6 +1,5 @@
 import { json } from 'node:stream/consumers';
 import { Option, type Command } from 'commander';
-import type { Database } from '../database/connection.js';
 import { taskType } from '../database/schema/index.js';
 import { parseInput } from '../http/schemas.js';
 import { templateFieldsInputSchema } from '../modules/task-templates/template-input.schemas.js';
@@ -10,8 +9,13 @@ import {
   type TemplateRow,
 } from '../modules/task-templates/task-templates.repository.js';
 import type { TaskType } from '../modules/tasks/tasks.schemas.js';
-import { getTenantByIdOrName } from '../modules/tenants/tenants.service.js';
-import { buildAction, createTenantOption, type CommandOutput } from './command-action.js';
+import {
+  buildTenantAction,
+  createTenantOption,
+  type CommandOutput,
+  type TenantScope,
+} from './command-action.js';
+import { getErrorMessage } from './failures.js';
 import { formatTable } from './text-output.js';
 
 function formatTemplates(templates: TemplateRow[]): string {
@@ -26,20 +30,20 @@ function formatTemplates(templates: TemplateRow[]): string {
 }
 
 async function runCreateTemplate(
-  database: Database,
-  options: { tenant: string; type: TaskType },
+  { database, tenant }: TenantScope,
+  options: { type: TaskType },
 ): Promise<CommandOutput> {
-  const tenant = await getTenantByIdOrName(database, options.tenant);
   const input = await json(process.stdin).catch((cause: unknown) => {
-    throw new Error('Expected a JSON array of fields on standard input.', { cause });
+    throw new Error(`Expected a JSON array of fields on standard input: ${getErrorMessage(cause)}`, {
+      cause,
+    });
   });
   const fields = parseInput(templateFieldsInputSchema, input, 'fields');
   const template = await createTemplateVersion(database, tenant.id, options.type, fields);
   return { result: template, text: formatTemplates([template]) };
 }
 
-async function runListTemplates(database: Database, options: { tenant: string }): Promise<CommandOutput> {
-  const tenant = await getTenantByIdOrName(database, options.tenant);
+async function runListTemplates({ database, tenant }: TenantScope): Promise<CommandOutput> {
   const templates = await listCurrentTemplates(database, tenant.id);
   return { result: templates, text: formatTemplates(templates) };
 }
@@ -55,10 +59,10 @@ export function addTaskTemplateCommands(program: Command): void {
     .addOption(
       new Option('--type <type>', 'the task type').choices(taskType.enumValues).makeOptionMandatory(),
     )
-    .action(buildAction(runCreateTemplate));
+    .action(buildTenantAction(runCreateTemplate));
   program
     .command('list-task-templates')
     .description('list the form that new tasks of each type get; --json includes every property')
     .addOption(createTenantOption())
-    .action(buildAction(runListTemplates));
+    .action(buildTenantAction(runListTemplates));
 }

@@ -1,14 +1,29 @@
 import { Option, type Command } from 'commander';
-import type { Database } from '../database/connection.js';
-import { parseInput } from '../http/schemas.js';
-import { listTenants, updateTenant, type TenantRow } from '../modules/tenants/tenants.repository.js';
+import { sql } from 'drizzle-orm';
+import type { Database, Executor } from '../database/connection.js';
+import { ProblemError } from '../http/problems.js';
+import {
+  listTenants,
+  listTenantsByIdOrName,
+  updateTenant,
+  type TenantRow,
+} from '../modules/tenants/tenants.repository.js';
 import { tenantInputSchema } from '../modules/tenants/tenants.schemas.js';
 import { createTenant, getTenantByIdOrName } from '../modules/tenants/tenants.service.js';
-import { buildAction, createSwitchOption, createTenantOption, type CommandOutput } from './command-action.js';
+import {
+  buildAction,
+  buildTenantAction,
+  createSwitchOption,
+  createTenantOption,
+  parseOptions,
+  type CommandOutput,
+  type TenantScope,
+} from './command-action.js';
 import { formatSwitch, formatTable } from './text-output.js';
 
 interface SettingOptions {
   messaging?: boolean;
+  messagingSenderNumber?: string;
   technicianFinancialAccess?: boolean;
 }
 
@@ -16,7 +31,7 @@ function addSettingOptions(command: Command, isNewTenant: boolean): Command {
   const describeDefault = (value: string) => (isNewTenant ? ` (default: ${value})` : '');
   return command
     .addOption(
-      new Option('--name <name>', "the provider's name, as the app shows it").makeOptionMandatory(
+      new Option('--name <name>', "the provider's unique name, as the app shows it").makeOptionMandatory(
         isNewTenant,
       ),
     )
@@ -33,7 +48,10 @@ function addSettingOptions(command: Command, isNewTenant: boolean): Command {
     .addOption(
       createSwitchOption('--messaging', `send texts through the messaging service${describeDefault('off')}`),
     )
-    .option('--messaging-sender-number <number>', 'the number that service texts are sent from')
+    .option(
+      '--messaging-sender-number <number>',
+      "the number that service texts are sent from; '' for the gateway's default",
+    )
     .addOption(
       createSwitchOption(
         '--technician-financial-access',
@@ -46,13 +64,23 @@ function convertOptions(options: SettingOptions): object {
   return {
     ...options,
     messagingEnabled: options.messaging,
+    messagingSenderNumber: options.messagingSenderNumber === '' ? null : options.messagingSenderNumber,
     technicianFinancialAccessEnabled: options.technicianFinancialAccess,
   };
 }
 
 function formatTenants(tenants: TenantRow[]): string {
   return formatTable(
-    ['ID', 'NAME', 'TIME ZONE', 'CURRENCY', 'PHONE REGION', 'MESSAGING', 'TECHNICIAN FINANCIAL ACCESS'],
+    [
+      'ID',
+      'NAME',
+      'TIME ZONE',
+      'CURRENCY',
+      'PHONE REGION',
+      'MESSAGING',
+      'TECHNICIAN FINANCIAL ACCESS',
+      'SENDER NUMBER',
+    ],
     tenants.map((tenant) => [
       tenant.id,
       tenant.name,
@@ -61,27 +89,46 @@ function formatTenants(tenants: TenantRow[]): string {
       tenant.phoneRegion,
       formatSwitch(tenant.messagingEnabled),
       formatSwitch(tenant.technicianFinancialAccessEnabled),
+      tenant.messagingSenderNumber ?? '',
     ]),
   );
 }
 
+/** Runs `write` unless another tenant has `name`. Released databases may hold duplicates, so no index enforces it. */
+function withUniqueName<Result>(
+  database: Database,
+  { id, name }: { id?: string; name: string },
+  write: (transaction: Executor) => Promise<Result>,
+): Promise<Result> {
+  return database.transaction(async (transaction) => {
+    await transaction.execute(sql`select pg_advisory_xact_lock(hashtext('demarc.tenants'))`);
+    const duplicate = (await listTenantsByIdOrName(transaction, name)).find((tenant) => tenant.id !== id);
+    if (!duplicate) return write(transaction);
+    throw new ProblemError(
+      'duplicate_record',
+      `Tenant "${duplicate.name}" already exists, with id ${duplicate.id}.`,
+    );
+  });
+}
+
 async function runCreateTenant(database: Database, options: SettingOptions): Promise<CommandOutput> {
-  const tenant = await createTenant(
-    database,
-    parseInput(tenantInputSchema, convertOptions(options), 'options'),
-  );
+  const values = parseOptions(tenantInputSchema, convertOptions(options));
+  const tenant = await withUniqueName(database, values, (transaction) => createTenant(transaction, values));
   return { result: tenant, text: `Created tenant "${tenant.name}" with id ${tenant.id}.` };
 }
 
 async function runUpdateTenant(
-  database: Database,
-  options: SettingOptions & { tenant: string },
+  { database, tenant }: TenantScope,
+  options: SettingOptions,
 ): Promise<CommandOutput> {
-  const changes = parseInput(tenantInputSchema.partial(), convertOptions(options), 'options');
-  const { id, name } = await getTenantByIdOrName(database, options.tenant);
-  await updateTenant(database, id, { name, ...changes });
-  const tenant = await getTenantByIdOrName(database, id);
-  return { result: tenant, text: formatTenants([tenant]) };
+  const { id } = tenant;
+  const changes = parseOptions(tenantInputSchema.partial(), convertOptions(options));
+  const saveChanges = (executor: Executor) => updateTenant(executor, id, { name: tenant.name, ...changes });
+  await (changes.name
+    ? withUniqueName(database, { id, name: changes.name }, saveChanges)
+    : saveChanges(database));
+  const updatedTenant = await getTenantByIdOrName(database, id);
+  return { result: updatedTenant, text: formatTenants([updatedTenant]) };
 }
 
 async function runListTenants(database: Database): Promise<CommandOutput> {
@@ -95,6 +142,6 @@ export function addTenantCommands(program: Command): void {
     .action(buildAction(runCreateTenant));
   addSettingOptions(program.command('update-tenant').addOption(createTenantOption()), false)
     .description("change a tenant's settings")
-    .action(buildAction(runUpdateTenant));
+    .action(buildTenantAction(runUpdateTenant));
   program.command('list-tenants').description('list the tenants').action(buildAction(runListTenants));
 }

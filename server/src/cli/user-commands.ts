@@ -1,17 +1,20 @@
 import { Option, type Command } from 'commander';
-import type { Database } from '../database/connection.js';
 import { userRole } from '../database/schema/index.js';
-import { parseInput } from '../http/schemas.js';
-import { getTenantByIdOrName } from '../modules/tenants/tenants.service.js';
 import { listUsers, type UserSummary } from '../modules/users/users.repository.js';
 import { newUserSchema, userChangesSchema } from '../modules/users/users.schemas.js';
 import { createUser, updateUser } from '../modules/users/users.service.js';
-import { buildAction, createSwitchOption, createTenantOption, type CommandOutput } from './command-action.js';
+import {
+  buildTenantAction,
+  createSwitchOption,
+  createTenantOption,
+  parseOptions,
+  type CommandOutput,
+  type TenantScope,
+} from './command-action.js';
 import { readPassword } from './password-input.js';
 import { formatSwitch, formatTable } from './text-output.js';
 
 interface UserOptions {
-  tenant: string;
   email: string;
   /** True when `--groups` is given with no name. */
   groups?: string[] | true;
@@ -27,13 +30,15 @@ function addUserOptions(command: Command, isNewUser: boolean): Command {
     .addOption(
       new Option('--role <role>', 'the role').choices(userRole.enumValues).makeOptionMandatory(isNewUser),
     )
-    .option('--groups [names...]', "all of the user's groups; a new name creates the group");
+    .option(
+      '--groups [names...]',
+      "all of the user's groups, separated by spaces; a new name creates the group",
+    );
 }
 
-function convertOptions(options: UserOptions, password: string | undefined): object {
+function convertOptions(options: UserOptions): object {
   return {
     ...options,
-    password,
     groups: options.groups === true ? [] : options.groups,
     isActive: options.active,
   };
@@ -53,23 +58,26 @@ function formatUsers(users: UserSummary[]): string {
   );
 }
 
-async function runCreateUser(database: Database, options: UserOptions): Promise<CommandOutput> {
-  const tenant = await getTenantByIdOrName(database, options.tenant);
-  const newUser = parseInput(newUserSchema, convertOptions(options, await readPassword()), 'options');
+async function runCreateUser(
+  { database, tenant }: TenantScope,
+  options: UserOptions,
+): Promise<CommandOutput> {
+  const newUser = parseOptions(newUserSchema, convertOptions(options), { password: await readPassword() });
   const user = await createUser(database, tenant.id, newUser);
   return { result: user, text: `Created ${user.role} ${user.email} with id ${user.id}.` };
 }
 
-async function runUpdateUser(database: Database, options: UserOptions): Promise<CommandOutput> {
-  const tenant = await getTenantByIdOrName(database, options.tenant);
+async function runUpdateUser(
+  { database, tenant }: TenantScope,
+  options: UserOptions,
+): Promise<CommandOutput> {
   const password = options.resetPassword ? await readPassword() : undefined;
-  const changes = parseInput(userChangesSchema, convertOptions(options, password), 'options');
+  const changes = parseOptions(userChangesSchema, convertOptions(options), { password });
   const user = await updateUser(database, tenant.id, options.email, changes);
   return { result: user, text: formatUsers([user]) };
 }
 
-async function runListUsers(database: Database, options: { tenant: string }): Promise<CommandOutput> {
-  const tenant = await getTenantByIdOrName(database, options.tenant);
+async function runListUsers({ database, tenant }: TenantScope): Promise<CommandOutput> {
   const users = await listUsers(database, tenant.id);
   return { result: users, text: formatUsers(users) };
 }
@@ -77,15 +85,15 @@ async function runListUsers(database: Database, options: { tenant: string }): Pr
 export function addUserCommands(program: Command): void {
   addUserOptions(program.command('create-user'), true)
     .description('create a user; the password is read from standard input')
-    .action(buildAction(runCreateUser));
+    .action(buildTenantAction(runCreateUser));
   addUserOptions(program.command('update-user'), false)
     .description('change, deactivate or reactivate a user, or reset the password')
     .addOption(createSwitchOption('--active', "allow sign-in; off also ends the user's sessions"))
     .option('--reset-password', "read a new password from standard input and end the user's sessions")
-    .action(buildAction(runUpdateUser));
+    .action(buildTenantAction(runUpdateUser));
   program
     .command('list-users')
     .description("list a tenant's users")
     .addOption(createTenantOption())
-    .action(buildAction(runListUsers));
+    .action(buildTenantAction(runListUsers));
 }

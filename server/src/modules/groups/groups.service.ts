@@ -61,9 +61,10 @@ export async function findGroup(
 /** Creates or renames a group. A repeated rename finds the group under `newName` and changes nothing. */
 export async function upsertGroup(
   { database, tenant }: ImportScope,
-  { name, newName = name }: GroupRecord,
+  record: GroupRecord,
 ): Promise<UpsertResult<Group>> {
-  const namedGroup = await findGroup(database, tenant.id, name);
+  const namedGroup = await findGroup(database, tenant.id, record.name);
+  const newName = record.newName ?? namedGroup?.name ?? record.name;
   const renamedGroup = await findGroup(database, tenant.id, newName);
   if (namedGroup && renamedGroup && namedGroup.id !== renamedGroup.id) {
     return rejectRecord('newName', `Another group is named "${newName}"`);

@@ -18,7 +18,10 @@ export const keySchema = buildTextSchema(LIMITS.searchLength)
   .regex(/^[^\p{Cc}\p{Cf}]*$/u, 'Expected no line break or invisible character');
 export const labelSchema = buildTextSchema(200).trim().min(1);
 export const instantInputSchema = z.iso
-  .datetime({ offset: true })
+  .datetime({
+    offset: true,
+    error: 'Expected a time with seconds and an offset, such as 2027-01-04T10:00:00-06:00',
+  })
   .overwrite((text) => new Date(text).toJSON() ?? text)
   .refine((text) => text >= '1900' && text < '9999', 'Expected a year from 1900 to 9998');
 

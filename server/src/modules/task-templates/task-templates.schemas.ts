@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { idSchema } from '../../http/schemas.js';
 
-export const fieldKeySchema = z.string().regex(/^[a-z][A-Za-z0-9]{0,63}$/);
+export const fieldKeySchema = z
+  .string()
+  .regex(/^[a-z][A-Za-z0-9]{0,63}$/, 'Expected a camelCase key such as gateCode');
 
 export const templateFieldSchema = z
   .object({

@@ -32,7 +32,7 @@ export interface ReadProgress {
   fileFraction: number;
 }
 
-export interface CsvFile {
+interface CsvFile {
   path: string;
   sizeBytes: number;
   encoding: string;
@@ -69,7 +69,9 @@ export async function inspectCsvFile(
   scoreHeader: (cells: string[]) => number,
   statedEncoding?: string,
 ): Promise<CsvFile | undefined> {
-  const stats = await stat(path);
+  const stats = await stat(path).catch((error: NodeJS.ErrnoException) => {
+    throw error.code === 'ENOENT' ? new CsvImportError(`${path} does not exist.`) : error;
+  });
   if (!stats.isFile()) throw new CsvImportError(`${path} is not a regular file.`);
   if (stats.size === 0) throw new CsvImportError(`${path} is empty.`);
   if (stats.size > MAX_FILE_BYTES) {
