@@ -15,7 +15,7 @@ export interface RelyingParty {
   isReturnUrlAllowed(url: string): boolean;
 }
 
-export interface ProviderRegistration {
+interface ProviderRegistration {
   tenantId: string;
   issuer: string;
   clientId: string;
@@ -23,7 +23,7 @@ export interface ProviderRegistration {
 }
 
 /** The random values that tie an authorization response to its request. */
-export interface AuthorizationChecks {
+interface AuthorizationChecks {
   state: string;
   nonce: string;
   codeVerifier: string;

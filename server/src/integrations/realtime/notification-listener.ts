@@ -13,7 +13,7 @@ export type TaskMessage =
     };
 
 /** The payloads that the triggers on `sessions` and `tasks` send. */
-export type Notification =
+type Notification =
   { type: 'session'; tokenHash: string } | { type: 'task'; userId: string; message: TaskMessage };
 
 interface ListenerCallbacks {

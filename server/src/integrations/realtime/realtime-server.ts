@@ -14,7 +14,7 @@ const MAX_CLIENT_MESSAGE_BYTES = 10_000;
 /** The adapter reconnects at most 3 seconds after PostgreSQL returns, and does not report it. */
 const ADAPTER_RECOVERY_MS = 3_500;
 
-export interface RealtimeServer {
+interface RealtimeServer {
   /** Serves `/socket.io/`, and passes other requests on. */
   handleRequest: RequestHandler;
   /** Disconnects this process's sockets and refuses new ones. Broadcasts still reach the other processes. */

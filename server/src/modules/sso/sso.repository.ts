@@ -3,7 +3,7 @@ import type { Executor } from '../../database/connection.js';
 import { CURRENT_TIME } from '../../database/schema/columns.js';
 import { ssoAttempts, ssoDomains, ssoProviders } from '../../database/schema/index.js';
 
-export type ProviderRow = typeof ssoProviders.$inferSelect;
+type ProviderRow = typeof ssoProviders.$inferSelect;
 export type AttemptRow = typeof ssoAttempts.$inferSelect;
 
 const IS_UNEXPIRED = gt(ssoAttempts.expiresAt, CURRENT_TIME);

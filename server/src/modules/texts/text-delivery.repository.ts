@@ -11,7 +11,7 @@ export interface TextKey {
   id: string;
 }
 
-export interface QueuedText extends Pick<TextRow, 'body' | 'recipientNumber' | 'createdAt'> {
+interface QueuedText extends Pick<TextRow, 'body' | 'recipientNumber' | 'createdAt'> {
   isClaimed: boolean;
   isSubscriberCancelled: boolean;
   senderNumber: string | null;

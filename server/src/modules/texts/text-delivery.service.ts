@@ -18,7 +18,7 @@ import {
 } from './text-delivery.repository.js';
 import type { TextFailureReason } from './texts.schemas.js';
 
-export interface DeliveryReport {
+interface DeliveryReport {
   reportToken: string;
   segmentIndex: number;
   outcome: 'sent' | 'rejected' | 'undelivered' | undefined;
