@@ -6,6 +6,21 @@ import typescriptEslint from 'typescript-eslint';
 const LAYERS = ['navigation', 'screens', 'components', 'hooks', 'contexts', 'services', 'database', 'utils'];
 const REACT_FREE_LAYERS = ['services', 'database', 'utils'];
 
+const APIS_MISSING_IN_HERMES = [
+  'MemberExpression[property.name="toSorted"]',
+  'MemberExpression[object.name=/^(Object|Map|Array)$/][property.name=/^(groupBy|fromAsync)$/]',
+  'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',
+  'Literal[regex.flags=/v/]',
+];
+const GLOBALS_MISSING_ON_PHONES = [
+  'Buffer',
+  'FinalizationRegistry',
+  'Iterator',
+  'crypto',
+  'document',
+  'localStorage',
+];
+
 function restrictImports(files, patterns) {
   return { files, rules: { 'no-restricted-imports': ['error', { patterns }] } };
 }
@@ -63,6 +78,20 @@ export default defineConfig(
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       '@typescript-eslint/no-floating-promises': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
+    },
+  },
+  {
+    // Jest and the browser preview have these APIs, so no test would fail.
+    files: ['index.ts', 'src/**'],
+    rules: {
+      'no-restricted-globals': ['error', ...GLOBALS_MISSING_ON_PHONES],
+      'no-restricted-syntax': [
+        'error',
+        ...APIS_MISSING_IN_HERMES.map((selector) => ({
+          selector,
+          message: 'Hermes does not have this API.',
+        })),
+      ],
     },
   },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
