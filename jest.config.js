@@ -2,6 +2,8 @@ const COMMON_OPTIONS = {
   globalSetup: '<rootDir>/test/support/jest/globalSetup.ts',
   globalTeardown: '<rootDir>/test/support/jest/globalTeardown.ts',
   roots: ['<rootDir>/src', '<rootDir>/test'],
+  // A global is slow to look up in Jest's sandbox, and React reads these for every element.
+  sandboxInjectedGlobals: ['Array', 'Math', 'Object'],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@react-native-async-storage/async-storage$':
@@ -31,6 +33,7 @@ function buildAppProject(platform) {
     testEnvironment: '<rootDir>/test/support/jest/AppEnvironment.js',
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: [
+      '<rootDir>/test/support/jest/reduceRenderCost.ts',
       'react-native-gesture-handler/jestSetup',
       '<rootDir>/test/support/jest/mockNativeModules.ts',
     ],
@@ -45,6 +48,8 @@ function buildAppProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  // The default leaves one core idle.
+  maxWorkers: '100%',
   projects: [
     {
       ...COMMON_OPTIONS,

@@ -5,6 +5,10 @@ export default defineConfig({
     include: ['test/**/*.test.ts'],
     exclude: ['test/deployment/**'],
     globalSetup: 'test/support/global-setup.ts',
+    // A worker imports the packages once. The setup file still gives each test file its own server modules.
+    isolate: false,
+    setupFiles: 'test/support/reset-modules.ts',
+    maxWorkers: '100%',
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

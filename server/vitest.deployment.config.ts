@@ -4,7 +4,8 @@ export default defineConfig({
   test: {
     include: ['test/deployment/**/*.test.ts'],
     globalSetup: 'test/support/global-setup.ts',
-    fileParallelism: false,
+    // Both files mostly wait for other processes.
+    maxWorkers: 2,
     testTimeout: 240_000,
     hookTimeout: 300_000,
   },
