@@ -1,8 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { listRows } from '../support/factories';
 import { DOCUMENT, MISLABELLED_DOCUMENT, PHOTO } from '../support/pickedFiles';
 import { openTask, pressButton, renderTaskDetail, typeText } from './taskDetail/taskDetailActions';
+
+const VIDEO = { fileName: 'drop.mp4', mime: 'video/mp4', bytes: Buffer.from('video') };
 
 async function renderPhotosScreen(taskValues = {}) {
   const rendered = await renderTaskDetail(taskValues);
@@ -97,11 +99,20 @@ it('announces a file that is refused after the user has left the screen', async 
   expect(await screen.findByText("“ont.jpg” is damaged or isn't a picture.")).toBeOnTheScreen();
 });
 
-it('gives the reason of a refused upload, and deletes the file on Discard', async () => {
+it('gives the reason of a refused upload', async () => {
+  const { app } = await renderPhotosScreen();
+
+  await addFromGallery(app, MISLABELLED_DOCUMENT);
+
+  expect(
+    await screen.findByText("This file isn't really a photo, an MP4 or MOV video, or a PDF."),
+  ).toBeOnTheScreen();
+});
+
+it('deletes the file of a refused upload on Discard', async () => {
   const { app } = await renderPhotosScreen();
   await addFromGallery(app, MISLABELLED_DOCUMENT);
   await findTile('Document permit.pdf, Failed');
-  await screen.findByText("This file isn't really a photo, an MP4 or MOV video, or a PDF.");
 
   await pressButton('Discard');
   await screen.findByText('Discard this file?');
@@ -165,23 +176,97 @@ it('downloads a PDF and hands it to the system viewer', async () => {
 it('plays a video from a local file', async () => {
   const { app } = await renderPhotosScreen();
   app.goOffline();
-  await addFromGallery(app, { fileName: 'drop.mp4', mime: 'video/mp4', bytes: Buffer.from('video') });
+  await addFromGallery(app, VIDEO);
 
   await pressButton('Video drop.mp4, Pending');
 
   expect((await screen.findByTestId('video')).props.player.source).toMatch(/^file:.*\.mp4$/);
 });
 
-it('offers to save a copy of a recording that is over the size limit', async () => {
+it('says that a video cannot be played when the player fails', async () => {
   const { app } = await renderPhotosScreen();
-  const bytes = Buffer.from('recording');
-  app.services.mediaPicker.nextFiles = [
-    { fileName: 'drop.mp4', mime: 'video/mp4', sizeBytes: 300_000_000, bytes },
-  ];
-  await pressButton('Camera');
-  await pressButton(/^Record video/);
+  app.goOffline();
+  await addFromGallery(app, VIDEO);
+  await pressButton('Video drop.mp4, Pending');
+  const { player } = (await screen.findByTestId('video')).props;
 
-  await pressButton('Save a copy');
+  act(() => player.emit('statusChange', { status: 'error' }));
 
-  await waitFor(() => expect(app.services.mediaPicker.sharedFiles).toEqual([bytes]));
+  expect(screen.getByText("This phone can't play this video")).toBeOnTheScreen();
+});
+
+it('says that a photo cannot be shown when decoding fails', async () => {
+  const { app } = await renderPhotosScreen();
+  app.goOffline();
+  await addFromGallery(app, PHOTO);
+  await pressButton('Photo ont.jpg, Pending');
+
+  fireEvent(await screen.findByTestId('photo'), 'error', {
+    nativeEvent: { error: 'Cannot decode the image.' },
+  });
+
+  expect(screen.getByText("This phone can't show this photo")).toBeOnTheScreen();
+});
+
+describe('a recording over the size limit', () => {
+  const TITLE = 'This recording is over the limit of 200 MB';
+  const RECORDING = { ...VIDEO, sizeBytes: 300_000_000 };
+
+  async function recordVideo(nextFiles = [RECORDING]) {
+    const { app } = await renderPhotosScreen();
+    app.services.mediaPicker.nextFiles = nextFiles;
+    await pressButton('Camera');
+    await pressButton(/^Record video/);
+    return app;
+  }
+
+  async function expectSavedCopy(app) {
+    await pressButton('Save a copy');
+    await waitFor(() => expect(app.services.mediaPicker.sharedFiles).toEqual([VIDEO.bytes]));
+  }
+
+  it('can be saved as a copy', async () => {
+    const app = await recordVideo();
+
+    await expectSavedCopy(app);
+  });
+
+  it("is not discarded by Android's back button without a confirmation", async () => {
+    await recordVideo();
+
+    fireEvent(await screen.findByText(TITLE), 'requestClose');
+
+    expect(await screen.findByText('Discard this recording?')).toBeOnTheScreen();
+  });
+
+  it('is offered again after an app kill', async () => {
+    const app = await recordVideo();
+    await screen.findByText(TITLE);
+
+    app.restart();
+
+    await expectSavedCopy(app);
+  });
+
+  it('is offered when the app was killed while the camera was open', async () => {
+    const app = await recordVideo(null);
+    await waitFor(() => expect(app.services.mediaPicker.openedSources).toEqual(['video']));
+    app.services.mediaPicker.pendingFiles = [RECORDING];
+
+    app.restart();
+
+    await expectSavedCopy(app);
+  });
+
+  it('is not offered at the next launch once it is discarded', async () => {
+    const app = await recordVideo();
+    await pressButton('Discard');
+    await screen.findByText('Discard this recording?');
+    await pressButton('Discard');
+
+    app.restart();
+    await openTask();
+
+    expect(screen.queryByText(TITLE)).not.toBeOnTheScreen();
+  });
 });

@@ -56,9 +56,6 @@ export function AttachmentActions({ parent }: { parent: AttachmentParent }): Rea
             label={t('attachments.action.dismiss')}
             onPress={adder.clearOutcome}
           />
-          {adder.saveRecording && (
-            <Button size="compact" label={t('attachments.action.saveCopy')} onPress={adder.saveRecording} />
-          )}
           {adder.retryFiles && (
             <Button size="compact" label={t('queue.action.retry')} onPress={adder.retryFiles} />
           )}

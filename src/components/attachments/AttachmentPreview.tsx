@@ -33,7 +33,7 @@ function PreviewContent({ attachment }: Pick<AttachmentPreviewProps, 'attachment
   const { kind, mime, fileName, sizeBytes } = attachment;
   const { data: file } = query;
 
-  if (file && kind === 'video') return <VideoPreview uri={file.uri} label={fileName} />;
+  if (file && kind === 'video') return <VideoPreview key={file.uri} uri={file.uri} label={fileName} />;
   if (file && mime.startsWith('image/')) return <ZoomablePhoto uri={file.uri} label={fileName} />;
   if (file) return <DocumentPreview attachment={attachment} path={file.path} />;
   return (

@@ -3,6 +3,7 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { BarFontScaleLimit } from '@/components/ui/BarFontScaleLimit';
 import { Icon } from '@/components/ui/Icon';
 import { Pill } from '@/components/ui/Pill';
 import { PressableSurface } from '@/components/ui/PressableSurface';
@@ -46,22 +47,24 @@ export function AttachmentTile({ attachment, onPress }: AttachmentTileProps): Re
           style={StyleSheet.absoluteFill}
         />
       )}
-      <View style={styles.symbol}>
-        {kind === 'video' && (
-          <View style={styles.playBadge}>
-            <Icon icon={Play} size={18} color="onInverse" />
-          </View>
-        )}
-        {kind !== 'video' && !uri && <Icon icon={KIND_ICONS[kind]} size={26} color="textSecondary" />}
-        {kind === 'document' && !uri && (
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
-            {fileName}
-          </Text>
-        )}
-      </View>
-      <View style={styles.status}>
-        <Pill {...status} />
-      </View>
+      <BarFontScaleLimit>
+        <View style={styles.symbol}>
+          {kind === 'video' && (
+            <View style={styles.playBadge}>
+              <Icon icon={Play} size={18} color="onInverse" />
+            </View>
+          )}
+          {kind !== 'video' && !uri && <Icon icon={KIND_ICONS[kind]} size={26} color="textSecondary" />}
+          {kind === 'document' && !uri && (
+            <Text variant="caption" color="textSecondary" numberOfLines={1}>
+              {fileName}
+            </Text>
+          )}
+        </View>
+        <View style={styles.status}>
+          <Pill {...status} />
+        </View>
+      </BarFontScaleLimit>
     </PressableSurface>
   );
 }

@@ -2,24 +2,27 @@ import { useNavigation } from '@react-navigation/native';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/ui/showToast';
 import type { ToastCardProps } from '@/components/ui/ToastCard';
 import { useUnsentChanges } from '@/hooks/queue/useUnsentChanges';
 import { useAccount, useProfile } from '@/hooks/useAccount';
+import { useObservable } from '@/hooks/useObservable';
 import type { ImportResult } from '@/services/uploads/AttachmentImporter';
 import type { AttachmentParent, AttachmentView } from '@/types/attachments';
 import { describeRefusals, formatUploadTitle } from '@/utils/attachments/describeAttachment';
 import { openAttachments } from '@/utils/attachments/openAttachments';
+import { RefusedRecordingSheet } from './RefusedRecordingSheet';
 
 /** Recovers an interrupted capture, removes discarded files, and announces a refusal or a failed upload on any screen. */
-export function UploadRunner(): null {
+export function UploadRunner(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { attachmentImporter, uploadWorker } = useAccount();
   const { limits } = useProfile().tenant;
   const changeCount = useUnsentChanges()?.length;
+  const recording = useObservable(attachmentImporter.refusedRecording);
 
   function buildOpenAction(parent: AttachmentParent): ToastCardProps['action'] {
     return { label: t('queue.action.open'), onPress: () => openAttachments(navigation, parent) };
@@ -82,5 +85,5 @@ export function UploadRunner(): null {
     attachmentImporter.removeUnreferencedFiles().catch(() => undefined);
   }, [attachmentImporter, changeCount]);
 
-  return null;
+  return recording ? <RefusedRecordingSheet key={recording.file.id} recording={recording} /> : null;
 }

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -7,6 +7,7 @@ import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'r
 import { Text } from '@/components/ui/Text';
 import { DURATIONS_MS, SPACING } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/useBottomInset';
+import { UnreadableFileState } from './UnreadableFileState';
 
 const MAX_SCALE = 6;
 const DOUBLE_TAP_SCALE = 3;
@@ -44,6 +45,8 @@ function scaleAround(zoom: Zoom, scale: number, focalX: number, focalY: number, 
 export function ZoomablePhoto({ uri, label }: { uri: string; label: string }): ReactElement {
   const { t } = useTranslation();
   const bottomInset = useBottomInset();
+  // The file moves when its upload is confirmed, so an error concerns only one `uri`.
+  const [unreadableUri, setUnreadableUri] = useState<string>();
   const frame = useSharedValue<Size>({ width: 0, height: 0 });
   const aspectRatio = useSharedValue(1);
   const zoom = useSharedValue({ scale: 1, x: 0, y: 0 });
@@ -76,6 +79,7 @@ export function ZoomablePhoto({ uri, label }: { uri: string; label: string }): R
       zoom.set(withTiming({ ...target }, ZOOM_TIMING));
     });
 
+  if (unreadableUri === uri) return <UnreadableFileState kind="photo" />;
   return (
     <>
       <GestureDetector gesture={Gesture.Race(doubleTap, Gesture.Simultaneous(pinch, pan))}>
@@ -92,9 +96,9 @@ export function ZoomablePhoto({ uri, label }: { uri: string; label: string }): R
               accessibilityLabel={label}
               contentFit="contain"
               cachePolicy="none"
-              allowDownscaling={false}
               onLoad={({ source }) => aspectRatio.set(source.width / source.height)}
-              style={StyleSheet.absoluteFill}
+              onError={() => setUnreadableUri(uri)}
+              style={styles.photo}
             />
           </Animated.View>
         </View>
@@ -108,5 +112,15 @@ export function ZoomablePhoto({ uri, label }: { uri: string; label: string }): R
 
 const styles = StyleSheet.create({
   frame: { flex: 1, overflow: 'hidden' },
+  // expo-image decodes at the size of its view, so a view twice as large keeps detail for zooming. With
+  // `allowDownscaling` off it decodes every pixel, and Android crashes on a bitmap of over 100 MB.
+  photo: {
+    position: 'absolute',
+    top: '-50%',
+    left: '-50%',
+    width: '200%',
+    height: '200%',
+    transform: [{ scale: 0.5 }],
+  },
   hint: { paddingTop: SPACING.medium, textAlign: 'center' },
 });

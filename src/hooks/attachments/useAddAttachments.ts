@@ -2,14 +2,14 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import { useAccount } from '@/hooks/useAccount';
 import { useServices } from '@/hooks/useServices';
-import type { MediaSource, PickedFile } from '@/services/platform/MediaPicker';
+import type { MediaSource } from '@/services/platform/MediaPicker';
 import type { ImportResult } from '@/services/uploads/AttachmentImporter';
 import type { IdentifiedFile } from '@/services/uploads/openPick';
 import type { AttachmentParent, Refusal } from '@/types/attachments';
 
 export type CameraPanelState = 'closed' | 'choosing' | 'denied';
 
-export interface AttachmentAdder {
+interface AttachmentAdder {
   cameraPanel: CameraPanelState;
   setCameraPanel(state: CameraPanelState): void;
   addFiles(source: MediaSource): void;
@@ -20,8 +20,6 @@ export interface AttachmentAdder {
   refusals: Refusal[];
   /** Set while files that could not be stored can be added again. */
   retryFiles: (() => void) | undefined;
-  /** Set while a recording that is over a limit can be saved elsewhere. */
-  saveRecording: (() => void) | undefined;
   hasFailed: boolean;
   clearOutcome(): void;
 }
@@ -81,9 +79,7 @@ export function useAddAttachments(parent: AttachmentParent): AttachmentAdder {
     mutation.mutate(request);
   }
 
-  const sharing = useMutation({ mutationFn: (file: PickedFile) => mediaPicker.shareFile(file) });
-  const { refusals = [], unstoredFiles = [], refusedVideos = [] } = mutation.data ?? {};
-  const refusedRecording = mutation.variables?.source === 'video' ? refusedVideos[0] : undefined;
+  const { refusals = [], unstoredFiles = [] } = mutation.data ?? {};
   return {
     cameraPanel,
     setCameraPanel,
@@ -95,7 +91,6 @@ export function useAddAttachments(parent: AttachmentParent): AttachmentAdder {
       mutation.isSuccess && unstoredFiles.length > 0
         ? () => startAdding({ source: mutation.variables.source, unstoredFiles })
         : undefined,
-    saveRecording: refusedRecording && (() => sharing.mutate(refusedRecording)),
     hasFailed: mutation.isError,
     clearOutcome: mutation.reset,
   };

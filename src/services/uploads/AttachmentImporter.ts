@@ -11,6 +11,7 @@ import type { Account } from '@/services/session/Account';
 import type { AttachmentFile, AttachmentParent, Refusal } from '@/types/attachments';
 import { findFileKind, findLimitViolation } from '@/utils/attachments/fileRules';
 import { Emitter } from '@/utils/Emitter';
+import { Observable } from '@/utils/Observable';
 import type { AttachmentPaths } from './AttachmentPaths';
 import { buildUnsentIdTest } from './attachmentViews';
 import { clearOpenPick, findOpenPick, saveOpenPick, type IdentifiedFile } from './openPick';
@@ -25,8 +26,11 @@ export interface ImportResult {
   refusals: Refusal[];
   /** The files refused with `storageFailed`. They are kept, and `importFiles` takes them again. */
   unstoredFiles: IdentifiedFile[];
-  /** The videos over a limit. They are kept, because Android's camera takes no size limit and leaves no other copy. */
-  refusedVideos: PickedFile[];
+}
+
+export interface RefusedRecording {
+  file: IdentifiedFile;
+  reason: Refusal['reason'];
 }
 
 type RefusalCause = Omit<Refusal, 'fileName'>;
@@ -48,6 +52,8 @@ function buildFileName(original: PickedFile, converted: PickedFile): string {
 export class AttachmentImporter {
   /** The results of imports whose screen closed before they ended. */
   readonly backgroundResults = new Emitter<ImportResult>();
+  /** A recording over a limit, until the user has saved or discarded it. Android's camera takes no size limit. */
+  readonly refusedRecording = new Observable<RefusedRecording | undefined>(undefined);
   /** Keeps `removeUnreferencedFiles` away from a file that has been copied and is about to be queued. */
   private readonly mutex = new Mutex();
 
@@ -56,28 +62,41 @@ export class AttachmentImporter {
   /** Opens the camera or a picker, after noting what it is for in case the app is killed meanwhile. */
   async pickFiles(parent: AttachmentParent, source: MediaSource): Promise<IdentifiedFile[]> {
     const { storageKey, mediaPicker, profile } = this.dependencies;
-    await saveOpenPick({ storageKey, parent });
+    await saveOpenPick({ storageKey, parent, source });
     const files = this.identifyFiles(
       await mediaPicker.pickFiles(source, profile.getValue().tenant.limits.videoSeconds),
+      source,
     );
     await saveOpenPick({ storageKey, parent, files });
     return files;
   }
 
   async importFiles(parent: AttachmentParent, files: IdentifiedFile[]): Promise<ImportResult> {
-    const refusals: Refusal[] = [];
-    const unstoredFiles: IdentifiedFile[] = [];
-    const refusedVideos: PickedFile[] = [];
+    const result: ImportResult = { parent, addedCount: 0, refusals: [], unstoredFiles: [] };
     for (const file of files) {
-      const refusal = await this.mutex.runExclusive(() => this.importFile(parent, file));
-      if (refusal) refusals.push({ ...refusal, fileName: file.fileName });
+      const cause = await this.mutex.runExclusive(() => this.importFile(parent, file));
+      const refusal = cause && { ...cause, fileName: file.fileName };
+      if (file.isRecording && refusal?.kind === 'video') {
+        // The camera returns one file. It stays in the open pick, so that the next launch offers it again.
+        this.refusedRecording.setValue({ file, reason: refusal.reason });
+        await saveOpenPick({ storageKey: this.dependencies.storageKey, parent, files });
+        return result;
+      }
+
+      if (refusal) result.refusals.push(refusal);
+      else result.addedCount += 1;
       // A capture has no other copy. Storing also fails when the session expired while the camera was open.
-      if (refusal?.reason === 'storageFailed') unstoredFiles.push(file);
-      else if (refusal?.kind === 'video') refusedVideos.push(file);
+      if (refusal?.reason === 'storageFailed') result.unstoredFiles.push(file);
       else this.dependencies.mediaPicker.releaseFile(file);
     }
-    await clearOpenPick(files, unstoredFiles);
-    return { parent, addedCount: files.length - refusals.length, refusals, unstoredFiles, refusedVideos };
+    await clearOpenPick(files, result.unstoredFiles);
+    return result;
+  }
+
+  /** Stops offering the refused recording. Its temporary file is the caller's to release. */
+  clearRefusedRecording({ file }: RefusedRecording): Promise<void> {
+    this.refusedRecording.setValue(undefined);
+    return clearOpenPick([file]);
   }
 
   /** Imports what this user had picked, or was picking, when the app was killed or the session expired. */
@@ -88,7 +107,7 @@ export class AttachmentImporter {
     // Cleared first, so that a file that crashes the app does not do so at every launch.
     await clearOpenPick(openPick.files);
 
-    const { parent, files = this.identifyFiles(await mediaPicker.recoverFiles()) } = openPick;
+    const { parent, source, files = this.identifyFiles(await mediaPicker.recoverFiles(), source) } = openPick;
     const newFiles = await database.read(async (sql) => {
       const isUnsent = await buildUnsentIdTest(sql);
       const stored = await listStoredAttachments(sql, parent.id);
@@ -109,8 +128,12 @@ export class AttachmentImporter {
     });
   }
 
-  private identifyFiles(files: PickedFile[]): IdentifiedFile[] {
-    return files.map((file) => ({ ...file, id: this.dependencies.generateId() }));
+  private identifyFiles(files: PickedFile[], source: MediaSource | undefined): IdentifiedFile[] {
+    return files.map((file) => ({
+      ...file,
+      id: this.dependencies.generateId(),
+      isRecording: source === 'video',
+    }));
   }
 
   private async importFile(

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { PickedFile } from '@/services/platform/MediaPicker';
+import type { MediaSource, PickedFile } from '@/services/platform/MediaPicker';
 import type { AttachmentParent } from '@/types/attachments';
 
 /** One key for all users: the system holds one result, and it belongs to whoever opened a picker last. */
@@ -8,12 +8,16 @@ const OPEN_PICK_KEY = 'openPick';
 /** A picked file with the id of the attachment that it becomes, so that a recovery never adds it twice. */
 export interface IdentifiedFile extends PickedFile {
   id: string;
+  /** True for a video from the camera, of which no other copy exists. */
+  isRecording?: boolean;
 }
 
 /** A use of the camera or a picker whose files have not all been queued. */
 interface OpenPick {
   storageKey: string;
   parent: AttachmentParent;
+  /** Set until the picker returns. */
+  source?: MediaSource;
   /** Undefined until the picker returns. */
   files?: IdentifiedFile[];
 }
