@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EmptySectionCard } from '@/components/subscribers/EmptySectionCard';
 import { TaskRow } from '@/components/tasks/TaskRow';
-import { Card } from '@/components/ui/Card';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { Text } from '@/components/ui/Text';
 import { useOpenTask } from '@/hooks/tasks/useOpenTask';
 import type { TenantClock } from '@/hooks/useTenantClock';
 import type { RecordView } from '@/services/queue/recordViews';
@@ -21,11 +20,7 @@ export function LinkedTaskList({ tasks, taskViews, clock }: LinkedTaskListProps)
   return (
     <>
       <SectionHeader title={t('orders.linkedTasks')} count={tasks.length || undefined} />
-      {tasks.length === 0 && (
-        <Card>
-          <Text color="textMuted">{t('orders.noLinkedTasks')}</Text>
-        </Card>
-      )}
+      {tasks.length === 0 && <EmptySectionCard message={t('orders.noLinkedTasks')} />}
       {tasks.map((task) => (
         <TaskRow
           key={task.id}

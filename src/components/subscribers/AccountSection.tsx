@@ -1,8 +1,13 @@
-import type { ReactElement } from 'react';
-import { Card } from '@/components/ui/Card';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/ListCard';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { Text } from '@/components/ui/Text';
+import { EmptySectionCard } from './EmptySectionCard';
+
+/** A business account can have thousands of rows, which must not all mount at once. */
+const INITIAL_ROW_COUNT = 5;
+const PAGE_ROW_COUNT = 25;
 
 interface AccountSectionProps {
   title: string;
@@ -11,15 +16,25 @@ interface AccountSectionProps {
 }
 
 export function AccountSection({ title, emptyMessage, children: rows }: AccountSectionProps): ReactElement {
+  const { t } = useTranslation();
+  const [shownRowCount, setShownRowCount] = useState(INITIAL_ROW_COUNT);
+  const nextRowCount = Math.min(rows.length - shownRowCount, PAGE_ROW_COUNT);
   return (
     <>
       <SectionHeader title={title} count={rows.length || undefined} />
       {rows.length > 0 ? (
-        <ListCard>{rows}</ListCard>
+        <ListCard>{rows.slice(0, shownRowCount)}</ListCard>
       ) : (
-        <Card>
-          <Text color="textMuted">{emptyMessage}</Text>
-        </Card>
+        <EmptySectionCard message={emptyMessage} />
+      )}
+      {nextRowCount > 0 && (
+        <Button
+          variant="secondary"
+          size="compact"
+          label={t('subscribers.account.showMore', { rowCount: nextRowCount })}
+          aria-label={t('subscribers.account.showMoreLabel', { rowCount: nextRowCount, title })}
+          onPress={() => setShownRowCount(shownRowCount + nextRowCount)}
+        />
       )}
     </>
   );

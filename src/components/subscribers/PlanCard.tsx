@@ -26,7 +26,7 @@ export function PlanCard({ plan, remoteQuery }: PlanCardProps): ReactElement {
       <Text variant="overline" color="onAccent">
         {t('subscribers.account.plan')}
       </Text>
-      <Text variant="tabTitle" maxFontSizeMultiplier={1.5} color="onAccent">
+      <Text variant="tabTitle" color="onAccent">
         {plan || t('subscribers.account.noPlan')}
       </Text>
       {hasFinancialAccess(profile) && <FinancialFields remoteQuery={remoteQuery} />}

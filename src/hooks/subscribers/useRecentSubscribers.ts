@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
+import { listRecords } from '@/database/recordQueries';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
 import { useStoredValue } from '@/hooks/useStoredValue';
-import { listRecords } from '@/database/recordQueries';
 import type { StorageItem } from '@/services/session/accountStorage';
 import type { SubscriberSummary } from '@/types/subscribers';
 

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import PackageSearch from 'lucide-react-native/icons/package-search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SubscriberPicker } from '@/components/subscribers/SubscriberPicker';
+import { IconButton } from '@/components/ui/IconButton';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { useProfile } from '@/hooks/useAccount';
 
@@ -10,7 +12,17 @@ export function SubscriberSearchScreen(): ReactElement {
   const navigation = useNavigation();
   const { tenant } = useProfile();
   return (
-    <TabScreen kicker={tenant.name} title={t('navigation.subscribers')}>
+    <TabScreen
+      kicker={tenant.name}
+      title={t('navigation.subscribers')}
+      trailing={
+        <IconButton
+          icon={PackageSearch}
+          label={t('orders.search.open')}
+          onPress={() => navigation.navigate('OrderSearch')}
+        />
+      }
+    >
       <SubscriberPicker
         onSelect={({ id }) => navigation.navigate('SubscriberAccount', { subscriberId: id })}
       />

@@ -13,12 +13,11 @@ function matchText(text: string, terms: string[], options?: { isNumber: boolean 
   return { text, ranges: findMatchRanges(text, terms, options) };
 }
 
-/** The formatted number has no country code, so a term with one is also tried without it. */
+/** A formatted North American number has no country code, so a term with one is also tried without it. */
 function matchPhone(phone: string, terms: string[]): MatchedText {
   const text = formatPhone(phone);
   const matchedTerms = terms.filter((term) => matchText(phone, [term], { isNumber: true }).ranges.length > 0);
-  const nationalTerms =
-    text === phone ? [] : matchedTerms.map((term) => term.replace(/^1/, '')).filter(Boolean);
+  const nationalTerms = matchedTerms.map((term) => term.replace(/^1/, '')).filter(Boolean);
   const match = matchText(text, matchedTerms, { isNumber: true });
   return match.ranges.length > 0 ? match : matchText(text, nationalTerms, { isNumber: true });
 }

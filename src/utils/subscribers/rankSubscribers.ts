@@ -3,7 +3,8 @@ import { findTermIndex, findWordStartIndex, foldText, splitTerms } from './searc
 
 type SearchableSubscriber = Pick<SubscriberSummary, 'name' | 'accountNo' | 'phone' | 'address'>;
 
-function buildSearchText({ name, accountNo, phone, address }: SearchableSubscriber): string {
+/** Builds the value of the server's column `subscribers.search_text`. */
+export function buildSearchText({ name, accountNo, phone, address }: SearchableSubscriber): string {
   return foldText([name, accountNo.replaceAll(' ', ''), phone.replaceAll(' ', ''), address].join(' '));
 }
 

@@ -40,6 +40,12 @@ export function splitTerms(query: string): string[] {
   return [digits.length >= MIN_PHONE_LENGTH ? digits.replace(/^0{1,2}/, '') : digits];
 }
 
+/** Reduces a phone number, however it is punctuated, to the digits that its E.164 form holds. Other text is unchanged. */
+export function compactPhoneQuery(query: string): string {
+  const digits = splitTerms(query).join('');
+  return digits.length >= MIN_PHONE_LENGTH && /^\d+$/.test(digits) ? digits : query;
+}
+
 export function findWordStartIndex(foldedText: string, term: string): number {
   return ` ${foldedText}`.indexOf(` ${term}`);
 }

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { createOrder } from '../../support/factories';
 import { createAccountScenario } from '../../support/factories/subscribers';
 import { pressButton } from '../../support/homeSteps';
 import { renderApp } from '../../support/renderApp';
@@ -56,4 +57,17 @@ it('calls the subscriber', async () => {
   await pressButton('Call (202) 555-0143');
 
   await waitFor(() => expect(openUrl).toHaveBeenCalledWith('tel:+12025550143'));
+});
+
+it('lists the first 5 orders, and the others on request', async () => {
+  const { user, subscriber } = await createAccountScenario();
+  for (let index = 0; index < 7; index++) await createOrder(subscriber, { number: `SO-2000${index}` });
+  await renderApp({ user });
+  await openAccount();
+  await screen.findByText('Orders · 8');
+  const initialRowCount = screen.getAllByRole('button', { name: /SO-/ }).length;
+
+  await pressButton('Show 3 more: Orders');
+
+  expect([initialRowCount, screen.getAllByRole('button', { name: /SO-/ }).length]).toEqual([5, 8]);
 });

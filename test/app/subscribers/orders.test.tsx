@@ -64,3 +64,13 @@ it('finds an order that is not stored by its number, from More', async () => {
 
   expect(await screen.findByText('No tasks are linked to this order')).toBeOnTheScreen();
 });
+
+it('opens the order search from the Subscribers tab', async () => {
+  const { user } = await createAccountScenario({ role: 'office' });
+  await renderApp({ user });
+  await openTab('Subscribers');
+
+  await pressButton('Look up an order');
+
+  expect(await screen.findByLabelText('Search orders')).toBeOnTheScreen();
+});
