@@ -1,7 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { createSubscriber, createTask, createTenantWithTechnician, updateRow } from '../support/factories';
+import {
+  createSubscriber,
+  createTask,
+  createTenantWithTechnician,
+  insertRows,
+  updateRow,
+} from '../support/factories';
 import { createEvent, createGroup } from '../support/factories/events';
-import { findTaskRow, openTab } from '../support/homeSteps';
+import { findTaskRow, openTab, pressButton } from '../support/homeSteps';
 import { renderApp } from '../support/renderApp';
 
 let tenant;
@@ -47,6 +53,26 @@ describe('the feed', () => {
     expect(await findRow(/^Outage, Critical, Harbor/)).toBeOnTheScreen();
   });
 
+  it("shows an event's summary in its row", async () => {
+    await createEvent(harbor, { summary: 'Feeder fiber cut at Quarry Road' });
+
+    await openEvents();
+
+    expect(await findRow(/^Outage/)).toHaveTextContent(/Feeder fiber cut at Quarry Road/);
+  });
+
+  it('narrows to the uncleared outages', async () => {
+    await createEvent(harbor);
+    await createEvent(harbor, { clearedAt: new Date().toISOString() });
+    await createEvent(harbor, { kind: 'alarm' });
+    await openEvents();
+    await findRow(/^Alarm/);
+
+    fireEvent.press(await screen.findByRole('checkbox', { name: '1 outage' }));
+
+    expect(await findRow(/affected$/)).toHaveAccessibleName(/^Outage, Critical, Harbor/);
+  });
+
   it('fetches again on focus', async () => {
     await openEvents();
     await screen.findByText('No events for selected groups');
@@ -85,10 +111,24 @@ describe('the feed', () => {
   });
 });
 
+it('finds a group beyond those that the filter lists by its name', async () => {
+  await insertRows(
+    'groups',
+    Array.from({ length: 40 }, (_, index) => ({ tenantId: tenant.id, name: `Cabinet ${index}` })),
+  );
+  await openEvents();
+  await pressButton('Filter by group');
+  await screen.findByText(/^The first 30 of 41\./);
+
+  fireEvent.changeText(screen.getByLabelText('Search groups'), 'harb');
+
+  expect(screen.getByRole('checkbox')).toHaveTextContent('Harbor');
+});
+
 it('shows an old outage on a task after a restart with no signal, until it is cleared', async () => {
   const subscriber = await createSubscriber(tenant, { groupId: harbor.id });
   await createTask(technician, { subscriberId: subscriber.id });
-  const outage = await createEvent(harbor, { occurredAt: '2020-01-06T18:00:00Z' });
+  const outage = await createEvent(harbor, { occurredAt: '2020-01-06T11:30:00Z' });
   const app = await renderApp({ user: technician });
   fireEvent.press(await findTaskRow('Dana Okafor'));
   await screen.findByText(/^Outage in Harbor since Jan 6, 2020/);

@@ -8,6 +8,12 @@ const OUTAGE = { externalId: 'NMS-1', group: 'Harbor', kind: 'outage', severity:
 const openEvents = (page) => page.getByRole('tab', { name: 'Events' }).click();
 const getRows = (page) => page.getByRole('button', { name: /affected$/ });
 
+async function openLiveFeed(page, app, user) {
+  await app.signIn(user);
+  await openEvents(page);
+  await page.getByText('Live · last 7 days').waitFor();
+}
+
 test('acceptance check 9: the group filter shows only its events, also after a restart', async ({
   page,
   app,
@@ -32,21 +38,26 @@ test('acceptance check 9: the group filter shows only its events, also after a r
   await expect(getRows(page)).toHaveText([/Group A/]);
 });
 
-test('the feed follows the provider live, and fills the gap after a loss of signal', async ({
+test('the feed shows an event as the provider posts it', async ({ page, app, tenant, technician }) => {
+  await openLiveFeed(page, app, technician);
+
+  await postRecord(tenant, 'events', OUTAGE);
+
+  await expect(getRows(page)).toHaveText([/Critical/]);
+});
+
+test('the feed fetches the changes that it missed while offline', async ({
   page,
   app,
   tenant,
   technician,
 }) => {
-  await app.signIn(technician);
-  await openEvents(page);
-  await page.getByText('Live · last 7 days').waitFor();
-
   await postRecord(tenant, 'events', OUTAGE);
-  await expect(getRows(page)).toHaveText([/Critical/]);
+  await openLiveFeed(page, app, technician);
   await app.goOffline();
-  await expect(page.getByText('Last 7 days', { exact: true })).toBeVisible();
+  await page.getByText('Last 7 days', { exact: true }).waitFor();
   await postRecord(tenant, 'events', { ...OUTAGE, cleared: true });
+
   await app.goOnline();
 
   await expect(getRows(page)).toHaveText([/Critical · Cleared/]);
@@ -66,9 +77,7 @@ test('a scrolled feed loads older events and stays still when a new one arrives'
     }),
   );
   await insertRows('networkEvents', events);
-  await app.signIn(technician);
-  await openEvents(page);
-  await page.getByText('Live · last 7 days').waitFor();
+  await openLiveFeed(page, app, technician);
   const oldestRow = page.getByText('Fault 54', { exact: true });
   await expect(async () => {
     await page.getByTestId('event-list').hover();
@@ -87,28 +96,32 @@ test('a scrolled feed loads older events and stays still when a new one arrives'
   await expect(page.getByText('Outage', { exact: true })).toBeInViewport();
 });
 
-test('task changes and the end of the session reach the open app', async ({
-  page,
-  app,
-  tenant,
-  technician,
-}) => {
-  await app.signIn(technician);
-  await openEvents(page);
-  await page.getByText('Live · last 7 days').waitFor();
+test('the toast of a newly assigned task opens it', async ({ page, app, technician }) => {
+  await openLiveFeed(page, app, technician);
 
-  const task = await createTask(technician, { type: 'repair', status: 'open' });
+  await createTask(technician, { type: 'repair', status: 'open' });
   await page.getByText('New task: Repair for Dana Okafor').waitFor();
   await page.getByRole('button', { name: 'Open', exact: true }).click();
-  await expect(page.getByRole('heading', { name: 'Repair' })).toBeVisible();
 
-  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByRole('heading', { name: 'Repair' })).toBeVisible();
+});
+
+test('a cancelled task is announced and leaves the list', async ({ page, app, technician }) => {
+  const task = await createTask(technician, { type: 'repair', status: 'open' });
+  await openLiveFeed(page, app, technician);
   await page.getByRole('tab', { name: 'Tasks' }).click();
   await page.getByTestId('next-task').waitFor();
+
   await updateRow('tasks', task, { cancelledAt: new Date().toISOString() });
+
   await expect(page.getByText('Repair for Dana Okafor was cancelled')).toBeVisible();
   await expect(page.getByText('No tasks assigned')).toBeVisible();
+});
+
+test('deactivating the user signs the open app out', async ({ page, app, tenant, technician }) => {
+  await openLiveFeed(page, app, technician);
 
   await postRecord(tenant, 'users', { email: technician.email, isActive: false });
+
   await expect(page.getByLabel('Work email')).toBeVisible();
 });

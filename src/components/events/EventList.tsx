@@ -1,9 +1,10 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import { useRef, type ReactElement } from 'react';
+import { useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { LiveRegion } from '@/components/ui/LiveRegion';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SPACING } from '@/constants/theme';
 import type { EventFeed } from '@/hooks/events/useEventFeed';
@@ -15,6 +16,7 @@ import type { NetworkEvent } from '@/types/events';
 import { formatDate, formatRelativeDate, getDayOffset } from '@/utils/dates';
 import { buildFeedItems, type FeedItem } from '@/utils/events/eventFeed';
 import { EventRow } from './EventRow';
+import { StaleFeedNotice } from './StaleFeedNotice';
 
 /** By default FlashList would scroll a new first row out of view. */
 const FIXED_SCROLL_OFFSET = { disabled: true };
@@ -36,6 +38,9 @@ export function EventList({ feed, clock, emptyState, onOpenEvent }: EventListPro
   const paddingBottom = useTabBarClearance();
   const listRef = useRef<FlashListRef<FeedItem>>(null);
   const { events, withheldCount, listHandlers } = usePinnedEvents(feed.events);
+  // Finding the day of each of thousands of events is too slow for every render.
+  const items = useMemo(() => buildFeedItems(events, clock.timeZone), [events, clock.timeZone]);
+  const newEventsLabel = t('events.newEvents', { count: withheldCount });
 
   function renderItem({ item }: { item: FeedItem }): ReactElement {
     return (
@@ -55,12 +60,13 @@ export function EventList({ feed, clock, emptyState, onOpenEvent }: EventListPro
         {...listHandlers}
         ref={listRef}
         testID="event-list"
-        data={buildFeedItems(events, clock.timeZone)}
+        data={items}
         renderItem={renderItem}
         keyExtractor={(item) => (item.type === 'header' ? item.date : item.event.id)}
         getItemType={(item) => item.type}
         maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
         onEndReached={feed.hasOlderEvents ? feed.loadOlderEvents : undefined}
+        ListHeaderComponent={<StaleFeedNotice feed={feed} />}
         ListEmptyComponent={emptyState}
         ListFooterComponent={
           feed.hasOlderEvents ? (
@@ -83,14 +89,14 @@ export function EventList({ feed, clock, emptyState, onOpenEvent }: EventListPro
         contentContainerStyle={{ paddingHorizontal: SPACING.page, paddingBottom }}
       />
       {withheldCount > 0 && (
-        <View aria-live="polite" style={styles.newEvents}>
+        <LiveRegion announcement={newEventsLabel} style={styles.newEvents}>
           <Button
             size="compact"
             icon={ArrowUp}
-            label={t('events.newEvents', { count: withheldCount })}
+            label={newEventsLabel}
             onPress={() => listRef.current?.scrollToOffset({ offset: 0, animated: true })}
           />
-        </View>
+        </LiveRegion>
       )}
     </View>
   );

@@ -9,6 +9,7 @@ import { Pill } from '@/components/ui/Pill';
 import { PressableSurface } from '@/components/ui/PressableSurface';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { createStylesHook } from '@/hooks/useTheme';
 import type { NetworkEvent } from '@/types/events';
 import { formatTime } from '@/utils/dates';
@@ -24,7 +25,8 @@ interface EventRowProps {
 export function EventRow({ event, timeZone, onPress }: EventRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { affectedCount, cleared } = event;
+  const isLargeText = useIsLargeText();
+  const { affectedCount, cleared, summary } = event;
   const tone = getEventTone(event);
   const kind = formatEventKind(event);
   const status = formatEventStatus(event);
@@ -34,10 +36,11 @@ export function EventRow({ event, timeZone, onPress }: EventRowProps): ReactElem
   return (
     <PressableSurface
       aria-label={t('events.rowLabel', { kind, status, details, subscribers })}
+      accessibilityHint={summary ?? undefined}
       onPress={() => onPress()}
     >
       <Card style={[styles.card, cleared && styles.clearedCard]}>
-        <IconBadge icon={getEventIcon(event)} tone={tone} />
+        {!isLargeText && <IconBadge icon={getEventIcon(event)} tone={tone} />}
         <View style={styles.content}>
           <View style={[styles.line, styles.wrappingLine]}>
             <Text
@@ -50,6 +53,11 @@ export function EventRow({ event, timeZone, onPress }: EventRowProps): ReactElem
             </Text>
             <Pill label={status} tone={tone} />
           </View>
+          {summary ? (
+            <Text variant="metadata" color={cleared ? 'textMuted' : 'textSecondary'} numberOfLines={2}>
+              {summary}
+            </Text>
+          ) : null}
           <View style={styles.line}>
             <Text variant="metadata" color="textMuted" style={styles.text}>
               {details}

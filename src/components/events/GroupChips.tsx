@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
@@ -10,13 +10,21 @@ interface GroupChipsProps {
   selectedGroups: SelectedGroup[];
   onChange: (groups: SelectedGroup[]) => void;
   onOpenFilter: () => void;
+  /** Chips that precede those of the groups. */
+  children: ReactNode;
 }
 
-export function GroupChips({ selectedGroups, onChange, onOpenFilter }: GroupChipsProps): ReactElement {
+export function GroupChips({
+  selectedGroups,
+  onChange,
+  onOpenFilter,
+  children,
+}: GroupChipsProps): ReactElement {
   const { t } = useTranslation();
   const isFiltered = selectedGroups.length > 0;
   return (
     <ChipRow>
+      {children}
       <Chip
         role="button"
         label={t('events.filter.allGroups')}

@@ -1,15 +1,14 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
-import { SPACING } from '@/constants/theme';
 import type { GroupFilter, SelectedGroup } from '@/hooks/events/useGroupFilter';
 import { GroupOption } from './GroupOption';
+import { GroupOptionList } from './GroupOptionList';
 
 /** The limit of `GET /events`. */
 const MAX_SELECTED_GROUP_COUNT = 100;
@@ -81,21 +80,20 @@ export function GroupFilterSheet({ visible, filter, onClose }: GroupFilterSheetP
           onPress={filter.reloadGroups}
         />
       )}
-      <View style={styles.options}>
-        {groups?.map((group) => (
-          <GroupOption
-            key={group.id}
-            group={group}
-            isChecked={isChecked(group)}
-            disabled={isAtLimit && !isChecked(group)}
-            onPress={() => toggleGroup(group)}
-          />
-        ))}
-      </View>
+      {groups && (
+        <GroupOptionList
+          groups={groups}
+          renderOption={(group) => (
+            <GroupOption
+              key={group.id}
+              group={group}
+              isChecked={isChecked(group)}
+              disabled={isAtLimit && !isChecked(group)}
+              onPress={() => toggleGroup(group)}
+            />
+          )}
+        />
+      )}
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  options: { gap: SPACING.tiny },
-});

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { PressableSurface } from '@/components/ui/PressableSurface';
+import { SplitRow } from '@/components/ui/SplitRow';
 import { Text } from '@/components/ui/Text';
 import { RADII, SIZES, SPACING } from '@/constants/theme';
 import { createStylesHook } from '@/hooks/useTheme';
@@ -28,14 +29,17 @@ export function GroupOption({ group, isChecked, disabled, onPress }: GroupOption
       onPress={() => onPress()}
       style={[styles.row, isChecked && styles.checkedRow]}
     >
-      <Text variant="rowTitle" style={styles.name}>
-        {group.name}
-      </Text>
-      {group.activeEventCount > 0 && (
-        <Text variant="metadata" color="textMuted">
-          {t('events.filter.active', { activeCount: group.activeEventCount })}
-        </Text>
-      )}
+      <SplitRow
+        trailing={
+          group.activeEventCount > 0 && (
+            <Text variant="metadata" color="textMuted">
+              {t('events.filter.active', { activeCount: group.activeEventCount })}
+            </Text>
+          )
+        }
+      >
+        <Text variant="rowTitle">{group.name}</Text>
+      </SplitRow>
       <View style={[styles.box, isChecked && styles.checkedBox]}>
         {isChecked && <Icon icon={Check} size={16} color="onAccent" />}
       </View>
@@ -54,7 +58,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: RADII.input,
   },
   checkedRow: { backgroundColor: colors.surfaceRaised },
-  name: { flex: 1 },
   box: {
     width: 24,
     height: 24,

@@ -8,7 +8,8 @@ import { fetchEventPage } from '@/services/realtime/eventQueries';
 import type { NetworkEvent } from '@/types/events';
 import { filterCachedEvents, mergeCachedEvents } from '@/utils/events/eventFeed';
 import { usePollInterval } from './usePollInterval';
-import { useIsInBackground, useIsPushConnected } from './usePushRegistration';
+import { useIsInBackground } from './useIsInBackground';
+import { useIsPushConnected } from './usePushRegistration';
 
 export const EVENTS_QUERY_KEY = ['remote', 'events'];
 

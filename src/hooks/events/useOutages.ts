@@ -3,6 +3,7 @@ import { useAccount } from '@/hooks/useAccount';
 import { useStoredValue } from '@/hooks/useStoredValue';
 import { fetchOutages } from '@/services/realtime/eventQueries';
 import type { NetworkEvent } from '@/types/events';
+import { isInGroups } from '@/utils/events/eventFeed';
 import { usePollInterval } from './usePollInterval';
 
 export const OUTAGES_QUERY_KEY = ['remote', 'outages'];
@@ -23,8 +24,13 @@ export function useOutageSync(): void {
   });
 }
 
+/** Lists the uncleared outages of `groupIds`, or of all groups if it is empty, newest first. */
+export function useOutages(groupIds: string[]): NetworkEvent[] {
+  const [outages] = useStoredValue<NetworkEvent[]>(OUTAGES_ITEM);
+  return outages?.filter((outage) => isInGroups(outage, groupIds)) ?? [];
+}
+
 /** Returns the group's newest uncleared outage. */
 export function useOutage(groupId: string | null): NetworkEvent | undefined {
-  const [outages] = useStoredValue<NetworkEvent[]>(OUTAGES_ITEM);
-  return outages?.find((outage) => outage.groupId === groupId);
+  return useOutages([]).find((outage) => outage.groupId === groupId);
 }

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import type { ScrollViewProps } from 'react-native';
 import type { NetworkEvent } from '@/types/events';
 import { applyPinnedOrder } from '@/utils/events/eventFeed';
@@ -15,7 +15,10 @@ interface PinnedEvents {
 export function usePinnedEvents(latestEvents: NetworkEvent[]): PinnedEvents {
   const [pinnedEvents, setPinnedEvents] = useState<NetworkEvent[]>();
   const interaction = useRef({ isTouching: false, isScrolled: false });
-  const { events, withheldCount } = applyPinnedOrder(pinnedEvents ?? [], latestEvents);
+  const { events, withheldCount } = useMemo(
+    () => applyPinnedOrder(pinnedEvents ?? [], latestEvents),
+    [pinnedEvents, latestEvents],
+  );
 
   function updateInteraction(values: Partial<typeof interaction.current>): void {
     const { isTouching, isScrolled } = Object.assign(interaction.current, values);

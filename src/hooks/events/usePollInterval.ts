@@ -1,4 +1,5 @@
-import { useIsInBackground, useIsPushConnected } from './usePushRegistration';
+import { useIsInBackground } from './useIsInBackground';
+import { useIsPushConnected } from './usePushRegistration';
 
 const POLL_INTERVAL_MS = 60_000;
 

@@ -1,18 +1,9 @@
-import { useEffect, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useEffect } from 'react';
 import { useSessionState } from '@/hooks/account/useSessionState';
 import { useIsOffline } from '@/hooks/useAccount';
 import { useObservable } from '@/hooks/useObservable';
 import { useServices } from '@/hooks/useServices';
-
-function subscribeToAppState(onChange: () => void): () => void {
-  const subscription = AppState.addEventListener('change', onChange);
-  return () => subscription.remove();
-}
-
-export function useIsInBackground(): boolean {
-  return useSyncExternalStore(subscribeToAppState, () => AppState.currentState === 'background');
-}
+import { useIsInBackground } from './useIsInBackground';
 
 export function useIsPushConnected(): boolean {
   return useObservable(useServices().pushService.isConnected);

@@ -1,6 +1,5 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import ListFilter from 'lucide-react-native/icons/list-filter';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import ZapOff from 'lucide-react-native/icons/zap-off';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,12 +8,14 @@ import { EventListEmptyState } from '@/components/events/EventListEmptyState';
 import { EventSheet } from '@/components/events/EventSheet';
 import { GroupChips } from '@/components/events/GroupChips';
 import { GroupFilterSheet } from '@/components/events/GroupFilterSheet';
-import { Banner } from '@/components/ui/Banner';
+import { BarFontScaleLimit } from '@/components/ui/BarFontScaleLimit';
+import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { SPACING } from '@/constants/theme';
 import { useEventFeed } from '@/hooks/events/useEventFeed';
 import { useGroupFilter } from '@/hooks/events/useGroupFilter';
+import { useOutages } from '@/hooks/events/useOutages';
 import { useTenantClock } from '@/hooks/useTenantClock';
 import type { NetworkEvent } from '@/types/events';
 
@@ -23,11 +24,14 @@ export function EventListScreen(): ReactElement {
   const clock = useTenantClock();
   const filter = useGroupFilter();
   const groupIds = filter.selectedGroups?.map(({ id }) => id);
-  const feed = useEventFeed(groupIds, clock.now);
+  const wholeFeed = useEventFeed(groupIds, clock.now);
+  const outages = useOutages(groupIds ?? []);
+  const [isOutageFilterOn, setIsOutageFilterOn] = useState(false);
+  if (isOutageFilterOn && outages.length === 0) setIsOutageFilterOn(false);
+  const feed = isOutageFilterOn ? { ...wholeFeed, events: outages, hasOlderEvents: false } : wholeFeed;
   const [openSheet, setOpenSheet] = useState<'filter' | 'event'>();
   // It outlives `openSheet`, so that the sheet keeps its content while it fades out.
   const [selectedEvent, setSelectedEvent] = useState<NetworkEvent>();
-  const hasEvents = feed.events.length > 0;
   const openFilter = (): void => setOpenSheet('filter');
   const closeSheet = (): void => setOpenSheet(undefined);
 
@@ -43,20 +47,26 @@ export function EventListScreen(): ReactElement {
       trailing={<IconButton icon={ListFilter} label={t('events.filter.open')} onPress={openFilter} />}
     >
       <View style={styles.header}>
-        <GroupChips
-          selectedGroups={filter.selectedGroups ?? []}
-          onChange={filter.selectGroups}
-          onOpenFilter={openFilter}
-        />
-        {hasEvents && feed.state === 'offline' && (
-          <Banner tone="warning" icon={CloudOff} message={t('events.stale.offline')} />
-        )}
-        {hasEvents && feed.state === 'failed' && (
-          <Banner tone="warning" icon={RotateCw} message={t('events.stale.failed')} onPress={feed.refresh} />
-        )}
+        <BarFontScaleLimit>
+          <GroupChips
+            selectedGroups={filter.selectedGroups ?? []}
+            onChange={filter.selectGroups}
+            onOpenFilter={openFilter}
+          >
+            {outages.length > 0 && (
+              <Chip
+                role="checkbox"
+                icon={ZapOff}
+                label={t('events.filter.outages', { count: outages.length })}
+                selected={isOutageFilterOn}
+                onPress={() => setIsOutageFilterOn(!isOutageFilterOn)}
+              />
+            )}
+          </GroupChips>
+        </BarFontScaleLimit>
       </View>
       <EventList
-        key={groupIds?.join()}
+        key={JSON.stringify([groupIds, isOutageFilterOn])}
         feed={feed}
         clock={clock}
         emptyState={
@@ -81,5 +91,5 @@ export function EventListScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.medium, paddingHorizontal: SPACING.page, paddingBottom: SPACING.medium },
+  header: { paddingHorizontal: SPACING.page, paddingBottom: SPACING.medium },
 });

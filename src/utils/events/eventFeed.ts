@@ -11,7 +11,7 @@ function compareEvents(left: NetworkEvent, right: NetworkEvent): number {
   return `${left.occurredAt}${left.id}` < `${right.occurredAt}${right.id}` ? 1 : -1;
 }
 
-function isInGroups({ groupId }: NetworkEvent, groupIds: string[]): boolean {
+export function isInGroups({ groupId }: NetworkEvent, groupIds: string[]): boolean {
   return groupIds.length === 0 || groupIds.includes(groupId);
 }
 
