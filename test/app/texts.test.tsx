@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { listRows, updateRow } from '../support/factories';
-import { createText, createTextScenario } from '../support/factories/texts';
+import { createText, createTextHistory, createTextScenario } from '../support/factories/texts';
 import { renderApp } from '../support/renderApp';
 import { openTask, pressButton, typeText } from './taskDetail/taskDetailActions';
 
@@ -219,8 +219,7 @@ describe("the phone's composer", () => {
 
 it('loads the texts that precede the latest 20 on request', async () => {
   const scenario = await createTextScenario(true);
-  for (let index = 0; index < 22; index++)
-    await createText(scenario.technician, scenario.subscriber, { body: `Text ${index}` });
+  await createTextHistory(scenario.technician, scenario.subscriber, 22);
   await openTextScreen(scenario);
 
   await pressButton('Show earlier messages');

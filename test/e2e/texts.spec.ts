@@ -1,5 +1,5 @@
 import { listRows } from '../support/factories';
-import { createTextScenario } from '../support/factories/texts';
+import { createTextHistory, createTextScenario } from '../support/factories/texts';
 import { expect, test } from '../support/playwright';
 import { getButton, openTask } from '../support/playwright/taskDetail';
 import { answerComposer, confirmText, openTextScreen, submitText } from '../support/playwright/textSteps';
@@ -63,4 +63,35 @@ test('Redo after a lost response leaves one row and one SMS', async ({ page, app
   await expect(page.getByTestId('text-message')).toHaveText(/Sent$/);
   // A second submission would have replaced `reportTokenHash`.
   expect(await listTexts(subscriber)).toEqual(submittedTexts);
+});
+
+test('a long history opens on its latest text and mounts only the visible ones', async ({ page, app }) => {
+  const { technician, subscriber } = await createTextScenario(true);
+  await createTextHistory(technician, subscriber, 150);
+  await app.signIn(technician);
+  await openTextScreen(page);
+  await expect(page.getByText('Text 149', { exact: true })).toBeInViewport();
+  const earlierButton = getButton(page, 'Show earlier messages');
+
+  await expect(async () => {
+    if (await earlierButton.isVisible()) await earlierButton.click({ timeout: 1000 });
+    await page.getByTestId('text-list').hover();
+    await page.mouse.wheel(0, -20_000);
+    await expect(page.getByText('Text 0', { exact: true })).toBeInViewport({ timeout: 500 });
+  }).toPass();
+
+  expect(await page.getByTestId('text-message').count()).toBeLessThan(40);
+});
+
+test('a new text scrolls into view from an earlier part of the history', async ({ page, app }) => {
+  const { technician, subscriber } = await createTextScenario(true);
+  await createTextHistory(technician, subscriber, 20);
+  await app.signIn(technician);
+  await openTextScreen(page);
+  await getButton(page, 'Show earlier messages').scrollIntoViewIfNeeded();
+
+  await submitText(page, BODY);
+  await confirmText(page);
+
+  await expect(page.getByTestId('text-message').filter({ hasText: BODY })).toBeInViewport({ ratio: 1 });
 });

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EmptySectionCard } from '@/components/subscribers/EmptySectionCard';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { Text } from '@/components/ui/Text';
+import { useTenantClock } from '@/hooks/useTenantClock';
 import type { TextMessage } from '@/types/texts';
-import { TextList } from './TextList';
+import { TextBubble } from './TextBubble';
 
 const SHOWN_TEXT_COUNT = 3;
 
@@ -14,16 +14,18 @@ const SHOWN_TEXT_COUNT = 3;
 export function MessageHistory({ texts }: { texts: TextMessage[] }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const clock = useTenantClock();
   const firstHiddenText = texts[SHOWN_TEXT_COUNT];
   return (
     <>
       <SectionHeader title={t('texts.history.title')} />
       {texts.length > 0 ? (
-        <TextList texts={texts.slice(0, SHOWN_TEXT_COUNT).reverse()} />
+        texts
+          .slice(0, SHOWN_TEXT_COUNT)
+          .reverse()
+          .map((text) => <TextBubble key={text.id} text={text} clock={clock} />)
       ) : (
-        <Card>
-          <Text color="textMuted">{t('texts.history.emptyTitle')}</Text>
-        </Card>
+        <EmptySectionCard message={t('texts.history.emptyTitle')} />
       )}
       {firstHiddenText && (
         <Button

@@ -6,8 +6,8 @@ import { runQueueAction } from '@/components/queue/runQueueAction';
 import { Button } from '@/components/ui/Button';
 import { useTextCommands } from '@/hooks/texts/useTextCommands';
 import type { TextForm } from '@/hooks/texts/useTextForm';
-import { formatPhone } from '@/utils/subscribers/formatPhone';
 import type { TextRecipient } from '@/types/texts';
+import { formatPhone } from '@/utils/subscribers/formatPhone';
 import { ServiceTextDialog } from './ServiceTextDialog';
 
 export interface SendButtonProps {

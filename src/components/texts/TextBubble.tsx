@@ -3,13 +3,18 @@ import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { LiveRegion } from '@/components/ui/LiveRegion';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { RADII, SPACING, type Tone } from '@/constants/theme';
+import { useUnsentChanges } from '@/hooks/queue/useUnsentChanges';
+import { useProfile } from '@/hooks/useAccount';
+import type { TenantClock } from '@/hooks/useTenantClock';
 import { createStylesHook } from '@/hooks/useTheme';
+import { isChangeOfKind } from '@/services/queue/processDefinitions';
 import type { TextMessage } from '@/types/texts';
 import { joinDetails } from '@/utils/joinDetails';
 
@@ -22,18 +27,22 @@ const STATUS_STYLES: Record<TextMessage['status'] | 'waiting', { tone: Tone; ico
 
 interface TextBubbleProps {
   text: TextMessage;
-  senderName: string;
-  time: string;
-  /** True while the server has not received the text. */
-  isWaiting: boolean;
+  clock: TenantClock;
   children?: ReactNode;
 }
 
-export function TextBubble({ text, senderName, time, isWaiting, children }: TextBubbleProps): ReactElement {
+export function TextBubble({ text, clock, children }: TextBubbleProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { user } = useProfile();
   const { body, channel, failureReason } = text;
+  const senderName = text.senderId === user.id ? t('texts.history.you') : text.senderName;
+  const isWaiting = useUnsentChanges()?.some(
+    (change) => isChangeOfKind(change, 'text') && change.payload.id === text.id,
+  );
   const status = isWaiting && text.status === 'queued' ? 'waiting' : text.status;
+  const statusLabel = t(`texts.status.${status}`);
+  const [initialStatus] = useState(status);
   return (
     <View testID="text-message" style={styles.message}>
       <View style={[styles.bubble, status === 'failed' && styles.failedBubble]}>
@@ -41,11 +50,11 @@ export function TextBubble({ text, senderName, time, isWaiting, children }: Text
       </View>
       <View style={styles.details}>
         <Text variant="metadata" color="textMuted" style={styles.caption}>
-          {joinDetails(senderName, t(`texts.channel.${channel}`), time)}
+          {joinDetails(senderName, t(`texts.channel.${channel}`), clock.formatDateTime(text.createdAt))}
         </Text>
-        <View aria-live="polite">
-          <Pill {...STATUS_STYLES[status]} label={t(`texts.status.${status}`)} />
-        </View>
+        <LiveRegion announcement={status === initialStatus ? undefined : statusLabel}>
+          <Pill {...STATUS_STYLES[status]} label={statusLabel} />
+        </LiveRegion>
       </View>
       {failureReason && (
         <Text variant="notice" color="danger" style={styles.caption}>

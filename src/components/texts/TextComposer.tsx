@@ -1,6 +1,7 @@
 import { useImperativeHandle, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { StorageFailureBanner } from '@/components/forms/StorageFailureBanner';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
@@ -10,6 +11,7 @@ import { SPACING } from '@/constants/theme';
 import { useTextForm } from '@/hooks/texts/useTextForm';
 import { useProfile } from '@/hooks/useAccount';
 import type { FormDraft } from '@/hooks/useFormDraft';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import type { NoteDraft } from '@/types/drafts';
 import type { TextRecipient } from '@/types/texts';
 import { measureText } from '@/utils/texts/measureText';
@@ -17,7 +19,7 @@ import { insertBody, listQuickReplies } from '@/utils/texts/quickReplies';
 import { DeviceSendButton } from './DeviceSendButton';
 import { ServiceSendButton } from './ServiceSendButton';
 
-/** A taller box, raised by the keyboard, would cover the header of a small phone. */
+/** A short screen shows fewer: the whole composer, raised by the keyboard, would cover its header. */
 const MAX_VISIBLE_LINE_COUNT = 4;
 
 export interface TextComposerHandle {
@@ -42,6 +44,12 @@ export function TextComposer({
 }: TextComposerProps): ReactElement {
   const { t } = useTranslation();
   const profile = useProfile();
+  const { fontScale } = useWindowDimensions();
+  const isShortScreen = useIsShortScreen();
+  const visibleLineCount = isShortScreen
+    ? Math.ceil((MAX_VISIBLE_LINE_COUNT - 1) / fontScale)
+    : MAX_VISIBLE_LINE_COUNT;
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const form = useTextForm(formDraft);
   const { messagingEnabled, limits } = profile.tenant;
   const { body } = form.values;
@@ -61,22 +69,25 @@ export function TextComposer({
   return (
     <>
       {formDraft.hasStorageFailed && <StorageFailureBanner />}
-      <ChipRow>
-        {quickReplies.map((reply) => (
-          <Chip
-            key={reply.label}
-            role="button"
-            label={reply.label}
-            selected={body.trim() === reply.body}
-            onPress={() => insertText(reply.body)}
-          />
-        ))}
-      </ChipRow>
+      {!(isShortScreen && isKeyboardVisible) && (
+        <ChipRow>
+          {quickReplies.map((reply) => (
+            <Chip
+              key={reply.label}
+              role="button"
+              label={reply.label}
+              selected={body.trim() === reply.body}
+              onPress={() => insertText(reply.body)}
+            />
+          ))}
+        </ChipRow>
+      )}
       <TextField
         label={t('texts.form.label')}
+        labelHidden={isShortScreen}
         placeholder={t('texts.form.placeholder')}
         multiline
-        numberOfLines={MAX_VISIBLE_LINE_COUNT}
+        numberOfLines={visibleLineCount}
         value={body}
         error={form.errors.body?.message}
         onChangeText={form.changeBody}

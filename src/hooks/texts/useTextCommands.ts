@@ -5,7 +5,7 @@ import type { TextPayload } from '@/services/queue/definitions/textDefinitions';
 import type { EnqueueResult } from '@/services/queue/ProcessQueue';
 import type { TextRecipient } from '@/types/texts';
 
-export interface TextCommands {
+interface TextCommands {
   enqueueText(body: string, channel: TextPayload['channel']): Promise<EnqueueResult>;
   /** Records on a task a text that the phone's composer did not confirm. */
   enqueueTextNote(body: string, taskId: string): Promise<EnqueueResult>;

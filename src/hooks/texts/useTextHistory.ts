@@ -10,7 +10,6 @@ export interface TextHistory {
   /** Oldest first. */
   texts: TextMessage[];
   hasEarlierTexts: boolean;
-  hasRequestedEarlierTexts: boolean;
   isLoadingEarlierTexts: boolean;
   hasLoadingFailed: boolean;
   loadEarlierTexts(): void;
@@ -39,7 +38,6 @@ export function useTextHistory({ id, texts: recentTexts }: StoredAccount): TextH
   return {
     texts: [...recentTexts, ...(earlierTexts ?? [])].reverse(),
     hasEarlierTexts: query.data ? query.hasNextPage : recentTexts.length >= RECENT_TEXT_COUNT,
-    hasRequestedEarlierTexts: query.isFetching || query.isFetched,
     isLoadingEarlierTexts: query.isFetching,
     hasLoadingFailed: query.isError,
     loadEarlierTexts: () => void query.fetchNextPage(),

@@ -2,7 +2,7 @@
 const GSM_PATTERN = /^[\n\f\r -_a-~£¥èéùìòÇØøÅåΔΦΓΛΩΠΨΣΘΞÆæßÉ¤¡ÄÖÑÜ§¿äöñüà€]*$/;
 const GSM_EXTENSION_PATTERN = /[\f^{}\\[~\]|€]/;
 
-export interface TextSize {
+interface TextSize {
   /** In Unicode code points, as the server counts. */
   characterCount: number;
   segmentCount: number;

@@ -1,13 +1,14 @@
 import { i18n } from '@/locales/i18n';
 import type { Profile } from '@/types/api';
 
-const QUICK_REPLY_NAMES = ['onMyWay', 'runningLate', 'arrived'] as const;
+const FIELD_REPLY_NAMES = ['onMyWay', 'runningLate', 'arrived'] as const;
+const OFFICE_REPLY_NAMES = ['outage', 'restored', 'missedCall'] as const;
 
 /** Matches punctuation or a digit, a possessive, a leading title or article, and a trailing legal form. */
 const NON_PERSONAL_NAME_PATTERN =
   /[.,&/\d]|['’]s\s|^(mr|mrs|ms|mx|miss|dr|prof|rev|the)\s|\s(co|company|corp|inc|llc|ltd)$/i;
 
-export interface QuickReply {
+interface QuickReply {
   label: string;
   body: string;
 }
@@ -27,7 +28,10 @@ export function listQuickReplies({ user, tenant }: Profile, accountName: string)
   const greeting = givenName
     ? i18n.t('texts.quickReply.namedGreeting', { givenName })
     : i18n.t('texts.quickReply.greeting');
-  return QUICK_REPLY_NAMES.map((name) => ({
+  // Office staff and administrators can have tasks too.
+  const names =
+    user.role === 'technician' ? FIELD_REPLY_NAMES : [...OFFICE_REPLY_NAMES, ...FIELD_REPLY_NAMES];
+  return names.map((name) => ({
     label: i18n.t(`texts.quickReply.${name}.label`),
     body: i18n.t(`texts.quickReply.${name}.body`, { greeting, senderName, tenantName: tenant.name }),
   }));

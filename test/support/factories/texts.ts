@@ -1,6 +1,6 @@
 import { createTenantWithTechnician } from './accounts';
 import { createSubscriber } from './records';
-import { insertRow, type Row, type Values } from './rows';
+import { insertRow, insertRows, type Row, type Values } from './rows';
 import { createTask } from './tasks';
 
 /** Creates a technician who has one task, for Dana Okafor. */
@@ -11,8 +11,8 @@ export async function createTextScenario(messagingEnabled: boolean, subscriberVa
   return { tenant, technician, subscriber, task };
 }
 
-export function createText(sender: Row, subscriber: Row, values: Values = {}): Promise<Row> {
-  return insertRow('textMessages', {
+function buildText(sender: Row, subscriber: Row, values: Values): Values {
+  return {
     tenantId: sender.tenantId,
     senderId: sender.id,
     subscriberId: subscriber.id,
@@ -22,5 +22,20 @@ export function createText(sender: Row, subscriber: Row, values: Values = {}): P
     status: 'sent',
     createdAt: new Date().toISOString(),
     ...values,
-  });
+  };
+}
+
+export function createText(sender: Row, subscriber: Row, values: Values = {}): Promise<Row> {
+  return insertRow('textMessages', buildText(sender, subscriber, values));
+}
+
+/** Creates "Text 0", the oldest, and its successors, a minute apart. */
+export function createTextHistory(sender: Row, subscriber: Row, textCount: number): Promise<Row[]> {
+  const texts = Array.from({ length: textCount }, (_, index) =>
+    buildText(sender, subscriber, {
+      body: `Text ${index}`,
+      createdAt: new Date(Date.now() - (textCount - index) * 60_000).toISOString(),
+    }),
+  );
+  return insertRows('textMessages', texts);
 }
