@@ -19,7 +19,7 @@ export type RootStackParams = {
   TextSubscriber: { subscriberId: string; taskId?: string };
   OrderSearch: undefined;
   OrderStatus: { orderId: string };
-  TicketDetail: { ticketId: string; tab?: 'attachments' };
+  TicketDetail: { ticketId: string; tab?: 'details' | 'notes' | 'attachments' };
   NewTicket: { subscriberId?: string; editedSequenceNumber?: number };
   TaskAttachments: { taskId: string };
   Tenant: undefined;

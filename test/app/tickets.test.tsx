@@ -7,6 +7,7 @@ import {
   listRows,
   updateRow,
 } from '../support/factories';
+import { createEvent, createGroup } from '../support/factories/events';
 import { createTicket } from '../support/factories/tickets';
 import { PHOTO } from '../support/pickedFiles';
 import { renderApp } from '../support/renderApp';
@@ -70,6 +71,20 @@ describe('the Tickets tab', () => {
 
     await waitFor(() => expect(screen.queryByText('Bury the drop')).not.toBeOnTheScreen());
     expect(await screen.findByText('Red light')).toBeOnTheScreen();
+  });
+
+  it("finds a ticket by its subscriber's phone number as the account shows it", async () => {
+    await createTicket(technician, { status: 'closed' });
+    const { id: subscriberId } = await createSubscriber(tenant, { phone: '+13125550188' });
+    await createTicket(technician, { subject: 'Bury the drop', status: 'closed', subscriberId });
+    await openTicketsTab();
+    await pressControl('radio', 'Closed');
+    await screen.findByText(SUBJECT);
+
+    fireEvent.changeText(screen.getByLabelText('Search tickets'), '(312) 555-0188');
+
+    await waitFor(() => expect(screen.queryByText(SUBJECT)).not.toBeOnTheScreen());
+    expect(await screen.findByText('Bury the drop')).toBeOnTheScreen();
   });
 
   it('lists the stored tickets with a notice after a restart offline', async () => {
@@ -202,6 +217,30 @@ describe('Ticket detail', () => {
     await waitFor(async () =>
       expect(await getRow('tickets', { id: ticket.id })).toMatchObject({ status: 'resolved' }),
     );
+  });
+
+  it('queues no change for a tap on the current status', async () => {
+    const { app } = await openTicket();
+    app.goOffline();
+
+    await pressControl('radio', 'Open');
+    await pressControl('radio', 'High');
+
+    await screen.findByRole('radio', { name: 'High', checked: true });
+    expect(screen.getByText('Offline · 1 change waiting to send')).toBeOnTheScreen();
+  });
+
+  it("shows an outage in the subscriber's group", async () => {
+    const group = await createGroup(tenant, 'Harbor');
+    await createEvent(group);
+    await createTicket(technician, {
+      subscriberId: (await createSubscriber(tenant, { groupId: group.id })).id,
+    });
+    await openTicketsTab();
+
+    await pressControl('button', new RegExp(SUBJECT));
+
+    expect(await screen.findByText(/^Outage in Harbor/)).toBeOnTheScreen();
   });
 
   it('takes a photo while it has a failed change', async () => {

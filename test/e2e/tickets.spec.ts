@@ -1,5 +1,5 @@
 import { createSubscriber, createTask, getRow, insertRows, listRows } from '../support/factories';
-import { createTicket } from '../support/factories/tickets';
+import { createTicket, createTicketNotes } from '../support/factories/tickets';
 import { expect, test } from '../support/playwright';
 import { getButton, getMoreTab, goBack } from '../support/playwright/queueSteps';
 import {
@@ -78,4 +78,20 @@ test('scrolling loads the older tickets', async ({ page, app, tenant, technician
     await page.mouse.wheel(0, 4000);
     await expect(getTicketRow(page, 'Oldest')).toBeVisible({ timeout: 500 });
   }).toPass();
+});
+
+test('a ticket with 5,000 notes mounts only the visible ones, newest first', async ({
+  page,
+  app,
+  technician,
+}) => {
+  await createTicketNotes(await createTicket(technician), 5000);
+  await app.signIn(technician);
+  await openTicketsTab(page);
+  await getTicketRow(page).click();
+
+  await chooseOption(page, 'Ticket sections', /^Notes/);
+
+  await expect(page.getByText('Note 4999', { exact: true })).toBeInViewport();
+  expect(await page.getByTestId('ticket-note').count()).toBeLessThan(40);
 });

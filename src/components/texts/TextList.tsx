@@ -79,6 +79,8 @@ export function TextList({ ref, view, onRefresh, onWriteAgain }: TextListProps):
     <FlashList
       ref={ref}
       testID="text-list"
+      // No row takes focus, so a hardware keyboard could not scroll the list.
+      tabIndex={0}
       data={history.texts}
       keyExtractor={({ id }) => id}
       renderItem={renderText}

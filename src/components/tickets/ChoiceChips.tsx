@@ -19,6 +19,10 @@ export function ChoiceChips<Value extends string>({
   disabled,
   onChange,
 }: ChoiceChipsProps<Value>): ReactElement {
+  function selectValue(selectedValue: Value): void {
+    if (selectedValue !== value) onChange(selectedValue);
+  }
+
   return (
     <Field label={label}>
       <View role="radiogroup" aria-label={label}>
@@ -29,7 +33,7 @@ export function ChoiceChips<Value extends string>({
               label={option.label}
               selected={option.value === value}
               disabled={disabled}
-              onPress={() => onChange(option.value)}
+              onPress={() => selectValue(option.value)}
             />
           ))}
         </ChipRow>

@@ -9,6 +9,7 @@ import { Pill } from '@/components/ui/Pill';
 import { PressableSurface } from '@/components/ui/PressableSurface';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { TenantClock } from '@/hooks/useTenantClock';
 import { joinDetails } from '@/utils/joinDetails';
 import { formatCreationTime } from '@/utils/tickets/formatCreationTime';
@@ -24,21 +25,22 @@ interface TicketCardProps {
 
 export function TicketCard({ entry, clock, onPress }: TicketCardProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { subject, status, priority, subscriber, createdAt } = entry.record;
   return (
     <PressableSurface onPress={() => onPress()} style={styles.item}>
       <Card style={styles.card}>
-        <IconBadge icon={TicketIcon} tone={STATUS_TONES[status]} />
+        {!isLargeText && <IconBadge icon={TicketIcon} tone={STATUS_TONES[status]} />}
         <View style={styles.content}>
           <View style={styles.pills}>
             <TicketStatusPill status={status} />
             <Pill label={t(`tickets.priority.${priority}`)} tone={PRIORITY_TONES[priority]} />
             <WaitingMark changes={entry.unsentChanges} />
           </View>
-          <Text variant="rowTitle" numberOfLines={3}>
+          <Text variant="rowTitle" numberOfLines={isLargeText ? undefined : 3}>
             {subject}
           </Text>
-          <Text variant="metadata" color="textMuted" numberOfLines={2}>
+          <Text variant="metadata" color="textMuted">
             {joinDetails(subscriber.name, formatCreationTime(createdAt, clock))}
           </Text>
         </View>

@@ -9,6 +9,7 @@ import { DraftLoader } from '@/components/forms/DraftLoader';
 import { NoteSheet } from '@/components/notes/NoteSheet';
 import { BlockingChangeBanner } from '@/components/queue/BlockingChangeBanner';
 import { Banner } from '@/components/ui/Banner';
+import { BarFontScaleLimit } from '@/components/ui/BarFontScaleLimit';
 import { Button } from '@/components/ui/Button';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { StackScreen } from '@/components/ui/StackScreen';
@@ -27,18 +28,18 @@ import { TicketTabs, type TicketTab } from './TicketTabs';
 
 interface TicketDetailProps {
   view: RecordView<Ticket>;
-  initialTab: TicketTab;
+  tab: TicketTab;
+  onSelectTab: (tab: TicketTab) => void;
   onRefresh: () => Promise<unknown>;
 }
 
-export function TicketDetail({ view, initialTab, onRefresh }: TicketDetailProps): ReactElement {
+export function TicketDetail({ view, tab, onSelectTab, onRefresh }: TicketDetailProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const clock = useTenantClock();
   const isOffline = useIsOffline();
   const { record: ticket, blockingChange, unsentChanges } = view;
   const { addNote } = useTicketCommands(ticket);
-  const [tab, setTab] = useState(initialTab);
   const [isNoteSheetOpen, setIsNoteSheetOpen] = useState(false);
   const refreshProps = usePullToRefresh(onRefresh);
   // The input of a sheet that must close stays in its draft.
@@ -47,10 +48,12 @@ export function TicketDetail({ view, initialTab, onRefresh }: TicketDetailProps)
   const parent = { type: 'ticket', id: ticket.id } as const;
   const blockingBanner = blockingChange && <BlockingChangeBanner change={blockingChange} />;
   // The notice is there before the first change too, so that a tap does not move the controls.
-  const offlineNotice = joinDetails(
+  const offlineMessage = joinDetails(
     t('queue.home.offline'),
     unsentChanges.length > 0 && t('queue.home.waiting', { count: unsentChanges.length }),
   );
+  const notice =
+    blockingBanner ?? (isOffline && <Banner tone="warning" icon={CloudOff} message={offlineMessage} />);
   const footers = {
     details: null,
     notes: blockingChange ? null : (
@@ -67,19 +70,17 @@ export function TicketDetail({ view, initialTab, onRefresh }: TicketDetailProps)
       onBack={() => navigation.goBack()}
       footer={footers[tab]}
     >
-      <TicketTabs ticket={ticket} selectedTab={tab} onSelect={setTab} />
-      {tab === 'attachments' ? (
-        <AttachmentGrid parent={parent} header={blockingBanner} />
-      ) : (
-        <ScreenScrollView key={tab} {...refreshProps}>
-          {blockingBanner ?? (isOffline && <Banner tone="warning" icon={CloudOff} message={offlineNotice} />)}
-          {tab === 'details' ? (
-            <TicketDetailsTab ticket={ticket} isBlocked={blockingChange !== undefined} />
-          ) : (
-            <TicketNotesTab notes={ticket.notes} />
-          )}
+      <BarFontScaleLimit>
+        <TicketTabs ticket={ticket} selectedTab={tab} onSelect={onSelectTab} />
+      </BarFontScaleLimit>
+      {tab === 'details' && (
+        <ScreenScrollView {...refreshProps}>
+          {notice}
+          <TicketDetailsTab ticket={ticket} isBlocked={blockingChange !== undefined} />
         </ScreenScrollView>
       )}
+      {tab === 'notes' && <TicketNotesTab notes={ticket.notes} notice={notice} onRefresh={onRefresh} />}
+      {tab === 'attachments' && <AttachmentGrid parent={parent} header={blockingBanner} />}
       {isNoteSheetOpen && (
         <DraftLoader recordId={ticket.id} formName="note">
           {(formDraft) => (

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OutageBanner } from '@/components/events/OutageBanner';
 import { runQueueAction } from '@/components/queue/runQueueAction';
 import { TYPE_ICONS } from '@/components/tasks/taskAppearance';
 import { Avatar } from '@/components/ui/Avatar';
@@ -49,6 +50,7 @@ export function TicketDetailsTab({
         onChange={(priority) => void runQueueAction(() => changeField('priority', priority))}
       />
       <SectionHeader title={t('tickets.field.subscriber')} />
+      <OutageBanner groupId={subscriber.groupId} />
       <ListCard>
         <ListRow
           leading={<Avatar name={subscriber.name} />}

@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SPACING } from '@/constants/theme';
-import { useAttachmentCount } from '@/hooks/attachments/useAttachmentCount';
+import { useAttachments } from '@/hooks/attachments/useAttachments';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { Ticket } from '@/types/tickets';
 
 const TABS = ['details', 'notes', 'attachments'] as const;
@@ -17,7 +20,8 @@ interface TicketTabsProps {
 
 export function TicketTabs({ ticket, selectedTab, onSelect }: TicketTabsProps): ReactElement {
   const { t } = useTranslation();
-  const attachmentCount = useAttachmentCount({ type: 'ticket', id: ticket.id });
+  const attachmentCount = useAttachments({ type: 'ticket', id: ticket.id }).attachments.length;
+  const isLargeText = useIsLargeText();
   const itemCounts = { details: 0, notes: ticket.notes.length, attachments: attachmentCount };
   const options = TABS.map((tab) => {
     const label = t(`tickets.detail.${tab}`);
@@ -29,12 +33,28 @@ export function TicketTabs({ ticket, selectedTab, onSelect }: TicketTabsProps): 
   });
   return (
     <View style={styles.tabs}>
-      <SegmentedControl
-        label={t('tickets.detail.tabs')}
-        options={options}
-        value={selectedTab}
-        onChange={onSelect}
-      />
+      {isLargeText ? (
+        // Segments would wrap, and a second pinned line leaves too little height for the content.
+        <View role="radiogroup" aria-label={t('tickets.detail.tabs')}>
+          <ChipRow>
+            {options.map(({ value, label }) => (
+              <Chip
+                key={value}
+                label={label}
+                selected={value === selectedTab}
+                onPress={() => onSelect(value)}
+              />
+            ))}
+          </ChipRow>
+        </View>
+      ) : (
+        <SegmentedControl
+          label={t('tickets.detail.tabs')}
+          options={options}
+          value={selectedTab}
+          onChange={onSelect}
+        />
+      )}
     </View>
   );
 }

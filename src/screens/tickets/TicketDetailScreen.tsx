@@ -11,7 +11,16 @@ export function TicketDetailScreen({ route, navigation }: RootScreenProps<'Ticke
   const { t } = useTranslation();
   const { ticketId, tab = 'details' } = route.params;
   const { view, error, refetch } = useTicket(ticketId);
-  if (view) return <TicketDetail key={ticketId} view={view} initialTab={tab} onRefresh={refetch} />;
+  if (view)
+    return (
+      <TicketDetail
+        key={ticketId}
+        view={view}
+        tab={tab}
+        onSelectTab={(selectedTab) => navigation.setParams({ tab: selectedTab })}
+        onRefresh={refetch}
+      />
+    );
 
   return (
     <StackScreen title={t('tickets.title')} onBack={() => navigation.goBack()}>

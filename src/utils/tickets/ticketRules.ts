@@ -1,4 +1,5 @@
 import type { NewTicketDraft, Ticket, TicketFilter, TicketSummary } from '@/types/tickets';
+import { buildSearchText } from '@/utils/subscribers/rankSubscribers';
 import { foldText } from '@/utils/subscribers/searchText';
 
 /** True for the tickets that an account lists. */
@@ -10,11 +11,8 @@ export function isUnresolved({ status }: TicketSummary): boolean {
 export function matchesFilter({ subject, subscriber, status }: Ticket, filter: TicketFilter): boolean {
   if (filter.status && filter.status !== status) return false;
   if (filter.searchText === '') return true;
-  const { name, accountNo, phone, address } = subscriber;
-  const subscriberText = ['', name, accountNo.replaceAll(' ', ''), phone.replaceAll(' ', ''), address].join(
-    ' ',
-  );
-  return [subject, subscriberText].some((text) => foldText(text).includes(foldText(filter.searchText)));
+  const foldedQuery = foldText(filter.searchText);
+  return foldText(subject).includes(foldedQuery) || buildSearchText(subscriber).includes(foldedQuery);
 }
 
 export function compareNewestFirst(left: TicketSummary, right: TicketSummary): number {

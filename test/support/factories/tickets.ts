@@ -1,5 +1,5 @@
 import { createSubscriber } from './records';
-import { insertRow } from './rows';
+import { insertRow, insertRows } from './rows';
 
 /** Creates an open ticket of normal priority, by default for a new subscriber. */
 export async function createTicket(creator, values = {}) {
@@ -11,4 +11,19 @@ export async function createTicket(creator, values = {}) {
     createdAt: new Date().toISOString(),
     ...values,
   });
+}
+
+/** Adds "Note 0", the oldest, and its successors. */
+export function createTicketNotes(ticket, noteCount) {
+  const { id: ticketId, tenantId, createdBy: authorId, createdAt } = ticket;
+  return insertRows(
+    'notes',
+    Array.from({ length: noteCount }, (_, index) => ({
+      tenantId,
+      ticketId,
+      authorId,
+      createdAt,
+      body: `Note ${index}`,
+    })),
+  );
 }
