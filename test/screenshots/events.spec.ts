@@ -2,6 +2,7 @@ import { createSubscriber, createTask, insertRows } from '../support/factories';
 import { buildEvent, createEvent, createGroup } from '../support/factories/events';
 import { getTenantInstant } from '../support/factories/taskDay';
 import { captureScreen, test } from '../support/playwright';
+import { holdRequests } from '../support/playwright/requestSteps';
 import { postRecord } from '../support/providerApi';
 
 const LONG_GROUP_NAME = 'Old Mill Industrial Park and the eastern lake shore';
@@ -25,7 +26,7 @@ async function createFeed(tenant) {
       kind,
       severity,
       affectedCount,
-      summary: SUMMARY,
+      summary: severity === 'critical' ? SUMMARY : null,
       occurredAt: getTenantInstant(dayOffset, time),
       clearedAt: clearedTime ? getTenantInstant(dayOffset, clearedTime) : null,
     }),
@@ -63,7 +64,7 @@ test('event feed', async ({ page, app, tenant, technician }) => {
 test('event feed without events', async ({ page, app, technician }) => {
   const eventsUrl = /\/events\?/;
   await app.signIn(technician);
-  await page.route(eventsUrl, () => undefined);
+  await holdRequests(page, eventsUrl);
   await openTab(page, 'Events');
   await captureScreen(page, 'events-loading');
 
@@ -76,6 +77,23 @@ test('event feed without events', async ({ page, app, technician }) => {
   await pressButton(page, 'Try again');
   await page.getByText('No events for selected groups').waitFor();
   await captureScreen(page, 'events-empty');
+});
+
+test('500 groups, and no stored events', async ({ page, app, tenant, technician }) => {
+  await insertRows(
+    'groups',
+    Array.from({ length: 500 }, (_, index) => ({ tenantId: tenant.id, name: `Cabinet ${index}` })),
+  );
+  await app.signIn(technician);
+  await openTab(page, 'Events');
+  await pressButton(page, 'Filter by group');
+  await page.getByText(/^The first 30 of 500/).waitFor();
+  await captureScreen(page, 'events-filter-many');
+
+  await pressButton(page, 'Apply filter');
+  await app.goOffline();
+  await page.getByText('Connect to see events').waitFor();
+  await captureScreen(page, 'events-offline-empty');
 });
 
 test('pushed event and task', async ({ page, app, tenant, technician }) => {

@@ -2,16 +2,9 @@ import { createOrder, createSubscriber, createTask, insertRow, updateRow } from 
 import { buildPastInstant, createAccountScenario } from '../support/factories/subscribers';
 import { createText } from '../support/factories/texts';
 import { captureScreen, expect, test } from '../support/playwright';
+import { failRequests, holdRequests } from '../support/playwright/requestSteps';
+import { getListRow, searchOrders, searchSubscribers } from '../support/playwright/subscriberSteps';
 import { getButton, openTask } from '../support/playwright/taskDetail';
-
-function getRow(page, name) {
-  return page.getByRole('button', { name: new RegExp(name) }).last();
-}
-
-async function searchSubscribers(page, query) {
-  await page.getByRole('tab', { name: 'Subscribers' }).click();
-  await page.getByRole('searchbox').fill(query);
-}
 
 test('subscriber search', async ({ page, app }) => {
   const { tenant, user } = await createAccountScenario();
@@ -22,10 +15,10 @@ test('subscriber search', async ({ page, app }) => {
   await captureScreen(page, 'subscriber-search-prompt');
 
   await searchSubscribers(page, 'alder');
-  await getRow(page, 'Tomas Alderman').waitFor();
+  await getListRow(page, 'Tomas Alderman').waitFor();
   await captureScreen(page, 'subscriber-search');
 
-  await getRow(page, 'Mei Chen').click();
+  await getListRow(page, 'Mei Chen').click();
   await page.getByText('No devices installed').waitFor();
   await captureScreen(page, 'subscriber-account-cancelled');
 
@@ -55,7 +48,7 @@ test('an account for an office user', async ({ page, app }) => {
   });
   await app.signIn(user);
   await searchSubscribers(page, 'dana');
-  await getRow(page, '100482').click();
+  await getListRow(page, '100482').click();
   await page.getByText('$79.00').waitFor();
   await captureScreen(page, 'subscriber-account');
 
@@ -71,16 +64,76 @@ test('an account for an office user', async ({ page, app }) => {
     balanceCents: -1_234_567_890,
   });
   await getButton(page, 'Back').click();
-  await getRow(page, '100482').click();
+  await getListRow(page, '100482').click();
   await page.getByText('Credit').waitFor();
   await captureScreen(page, 'subscriber-account-long');
 
   await getButton(page, 'Back').click();
   await app.goOffline();
   await searchSubscribers(page, 'maxi');
-  await getRow(page, '100482').click();
+  await getListRow(page, '100482').click();
   await page.getByText(/^Connect to see the balance/).waitFor();
   await captureScreen(page, 'subscriber-account-offline');
+});
+
+test('subscriber search without a usable result', async ({ page, app, tenant, technician }) => {
+  for (let index = 0; index < 21; index++) await createSubscriber(tenant, { name: `Mei Chen ${index}` });
+  await app.signIn(technician);
+  await holdRequests(page, /q=dana/);
+  await searchSubscribers(page, 'dana');
+  await page.getByText('No match on this phone').waitFor();
+  await captureScreen(page, 'subscriber-search-timeout');
+
+  await failRequests(page, /q=jose/);
+  await searchSubscribers(page, 'jose');
+  await getButton(page, 'Try again').waitFor();
+  await captureScreen(page, 'subscriber-search-error');
+
+  await searchSubscribers(page, 'chen');
+  await page.getByText(/^These are the first 20/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'subscriber-search-limit');
+});
+
+test('an account that is not stored', async ({ page, app, tenant, technician }) => {
+  const subscriber = await createSubscriber(tenant, { phone: '+442079460958' });
+  for (let index = 0; index < 40; index++) await createOrder(subscriber, { number: `SO-${20_000 + index}` });
+  const accountUrl = new RegExp(`/subscribers/${subscriber.id}$`);
+  await app.signIn(technician);
+  await searchSubscribers(page, 'dana');
+  await holdRequests(page, accountUrl);
+  await getListRow(page, 'Dana Okafor').click();
+  await captureScreen(page, 'subscriber-account-loading');
+
+  await app.restart();
+  await searchSubscribers(page, 'dana');
+  await failRequests(page, accountUrl);
+  await getListRow(page, 'Dana Okafor').click();
+  await getButton(page, 'Try again').waitFor();
+  await captureScreen(page, 'subscriber-account-error');
+
+  await page.unroute(accountUrl);
+  await getButton(page, 'Try again').click();
+  await getButton(page, 'Show 25 more: Orders').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'subscriber-account-many-orders');
+});
+
+test('a cancelled order', async ({ page, app, tenant, technician }) => {
+  await createOrder(await createSubscriber(tenant), {
+    number: 'SO-10490',
+    status: 'cancelled',
+    history: [
+      { status: 'new', at: buildPastInstant(9) },
+      { status: 'cancelled', at: buildPastInstant(2) },
+    ],
+  });
+  await app.signIn(technician);
+  await searchOrders(page, '');
+  await captureScreen(page, 'order-search-prompt');
+
+  await page.getByRole('searchbox', { name: 'Search orders' }).fill('10490');
+  await getListRow(page, 'SO-10490').click();
+  await page.getByText('No tasks are linked to this order').waitFor();
+  await captureScreen(page, 'order-cancelled');
 });
 
 test('orders', async ({ page, app }) => {
@@ -110,18 +163,18 @@ test('orders', async ({ page, app }) => {
 
   await app.restart();
   await page.getByRole('tab', { name: /^More/ }).click();
-  await getRow(page, 'Find an order').click();
+  await getListRow(page, 'Find an order').click();
   await page.getByRole('searchbox').fill('1048');
-  await getRow(page, 'SO-10489').waitFor();
+  await getListRow(page, 'SO-10489').waitFor();
   await captureScreen(page, 'order-search');
 
   await app.setFault('stall');
-  await getRow(page, 'SO-10489').click();
+  await getListRow(page, 'SO-10489').click();
   await captureScreen(page, 'order-loading');
 
   await getButton(page, 'Back').click();
   await app.setFault('offline');
-  await getRow(page, 'SO-10489').click();
+  await getListRow(page, 'SO-10489').click();
   await page.getByText("This order isn't on your phone").waitFor();
   await captureScreen(page, 'order-unavailable');
 });

@@ -1,6 +1,7 @@
 import { createUser, updateRow } from '../support/factories';
-import { createText, createTextScenario } from '../support/factories/texts';
+import { createText, createTextHistory, createTextScenario } from '../support/factories/texts';
 import { captureScreen, expect, test } from '../support/playwright';
+import { failRequests } from '../support/playwright/requestSteps';
 import { getButton, getTextbox } from '../support/playwright/taskDetail';
 import { answerComposer, confirmText, openTextScreen, submitText } from '../support/playwright/textSteps';
 
@@ -66,4 +67,37 @@ test('a subscriber who was cancelled since the last sync', async ({ page, app })
 
   await expect(page.getByText(/This account is cancelled/)).toBeVisible();
   await captureScreen(page, 'text-cancelled');
+});
+
+test('a long history', async ({ page, app }) => {
+  const { technician, subscriber } = await createTextScenario(true);
+  await createTextHistory(technician, subscriber, 500);
+  await app.signIn(technician);
+  await openTextScreen(page);
+  await captureScreen(page, 'text-long-history');
+
+  await failRequests(page, /\/texts/);
+  await getButton(page, 'Show earlier messages').click();
+  await page.getByText(/^We couldn't load earlier messages/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'text-earlier-failed');
+});
+
+test('an account that the database has not returned', async ({ page, app }) => {
+  const { technician } = await createTextScenario(true);
+  await app.signIn(technician);
+  await getButton(page, 'Text subscriber').waitFor();
+  // The preview runs SQLite in a worker. Its calls now wait, and fail once the page dispatches "fail".
+  await page.evaluate(() => {
+    const failure = new Promise((resolve) => window.addEventListener('fail', resolve));
+    Worker.prototype.postMessage = function ({ id }) {
+      const data = { id, error: 'The database cannot be read.' };
+      void failure.then(() => this.dispatchEvent(new MessageEvent('message', { data })));
+    };
+  });
+  await getButton(page, 'Text subscriber').click();
+  await captureScreen(page, 'text-loading');
+
+  await page.evaluate(() => window.dispatchEvent(new Event('fail')));
+  await getButton(page, 'Try again').waitFor();
+  await captureScreen(page, 'text-error');
 });

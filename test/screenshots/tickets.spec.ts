@@ -1,7 +1,9 @@
 import { createSubscriber, createTask, insertRow, updateRow } from '../support/factories';
-import { createTicket } from '../support/factories/tickets';
+import { createTicket, createTicketNotes } from '../support/factories/tickets';
 import { captureScreen, expect, test } from '../support/playwright';
 import { getButton, getToast, goBack, timeOutWrite } from '../support/playwright/queueSteps';
+import { failRequests } from '../support/playwright/requestSteps';
+import { getListRow, searchSubscribers } from '../support/playwright/subscriberSteps';
 import {
   addTicketNote,
   chooseOption,
@@ -48,6 +50,61 @@ test('ticket list', async ({ page, app, tenant, technician }) => {
   await captureScreen(page, 'tickets-loading');
 });
 
+test('ticket list without a usable result', async ({ page, app, technician }) => {
+  const listUrl = /\/tickets\?/;
+  await app.signIn(technician);
+  await failRequests(page, listUrl);
+  await openTicketsTab(page);
+  await getButton(page, 'Try again').waitFor();
+  await captureScreen(page, 'tickets-error');
+
+  await page.unroute(listUrl);
+  await page.getByRole('searchbox').fill('zzyzx');
+  await page.getByText('No tickets match').waitFor();
+  await captureScreen(page, 'tickets-no-match');
+
+  await app.goOffline();
+  await page.getByText('Nothing saved to show').waitFor();
+  await captureScreen(page, 'tickets-offline-empty');
+});
+
+test('the tabs of a ticket', async ({ page, app, tenant, technician }) => {
+  const [ticket, , longTicket] = await createTickets(tenant, technician);
+  await createTicketNotes(ticket, 500);
+  await app.signIn(technician);
+  await openTicketsTab(page);
+  await getTicketRow(page).click();
+  await chooseOption(page, 'Ticket sections', /^Notes/);
+  await captureScreen(page, 'ticket-notes-many');
+
+  await goBack(page);
+  await getTicketRow(page, longTicket.subject).click();
+  await page.getByText('Raised by').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'ticket-details-long');
+
+  await chooseOption(page, 'Ticket sections', /^Notes/);
+  await captureScreen(page, 'ticket-notes-empty');
+
+  await chooseOption(page, 'Ticket sections', /^Attachments/);
+  await getButton(page, 'Camera').click();
+  await captureScreen(page, 'ticket-attachments-camera');
+});
+
+test('a ticket that is not stored', async ({ page, app, technician }) => {
+  const ticket = await createTicket(technician);
+  const ticketUrl = new RegExp(`/tickets/${ticket.id}$`);
+  const heldRoute = new Promise((resolve) => void page.route(ticketUrl, resolve));
+  await app.signIn(technician);
+  await searchSubscribers(page, 'dana');
+  await getListRow(page, 'Dana Okafor').click();
+  await getTicketRow(page).click();
+  await captureScreen(page, 'ticket-loading');
+
+  await (await heldRoute).abort();
+  await getButton(page, 'Try again').waitFor();
+  await captureScreen(page, 'ticket-unavailable');
+});
+
 test('ticket detail and a conflict', async ({ page, app, tenant, technician }) => {
   const [ticket] = await createTickets(tenant, technician);
   const { id: ticketId, createdAt } = ticket;
@@ -88,6 +145,10 @@ test('new ticket', async ({ page, app, tenant, technician }) => {
   await getButton(page, 'Create ticket').click();
   await captureScreen(page, 'ticket-new-errors');
 
+  await getListRow(page, 'Choose a subscriber').click();
+  await captureScreen(page, 'ticket-new-subscriber');
+
+  await getButton(page.getByRole('dialog'), 'Close').click();
   await getButton(page, 'Close').click();
   await fillNewTicket(page, 'Slow speeds in the evening');
   await getButton(page, 'Close').click();
