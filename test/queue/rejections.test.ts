@@ -11,7 +11,7 @@ import {
   setUpApp,
   updateField,
 } from './support/fixtures';
-import { buildProblem } from './support/ServerModel';
+import { buildProblem } from './support/buildProblem';
 
 setUpApp();
 

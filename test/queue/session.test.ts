@@ -9,7 +9,8 @@ import {
   runAction,
   setUpApp,
 } from './support/fixtures';
-import { buildProblem, buildProblemResponse } from './support/ServerModel';
+import { buildProblem } from './support/buildProblem';
+import { buildProblemResponse } from './support/ServerModel';
 import { waitUntilIdle } from './support/Simulation';
 
 const SESSION_DURATION_MS = 12 * 60 * 60 * 1000;

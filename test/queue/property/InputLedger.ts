@@ -6,7 +6,7 @@ export function listInputs(value: unknown): string[] {
 
 /** What the user has typed and not overwritten. Every input is a unique string. */
 export class InputLedger {
-  /** Keyed by task and field for a field, which holds one input, and by the input itself for a note. */
+  /** Keyed by record and field for a field, which holds one input, and by the input itself for a note. */
   private readonly inputsBySlot = new Map<string, string>();
   private inputCount = 0;
 

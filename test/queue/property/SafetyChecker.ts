@@ -1,6 +1,6 @@
 import assert from 'node:assert';
 import type { UnsentChange } from '@/types/queue';
-import type { VersionedTask, WriteLogEntry } from '../support/ServerModel';
+import type { WriteLogEntry } from '../support/ServerModel';
 import type { Simulation } from '../support/Simulation';
 import { listInputs } from './InputLedger';
 import type { Scenario } from './Scenario';
@@ -9,9 +9,14 @@ function isWriteOfChange(write: WriteLogEntry, change: UnsentChange) {
   return write.actionTime === Date.parse(change.createdAt);
 }
 
+/** A note or a text is stored into its record without the record's new version. */
+function listItems({ notes = [], texts = [] }) {
+  return [...notes, ...texts];
+}
+
 /** The properties that hold after every step. It reads SQLite directly, and shares no query with the app. */
 export class SafetyChecker {
-  private readonly newestTasks = new Map<string, VersionedTask>();
+  private readonly newestRecords = new Map();
 
   constructor(
     private readonly app: Simulation,
@@ -23,7 +28,7 @@ export class SafetyChecker {
       'SELECT payload FROM queued_processes UNION ALL SELECT payload FROM unconfirmed_changes',
     );
     const draftInputs = listInputs(await this.selectJson('SELECT data FROM form_drafts'));
-    const tasks = await this.selectJson('SELECT data FROM records');
+    const records = await this.selectJson('SELECT data FROM records');
     const appliedInputs = listInputs(this.app.server.appliedWrites.map((write) => write.body));
 
     this.assertNoInputLost([...appliedInputs, ...draftInputs, ...listInputs(payloads)]);
@@ -31,9 +36,9 @@ export class SafetyChecker {
     this.assertRemovedChangesNotApplied(appliedInputs, draftInputs);
     this.assertOrderPerRecord();
     this.assertAttemptsAndPrerequisites();
-    for (const task of tasks) {
-      this.assertNotOlder(task);
-      this.assertSavedChangesShown(task);
+    for (const record of records) {
+      this.assertNotOlder(record);
+      this.assertSavedChangesShown(record);
     }
   }
 
@@ -63,12 +68,12 @@ export class SafetyChecker {
 
   private assertOrderPerRecord() {
     const lastActionTimes = new Map<string, number>();
-    for (const { taskId, actionTime, path } of this.app.server.appliedWrites) {
+    for (const { recordId, actionTime, path } of this.app.server.appliedWrites) {
       assert(
-        actionTime > (lastActionTimes.get(taskId) ?? 0),
+        actionTime > (lastActionTimes.get(recordId) ?? 0),
         `The write to ${path} is repeated or out of order.`,
       );
-      lastActionTimes.set(taskId, actionTime);
+      lastActionTimes.set(recordId, actionTime);
     }
   }
 
@@ -80,25 +85,26 @@ export class SafetyChecker {
       ).length;
       assert(attemptCount <= 3, `The write to ${path} had ${attemptCount} attempts.`);
       assert(problem?.code !== 'task_not_started', `The write to ${path} was sent without its Start.`);
+      assert(problem?.code !== 'not_found', `The write to ${path} was sent without its ticket.`);
     }
   }
 
-  private assertNotOlder(task: VersionedTask) {
-    const previous = this.newestTasks.get(task.id) ?? task;
-    const isOlder = task.version < previous.version || task.notes.length < previous.notes.length;
-    assert(!isOlder, `Task ${task.id} returned to an older version.`);
-    this.newestTasks.set(task.id, task);
+  private assertNotOlder(record) {
+    const previous = this.newestRecords.get(record.id) ?? record;
+    const isOlder =
+      record.version < previous.version || listItems(record).length < listItems(previous).length;
+    assert(!isOlder, `Record ${record.id} returned to an older version.`);
+    this.newestRecords.set(record.id, record);
   }
 
-  private assertSavedChangesShown(task: VersionedTask) {
+  private assertSavedChangesShown(record) {
     for (const { type, change } of this.app.events) {
-      if (change.recordId !== task.id || (type !== 'sent' && type !== 'saved')) continue;
+      if (change.recordId !== record.id || (type !== 'sent' && type !== 'saved')) continue;
       const write = this.app.server.appliedWrites.find((candidate) => isWriteOfChange(candidate, change));
       assert(write, `Change ${change.id} was reported as saved and was not applied.`);
-      const isShown =
-        change.kind === 'task_note'
-          ? task.notes.some(({ id }) => id === write.body.id)
-          : task.version >= write.version;
+      const isShown = ['task_note', 'ticket_note', 'text'].includes(change.kind)
+        ? listItems(record).some(({ id }) => id === write.body.id)
+        : record.version >= write.version;
       assert(isShown, `Change ${change.id} was reported as saved and is not shown.`);
     }
   }

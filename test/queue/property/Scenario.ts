@@ -1,74 +1,16 @@
-import { saveDraft } from '@/database/draftQueries';
 import { canResend } from '@/services/queue/queueRules';
 import { canSendToOffice } from '@/services/queue/unsentWork';
 import type { UnsentChange } from '@/types/queue';
-import { buildProblem } from '../support/ServerModel';
-import { advanceTime, type Simulation } from '../support/Simulation';
-import { InputLedger, listInputs } from './InputLedger';
+import { buildProblem } from '../support/buildProblem';
+import { advanceTime } from '../support/Simulation';
+import { FormSteps } from './FormSteps';
+import { listInputs } from './InputLedger';
 
-const EMPTY_TASK_DRAFT = { fields: {}, baseFields: {}, devices: [], note: '' };
-
-/** The steps of a scenario: what the user, the office and the environment can do. */
-export class Scenario {
-  readonly ledger = new InputLedger();
+/** The steps of a scenario: the forms, and what else the user, the office and the environment can do. */
+export class Scenario extends FormSteps {
   /** The changes that the user discarded or dismissed. */
   readonly removedChanges: UnsentChange[] = [];
-  private readonly lastNoteInputs = new Map<string, string>();
   private isSuspended = false;
-
-  constructor(private readonly app: Simulation) {}
-
-  async addNote(recordId: string) {
-    const { app, ledger } = this;
-    if (!(await app.findView(recordId))) return;
-    const input = ledger.createInput();
-    const body = `${(await app.findDraft(recordId, 'note'))?.body ?? ''}${input}`;
-    await this.storeDraft(recordId, 'note', { body });
-    ledger.addInput(input);
-    this.lastNoteInputs.set(recordId, input);
-    await app.enqueueProcess('task_note', recordId, { id: app.generateId(), body }, { formName: 'note' });
-  }
-
-  /** Types the last note again if neither the task nor the note form shows it. */
-  async retypeNote(recordId: string) {
-    const { app, ledger } = this;
-    const input = this.lastNoteInputs.get(recordId);
-    const view = await app.findView(recordId);
-    if (!view || !ledger.listExpectedInputs().includes(input)) return;
-    const visibleInputs = listInputs([view.record, await app.findDraft(recordId, 'note')]);
-    if (!visibleInputs.includes(input)) await app.addNote(recordId, input);
-  }
-
-  async updateField(recordId: string, field: string) {
-    const { app, ledger } = this;
-    const task = (await app.findView(recordId))?.record;
-    if (!task || task.status === 'completed' || task.cancelledAt) return;
-    const input = ledger.createInput();
-    const draft = (await app.findDraft(recordId, 'task')) ?? EMPTY_TASK_DRAFT;
-    const changes = {
-      fields: { ...draft.fields, [field]: input },
-      baseFields: { [field]: task.fields[field] ?? '', ...draft.baseFields },
-    };
-    await this.storeDraft(recordId, 'task', { ...draft, ...changes });
-    ledger.addInput(input, `${recordId}/${field}`);
-    const remainingDraft = { ...EMPTY_TASK_DRAFT, note: draft.note };
-    await app.enqueueProcess('task_update', recordId, changes, { formName: 'task', remainingDraft });
-  }
-
-  /** Starts an open task, or completes a started one with a note. */
-  async advanceTask(recordId: string) {
-    const { app, ledger } = this;
-    const status = (await app.findView(recordId))?.record.status;
-    if (status === 'open') await app.enqueueProcess('task_start', recordId);
-    if (status !== 'in_progress') return;
-
-    const input = ledger.createInput();
-    const draft = (await app.findDraft(recordId, 'task')) ?? EMPTY_TASK_DRAFT;
-    const note = { id: app.generateId(), body: `${draft.note}${input}` };
-    await this.storeDraft(recordId, 'task', { ...draft, note: note.body });
-    ledger.addInput(input);
-    await app.enqueueProcess('task_complete', recordId, { ...draft, note }, { formName: 'task' });
-  }
 
   async redoChange(index: number) {
     const change = await this.selectChange(index, ({ state }) => state === 'unconfirmed');
@@ -190,8 +132,10 @@ export class Scenario {
     this.app.server.updateTask(taskId, values);
   }
 
-  private storeDraft(recordId: string, formName, draft) {
-    return this.app.account.database.write('drafts', (sql) => saveDraft(sql, { recordId, formName }, draft));
+  reprioritizeAsOffice(ticketIndex: number, priority: string) {
+    const { server } = this.app;
+    const ticketIds = [...server.tickets.keys()];
+    server.updateTicket(ticketIds[ticketIndex % ticketIds.length], { priority });
   }
 
   private async selectChange(index: number, isEligible: (change: UnsentChange) => boolean) {

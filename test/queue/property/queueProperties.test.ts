@@ -8,9 +8,10 @@ import {
   Simulation,
   waitUntilIdle,
 } from '../support/Simulation';
+import { SUBSCRIBER_ID } from './FormSteps';
 import { SafetyChecker } from './SafetyChecker';
 import { Scenario } from './Scenario';
-import { scenarioSteps, TASK_IDS } from './steps';
+import { scenarioSteps } from './steps';
 
 const SCENARIO_COUNT = Number(process.env.QUEUE_SCENARIO_COUNT ?? 150);
 const SEED = Number(process.env.QUEUE_SEED ?? 1);
@@ -64,8 +65,13 @@ async function assertConvergence(app: Simulation) {
   if (!isRefreshed) await advanceTime(SEND_TIMEOUT_MS);
   await reopenApp(app);
 
-  for (const taskId of TASK_IDS)
-    expect((await app.findView(taskId))?.record).toEqual(app.server.tasks.get(taskId));
+  const { tasks, tickets, subscribers } = app.server;
+  for (const [type, records] of [
+    ['task', tasks],
+    ['ticket', tickets],
+    ['subscriber', subscribers],
+  ] as const)
+    for (const [id, record] of records) expect((await app.findView(id, type))?.record).toEqual(record);
 }
 
 async function runScenario(steps) {
@@ -76,6 +82,8 @@ async function runScenario(steps) {
   try {
     app.server.addTask('open-task', { status: 'open' });
     app.server.addTask('started-task');
+    app.server.addSubscriber(SUBSCRIBER_ID);
+    app.server.addTicket('stored-ticket', { subscriberId: SUBSCRIBER_ID });
     await app.launchApp();
     await reopenApp(app);
     for (const step of steps) {

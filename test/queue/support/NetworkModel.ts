@@ -1,10 +1,5 @@
-import {
-  buildProblem,
-  buildProblemResponse,
-  type ModelRequest,
-  type ModelResponse,
-  type ServerModel,
-} from './ServerModel';
+import { buildProblem } from './buildProblem';
+import { buildProblemResponse, type ModelRequest, type ModelResponse, type ServerModel } from './ServerModel';
 
 export type RequestType = 'health' | 'write' | 'outcome' | 'sync' | 'task' | 'other';
 

@@ -1,4 +1,6 @@
-import type { Problem, Task } from '@/types/api';
+import type { Problem } from '@/types/api';
+import { buildProblem } from './buildProblem';
+import { RecordModel } from './RecordModel';
 
 export interface ModelRequest {
   method: string;
@@ -16,17 +18,11 @@ export interface ModelResponse {
 }
 
 export interface WriteLogEntry extends ModelRequest {
-  taskId: string;
+  recordId: string;
   userId: string;
-  /** The task's version after the write. */
-  version: number;
+  /** The record's version after the write. */
+  version: number | undefined;
   problem?: Problem;
-}
-
-export type VersionedTask = Task & { version: number };
-
-export function buildProblem(status: number, code: Problem['code'], extensions = {}): Problem {
-  return { title: code, status, code, detail: code, ...extensions };
 }
 
 export function buildProblemResponse(problem: Problem): ModelResponse {
@@ -40,23 +36,8 @@ function buildProfile(userId: string) {
   };
 }
 
-function findRefusal(task: Task, action: string, { fields = {}, baseFields = {}, reason }) {
-  if (action === 'notes' || reason === 'unsent_work') return undefined;
-  if (task.status === 'completed') return buildProblem(409, 'task_completed');
-  if (task.cancelledAt) return buildProblem(409, 'task_cancelled');
-  if (action === 'complete' && task.status === 'open') return buildProblem(409, 'task_not_started');
-
-  const conflicts = Object.entries(fields)
-    .map(([field, submittedValue]) => ({ field, submittedValue, serverValue: task.fields[field] ?? '' }))
-    .filter(
-      ({ field, submittedValue, serverValue }) => ![baseFields[field], submittedValue].includes(serverValue),
-    );
-  return conflicts.length > 0 ? buildProblem(409, 'field_conflict', { conflicts }) : undefined;
-}
-
-/** The server's rules for sessions, idempotency keys and task writes, in memory. */
-export class ServerModel {
-  readonly tasks = new Map<string, VersionedTask>();
+/** The server's rules for sessions and idempotency keys, in memory. */
+export class ServerModel extends RecordModel {
   /** Every write that was executed and not replayed, whether it was applied or rejected. */
   readonly writeLog: WriteLogEntry[] = [];
   readonly userIdsByToken = new Map<string, string>();
@@ -67,31 +48,6 @@ export class ServerModel {
 
   get appliedWrites() {
     return this.writeLog.filter((write) => !write.problem);
-  }
-
-  addTask(id: string, values: Partial<Task> = {}) {
-    this.tasks.set(id, {
-      id,
-      version: 0,
-      assigneeId: 'sam',
-      status: 'in_progress',
-      cancelledAt: null,
-      template: { fields: [] },
-      fields: {},
-      notes: [],
-      tickets: [],
-      swaps: [],
-      assignedDeviceIds: [],
-      assignedDevices: [],
-      subscriberDevices: [],
-      ...values,
-    } as VersionedTask);
-  }
-
-  updateTask(id: string, values: Partial<Task>) {
-    const task = this.tasks.get(id);
-    const fields = { ...task.fields, ...values.fields };
-    this.tasks.set(id, { ...task, ...values, fields, version: task.version + 1 });
   }
 
   createSession(userId: string) {
@@ -119,7 +75,9 @@ export class ServerModel {
     if (path === '/auth/logout') return { status: 200, body: this.userIdsByToken.delete(token) };
     if (path === '/sync/stock') return { status: 200, body: { items: [], cursor: '0', hasMore: false } };
     const tasks = [...this.tasks.values()].filter((task) => task.assigneeId === userId);
-    return { status: 200, body: { ...buildProfile(userId), tasks, subscribers: [], tickets: [] } };
+    const subscribers = [...this.subscribers.values()];
+    const tickets = [...this.tickets.values()];
+    return { status: 200, body: { ...buildProfile(userId), tasks, subscribers, tickets } };
   }
 
   private readOutcome(outcomeKey: string, cancelsUnknownKey: boolean): ModelResponse {
@@ -133,25 +91,19 @@ export class ServerModel {
 
   /** Returns the outcome as a function, because a replay holds the current record. */
   private executeWrite(userId: string, request: ModelRequest): () => ModelResponse {
-    const { path, body = {} } = request;
-    const [, , taskId, action = 'update'] = (
-      path === '/notes' ? `/tasks/${body.parentId}/notes` : path
-    ).split('/');
-    const task = this.tasks.get(taskId);
-    const problem = this.forcedRejections.shift() ?? findRefusal(task, action, body);
-    const noteInput = action === 'notes' ? body : body.note;
-    const note = noteInput && { ...noteInput, parentType: 'task', parentId: taskId, authorId: userId };
+    const write = this.parseWrite(request.path, request.body ?? {}, userId);
+    const problem = this.forcedRejections.shift() ?? write.problem;
+    if (!problem) write.applyWrite();
 
-    if (!problem) {
-      this.updateTask(taskId, {
-        status: { start: 'in_progress', complete: 'completed' }[action] ?? task.status,
-        fields: body.fields,
-        notes: note ? [...task.notes, note] : task.notes,
-        tickets: body.ticketId ? [...task.tickets, { id: body.ticketId }] : task.tickets,
-      });
-    }
-    this.writeLog.push({ ...request, taskId, userId, problem, version: this.tasks.get(taskId).version });
+    const { recordId } = write;
+    this.writeLog.push({
+      ...request,
+      recordId,
+      userId,
+      problem,
+      version: this.findRecord(recordId)?.version,
+    });
     if (problem) return () => buildProblemResponse(problem);
-    return () => ({ status: 200, body: action === 'notes' ? note : this.tasks.get(taskId) });
+    return () => ({ status: 200, body: write.createdItem ?? this.findRecord(recordId) });
   }
 }

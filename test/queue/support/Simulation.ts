@@ -5,6 +5,7 @@ import { findRecordView } from '@/services/queue/recordViews';
 import type { Account } from '@/services/session/Account';
 import { SessionManager } from '@/services/session/SessionManager';
 import type { FormName } from '@/types/drafts';
+import type { RecordType } from '@/types/records';
 import { createMemorySecureStorage } from '../../fakes/createMemorySecureStorage';
 import { FakeFileStorage } from '../../fakes/FakeFileStorage';
 import { MemoryDisk } from './MemoryDisk';
@@ -112,9 +113,9 @@ export class Simulation {
     return this.account.database.read(listUnsentChanges);
   }
 
-  findView(taskId: string) {
+  findView<Type extends RecordType = 'task'>(recordId: string, type = 'task' as Type) {
     const { database, profile } = this.account;
-    return database.read((sql) => findRecordView(sql, profile.getValue().user, 'task', taskId));
+    return database.read((sql) => findRecordView(sql, profile.getValue().user, type, recordId));
   }
 
   findDraft<Name extends FormName>(recordId: string, formName: Name) {

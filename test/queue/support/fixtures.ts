@@ -1,4 +1,4 @@
-import { buildProblem } from './ServerModel';
+import { buildProblem } from './buildProblem';
 import { installFakeClock, Simulation, waitUntilIdle } from './Simulation';
 
 export const TASK_IDS = ['task-1', 'task-2', 'task-3', 'task-4', 'task-5'];
