@@ -2,10 +2,11 @@ import { Mutex } from 'async-mutex';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { Emitter } from '@/utils/Emitter';
 import { migrateDatabase } from './migrateDatabase';
+import { RowCache } from './RowCache';
 import { runTransaction, type SqliteConnection, type SqliteValue } from './SqliteConnection';
 
 /** The handle that query functions take. It is valid only inside the `read` or `write` that supplied it. */
-export type Sql = SqliteRemoteDatabase;
+export type Sql = SqliteRemoteDatabase & { cache: RowCache };
 
 /** What a write changed, so that only the queries on that topic run again. */
 export type ChangeTopic = 'records' | 'drafts' | 'stock';
@@ -17,7 +18,7 @@ export class LocalDatabase {
   private readonly sql: Sql;
 
   private constructor(private readonly connection: SqliteConnection) {
-    this.sql = drizzle(
+    const queryBuilder = drizzle(
       async (statement, parameters: SqliteValue[]) => ({
         rows: await connection.query(statement, parameters),
       }),
@@ -25,6 +26,7 @@ export class LocalDatabase {
       undefined,
       { casing: 'snake_case' },
     );
+    this.sql = Object.assign(queryBuilder, { cache: new RowCache() });
   }
 
   static async open(connection: SqliteConnection): Promise<LocalDatabase> {
@@ -40,7 +42,11 @@ export class LocalDatabase {
   /** Runs `update` in one transaction, then notifies the subscribers of `topic`. */
   async write<Result>(topic: ChangeTopic, update: (sql: Sql) => Promise<Result>): Promise<Result> {
     const result = await this.mutex.runExclusive(() =>
-      runTransaction(this.connection, () => update(this.sql)),
+      runTransaction(this.connection, () => update(this.sql)).catch((error) => {
+        // The cache holds the changes that were rolled back.
+        this.sql.cache = new RowCache();
+        throw error;
+      }),
     );
     this.changes.emit(topic);
     return result;

@@ -1,4 +1,4 @@
-import { and, eq, inArray, ne, notInArray, sql as sqlTemplate } from 'drizzle-orm';
+import { and, eq, inArray, ne, sql as sqlTemplate } from 'drizzle-orm';
 import type { Records, RecordType } from '@/types/records';
 import { splitIntoChunks } from '@/utils/collections';
 import type { Sql } from './LocalDatabase';
@@ -11,6 +11,8 @@ export async function findRecord<Type extends RecordType>(
   type: Type,
   id: string,
 ): Promise<Records[Type] | undefined> {
+  const cachedRecords = sql.cache.recordsByType.get(type);
+  if (cachedRecords) return cachedRecords.get(id) as Records[Type] | undefined;
   const [row] = await sql
     .select({ data: records.data })
     .from(records)
@@ -18,22 +20,39 @@ export async function findRecord<Type extends RecordType>(
   return row?.data as Records[Type] | undefined;
 }
 
+/** Lists the records of `type` in order of id. */
 export async function listRecords<Type extends RecordType>(sql: Sql, type: Type): Promise<Records[Type][]> {
-  const rows = await sql.select({ data: records.data }).from(records).where(eq(records.type, type));
-  return rows.map((row) => row.data as Records[Type]);
+  let cachedRecords = sql.cache.recordsByType.get(type);
+  if (!cachedRecords) {
+    const rows = await sql
+      .select({ id: records.id, data: records.data })
+      .from(records)
+      .where(eq(records.type, type));
+    cachedRecords = new Map(rows.map(({ id, data }) => [id, data as Records[Type]]));
+    sql.cache.recordsByType.set(type, cachedRecords);
+  }
+  return ([...cachedRecords.values()] as Records[Type][]).sort((left, right) =>
+    left.id < right.id ? -1 : 1,
+  );
 }
 
+/** A cached record that has not changed is not written, and keeps its identity. */
 export async function saveRecords<Type extends RecordType>(
   sql: Sql,
   type: Type,
   items: Records[Type][],
 ): Promise<void> {
-  for (const chunk of splitIntoChunks(items, ROWS_PER_STATEMENT)) {
+  const cachedRecords = sql.cache.recordsByType.get(type);
+  const changedItems = cachedRecords
+    ? items.filter((item) => JSON.stringify(item) !== JSON.stringify(cachedRecords.get(item.id)))
+    : items;
+  for (const chunk of splitIntoChunks(changedItems, ROWS_PER_STATEMENT)) {
     await sql
       .insert(records)
       .values(chunk.map((data) => ({ type, id: data.id, data })))
       .onConflictDoUpdate({ target: [records.type, records.id], set: { data: sqlTemplate`excluded.data` } });
   }
+  if (cachedRecords) for (const item of changedItems) cachedRecords.set(item.id, item);
 }
 
 /** Lists the ids of the records that have a queued process, an unconfirmed change, a form draft or an unsent file. */
@@ -66,13 +85,23 @@ export async function listRetainedRecordIds(
   return rows.map((row) => row.id);
 }
 
-/** Deletes the records of `type`, or of every type, except those in `retainedIds` or with unsent input. */
-export async function evictRecords(
+/** Deletes the records of `type`, except those in `retainedIds` or with unsent input. */
+export async function evictRecords(sql: Sql, type: RecordType, retainedIds: string[] = []): Promise<void> {
+  const allRetainedIds = new Set([...retainedIds, ...(await listRecordIdsWithInput(sql))]);
+  const rows = await sql.select({ id: records.id }).from(records).where(eq(records.type, type));
+  const evictedIds = rows.map(({ id }) => id).filter((id) => !allRetainedIds.has(id));
+  for (const chunk of splitIntoChunks(evictedIds, ROWS_PER_STATEMENT))
+    await sql.delete(records).where(and(eq(records.type, type), inArray(records.id, chunk)));
+  for (const id of evictedIds) sql.cache.recordsByType.get(type)?.delete(id);
+}
+
+/** Stores `items`, and evicts the other records of `type` except those in `retainedIds` or with unsent input. */
+export async function replaceRecords<Type extends RecordType>(
   sql: Sql,
-  { type, retainedIds = [] }: { type?: RecordType; retainedIds?: string[] },
+  type: Type,
+  items: Records[Type][],
+  retainedIds: string[],
 ): Promise<void> {
-  const allRetainedIds = [...retainedIds, ...(await listRecordIdsWithInput(sql))];
-  await sql
-    .delete(records)
-    .where(and(type && eq(records.type, type), notInArray(records.id, allRetainedIds)));
+  await evictRecords(sql, type, [...retainedIds, ...items.map(({ id }) => id)]);
+  await saveRecords(sql, type, items);
 }

@@ -1,4 +1,4 @@
-import { inArray, or, sql as sqlFragment } from 'drizzle-orm';
+import { inArray, or, sql as sqlTemplate } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import type { Device } from '@/types/api';
 import { findBestMatch, type IdentifierMatch } from '@/utils/devices/matchIdentifiers';
@@ -60,8 +60,8 @@ async function listBestMatches(
     .select({ data: stockDevices.data })
     .from(stockDevices)
     // With a range condition, SQLite would use the lookup index and sort every match of a short prefix.
-    .where(sqlFragment`instr(${key}, ${prefix}) = 1`)
-    .orderBy(stockDevices.kindRank, sqlFragment`length(${key})`, stockDevices.serialKey)
+    .where(sqlTemplate`instr(${key}, ${prefix}) = 1`)
+    .orderBy(stockDevices.kindRank, sqlTemplate`length(${key})`, stockDevices.serialKey)
     .limit(limit);
   return rows.map((row) => row.data);
 }

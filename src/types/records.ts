@@ -9,4 +9,5 @@ export interface Records {
   ticket: Ticket;
 }
 
-export type RecordType = keyof Records;
+export const RECORD_TYPES = ['subscriber', 'task', 'ticket'] as const;
+export type RecordType = (typeof RECORD_TYPES)[number];

@@ -53,7 +53,7 @@ describe('one action is one process', () => {
 
   it.each([
     ['Complete', 'task_complete', COMPLETION],
-    ['Create', 'task_escalation', { ticketId: 'ticket-1', reason: 'no_access', notes: [] }],
+    ["Can't finish", 'task_escalation', { ticketId: 'ticket-1', reason: 'no_access', notes: [] }],
   ])('enqueues one process for a double tap on %s', async (_label, kind, payload) => {
     app.goOffline();
 

@@ -8,7 +8,7 @@ const DEFAULT_TIMEOUT_MS = 30_000;
 export type TypedClient = Client<paths>;
 export type ApiCall<Data> = (client: TypedClient) => Promise<{ data?: Data }>;
 
-export interface RequestOptions {
+interface RequestOptions {
   timeoutMs?: number;
   signal?: AbortSignal;
 }
@@ -45,7 +45,7 @@ function isProblem(body: unknown): body is Problem {
 }
 
 /** Fetches the whole response, so that `signal` also covers a body that stalls. */
-async function fetchWhole<Body>(
+async function fetchCompleteResponse<Body>(
   url: string,
   options: RequestInit,
   readBody: (response: Response) => Promise<Body>,
@@ -82,8 +82,8 @@ export class ApiClient {
   requestBytes({ path, ...request }: BytesRequest, options?: RequestOptions): Promise<BytesResponse> {
     return this.runAbortable(async (signal) => {
       const headers = new Headers(request.headers);
-      const token = this.authorize(headers);
-      const { response, body } = await fetchWhole(
+      const token = this.addAuthorizationHeader(headers);
+      const { response, body } = await fetchCompleteResponse(
         this.baseUrl + path,
         { ...request, headers, signal },
         (received) => received.arrayBuffer(),
@@ -107,7 +107,7 @@ export class ApiClient {
     if (this.isClosed || signal?.aborted)
       throw new ConnectivityError('The request was aborted before it was sent.');
 
-    // expo/fetch sets no timeout on Android, and React Native has no AbortSignal.any.
+    // expo/fetch sets no timeout on Android.
     const controller = new AbortController();
     const abortRequest = (): void => controller.abort();
     const timer = setTimeout(abortRequest, timeoutMs);
@@ -124,16 +124,16 @@ export class ApiClient {
 
   private async fetchJson(request: Request, signal: AbortSignal): Promise<Response> {
     const { url, method, headers } = request;
-    const token = this.authorize(headers);
+    const token = this.addAuthorizationHeader(headers);
     const options = { method, headers, body: (await request.text()) || undefined, signal };
-    const { response, body: text } = await fetchWhole(url, options, (received) => received.text());
+    const { response, body: text } = await fetchCompleteResponse(url, options, (received) => received.text());
     const body = parseJson(text);
     if (!response.ok || body === undefined) throw this.buildError(response, body, token);
     return new Response(text, { status: response.status });
   }
 
   /** Adds the session token to `headers`, and returns it. */
-  private authorize(headers: Headers): string | undefined {
+  private addAuthorizationHeader(headers: Headers): string | undefined {
     const token = this.credentials?.getToken();
     if (token) headers.set('Authorization', `Bearer ${token}`);
     return token;

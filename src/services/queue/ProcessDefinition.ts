@@ -3,7 +3,7 @@ import type { TypedClient } from '@/services/api/ApiClient';
 import type { Problem, User } from '@/types/api';
 import type { Records, RecordType } from '@/types/records';
 
-export interface WriteRequest<Payload> {
+interface WriteRequest<Payload> {
   recordId: string;
   payload: Payload;
   header: { 'idempotency-key': string; 'action-age-ms': number };

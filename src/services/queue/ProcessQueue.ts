@@ -11,7 +11,7 @@ import { findRecordView } from './recordViews';
 import { discardChange, findCurrentChange } from './transitions';
 import { replaceWithEscalation } from './unsentWork';
 
-export interface NewProcess<Kind extends ProcessKind, Name extends FormName = FormName> {
+interface NewProcess<Kind extends ProcessKind, Name extends FormName = FormName> {
   kind: Kind;
   recordId: string;
   payload: ProcessPayload<Kind>;

@@ -7,7 +7,9 @@ import { taskNote } from './definitions/taskNote';
 import { taskStart } from './definitions/taskStart';
 import { taskUpdate } from './definitions/taskUpdate';
 import { textDefinitions } from './definitions/textDefinitions';
-import { ticketDefinitions } from './definitions/ticketDefinitions';
+import { ticketCreate } from './definitions/ticketCreate';
+import { ticketNote } from './definitions/ticketNote';
+import { ticketUpdate } from './definitions/ticketUpdate';
 import type { ProcessDefinition } from './ProcessDefinition';
 
 const PROCESS_DEFINITIONS = {
@@ -18,9 +20,11 @@ const PROCESS_DEFINITIONS = {
   task_note: taskNote,
   task_start: taskStart,
   task_update: taskUpdate,
+  ticket_create: ticketCreate,
+  ticket_note: ticketNote,
+  ticket_update: ticketUpdate,
   ...attachmentDefinitions,
   ...textDefinitions,
-  ...ticketDefinitions,
 };
 
 export type ProcessKind = keyof typeof PROCESS_DEFINITIONS;

@@ -15,6 +15,15 @@ export interface RecordView<Data> {
   blockingChange: UnsentChange | undefined;
 }
 
+/** One array for all views, which the query cache then compares by identity. */
+const NO_CHANGES: UnsentChange[] = [];
+
+function groupByRecordId(changes: UnsentChange[]): Map<string, UnsentChange[]> {
+  const groups = new Map<string, UnsentChange[]>();
+  for (const change of changes) groups.set(change.recordId, [...(groups.get(change.recordId) ?? []), change]);
+  return groups;
+}
+
 function applyChange<Type extends RecordType>(
   record: Records[Type],
   change: UnsentChange,
@@ -31,10 +40,9 @@ function applyChange<Type extends RecordType>(
 
 function buildRecordView<Type extends RecordType>(
   confirmed: Records[Type],
-  changes: UnsentChange[],
+  unsentChanges: UnsentChange[],
   user: User,
 ): RecordView<Records[Type]> {
-  const unsentChanges = changes.filter((change) => change.recordId === confirmed.id);
   const blockingChange = unsentChanges.find(isBlocking);
   const record = blockingChange
     ? confirmed
@@ -61,10 +69,8 @@ export async function findRecordView<Type extends RecordType>(
   type: Type,
   id: string,
 ): Promise<RecordView<Records[Type]> | null> {
-  const changes = await listUnsentChanges(sql);
-  const base =
-    (await findRecord(sql, type, id)) ??
-    buildCreatedRecords(changes.filter(isWaiting), type).find((record) => record.id === id);
+  const changes = (await listUnsentChanges(sql)).filter((change) => change.recordId === id);
+  const base = (await findRecord(sql, type, id)) ?? buildCreatedRecords(changes.filter(isWaiting), type)[0];
   return base ? buildRecordView<Type>(base, changes, user) : null;
 }
 
@@ -78,5 +84,8 @@ export async function listRecordViews<Type extends RecordType>(
   const created = buildCreatedRecords(changes.filter(isWaiting), type).filter(
     (record) => !confirmed.some(({ id }) => id === record.id),
   );
-  return [...confirmed, ...created].map((base) => buildRecordView<Type>(base, changes, user));
+  const changesByRecordId = groupByRecordId(changes);
+  return [...confirmed, ...created].map((base) =>
+    buildRecordView<Type>(base, changesByRecordId.get(base.id) ?? NO_CHANGES, user),
+  );
 }

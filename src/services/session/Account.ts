@@ -19,7 +19,7 @@ import { Observable } from '@/utils/Observable';
 const RETRY_INTERVAL_MS = 10_000;
 const SYNC_INTERVAL_MS = 60_000;
 
-export interface AccountOptions extends Pick<PlatformServices, 'fileStorage' | 'mediaPicker'> {
+interface AccountOptions extends Pick<PlatformServices, 'fileStorage' | 'mediaPicker'> {
   /** Identifies the server and the user in storage names. */
   storageKey: string;
   apiUrl: string;

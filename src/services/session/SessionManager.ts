@@ -8,6 +8,7 @@ import { ApiClient } from '@/services/api/ApiClient';
 import type { PlatformServices } from '@/services/platform/PlatformServices';
 import { AttachmentPaths } from '@/services/uploads/AttachmentPaths';
 import type { Profile, Schemas } from '@/types/api';
+import { RECORD_TYPES } from '@/types/records';
 import { Observable } from '@/utils/Observable';
 import { Account } from './Account';
 import { buildStorageKey, clearCachedItems } from './accountStorage';
@@ -158,7 +159,7 @@ export class SessionManager {
       if (!clearsCache) return;
       await clearCachedItems(account.storageKey);
       await account.database.write('records', async (sql) => {
-        await evictRecords(sql, {});
+        for (const type of RECORD_TYPES) await evictRecords(sql, type);
         await evictUploadedAttachments(sql);
         await clearStock(sql);
         await clearSyncState(sql);

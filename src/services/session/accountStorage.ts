@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 /** Sign-out keeps a `preference` and removes a `cache` item. */
-export type StorageArea = 'preference' | 'cache';
+type StorageArea = 'preference' | 'cache';
 
 export interface StorageItem {
   area: StorageArea;

@@ -1,5 +1,5 @@
 import type { LocalDatabase, Sql } from '@/database/LocalDatabase';
-import { evictRecords, listRetainedRecordIds, saveRecords } from '@/database/recordQueries';
+import { listRetainedRecordIds, replaceRecords, saveRecords } from '@/database/recordQueries';
 import { saveSyncState } from '@/database/syncStateQueries';
 import type { ApiCall, ApiClient } from '@/services/api/ApiClient';
 import type { Profile, Schemas } from '@/types/api';
@@ -82,8 +82,7 @@ export class Synchronizer {
 
   private async storeSnapshot(sql: Sql, snapshot: Schemas['SyncSnapshot']): Promise<void> {
     const { user, tenant, tasks, subscribers, tickets } = snapshot;
-    await evictRecords(sql, { type: 'task', retainedIds: this.openRecordIds });
-    await saveRecords(sql, 'task', tasks);
+    await replaceRecords(sql, 'task', tasks, this.openRecordIds);
     await storeTaskAccounts(sql, subscribers, this.openRecordIds);
     await storeTaskTickets(sql, tickets, this.openRecordIds);
     await saveSyncState(sql, 'profile', { user, tenant });

@@ -1,5 +1,5 @@
 import type { Sql } from '@/database/LocalDatabase';
-import { evictRecords, saveRecords } from '@/database/recordQueries';
+import { replaceRecords, saveRecords } from '@/database/recordQueries';
 import { findSyncState, saveSyncState } from '@/database/syncStateQueries';
 import type { StoredAccount, Subscriber } from '@/types/subscribers';
 
@@ -25,6 +25,5 @@ export async function storeTaskAccounts(
   openRecordIds: string[],
 ): Promise<void> {
   const retainedIds = [...openRecordIds, ...(await listOpenedAccountIds(sql))];
-  await evictRecords(sql, { type: 'subscriber', retainedIds });
-  await saveRecords(sql, 'subscriber', accounts);
+  await replaceRecords(sql, 'subscriber', accounts, retainedIds);
 }

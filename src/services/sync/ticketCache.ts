@@ -1,5 +1,5 @@
 import type { Sql } from '@/database/LocalDatabase';
-import { evictRecords, findRecord, saveRecords } from '@/database/recordQueries';
+import { findRecord, replaceRecords, saveRecords } from '@/database/recordQueries';
 import { findSyncState, saveSyncState } from '@/database/syncStateQueries';
 import type { Ticket } from '@/types/tickets';
 import { mergeOpenTickets, replaceTickets } from '@/utils/tickets/ticketRules';
@@ -32,9 +32,5 @@ export async function storeTicket(sql: Sql, ticket: Ticket): Promise<void> {
 
 /** Stores the tickets of the user's tasks. Others are evicted, unless on screen, recent or holding input. */
 export async function storeTaskTickets(sql: Sql, tickets: Ticket[], openRecordIds: string[]): Promise<void> {
-  await evictRecords(sql, {
-    type: 'ticket',
-    retainedIds: [...openRecordIds, ...(await listRecentTicketIds(sql))],
-  });
-  await saveRecords(sql, 'ticket', tickets);
+  await replaceRecords(sql, 'ticket', tickets, [...openRecordIds, ...(await listRecentTicketIds(sql))]);
 }

@@ -1,5 +1,7 @@
 import assert from 'node:assert';
+import { listRecords } from '@/database/recordQueries';
 import type { UnsentChange } from '@/types/queue';
+import { RECORD_TYPES } from '@/types/records';
 import type { WriteLogEntry } from '../support/ServerModel';
 import type { Simulation } from '../support/Simulation';
 import { listInputs } from './InputLedger';
@@ -14,7 +16,7 @@ function listItems({ notes = [], texts = [] }) {
   return [...notes, ...texts];
 }
 
-/** The properties that hold after every step. It reads SQLite directly, and shares no query with the app. */
+/** The properties that hold after every step. It reads SQLite directly, past the app's cache. */
 export class SafetyChecker {
   private readonly newestRecords = new Map();
 
@@ -25,10 +27,11 @@ export class SafetyChecker {
 
   async assertProperties() {
     const payloads = await this.selectJson(
-      'SELECT payload FROM queued_processes UNION ALL SELECT payload FROM unconfirmed_changes',
+      `SELECT payload, sequence_number FROM queued_processes
+       UNION ALL SELECT payload, sequence_number FROM unconfirmed_changes ORDER BY sequence_number`,
     );
     const draftInputs = listInputs(await this.selectJson('SELECT data FROM form_drafts'));
-    const records = await this.selectJson('SELECT data FROM records');
+    const records = await this.selectJson('SELECT data FROM records ORDER BY type, id');
     const appliedInputs = listInputs(this.app.server.appliedWrites.map((write) => write.body));
 
     this.assertNoInputLost([...appliedInputs, ...draftInputs, ...listInputs(payloads)]);
@@ -40,6 +43,19 @@ export class SafetyChecker {
       this.assertNotOlder(record);
       this.assertSavedChangesShown(record);
     }
+    await this.assertCacheEqualsDatabase(payloads, records);
+  }
+
+  private async assertCacheEqualsDatabase(payloads: unknown[], records: unknown[]) {
+    const { app } = this;
+    // These reads must not trigger a planned kill, after which they would never return.
+    await app.disk.runWithoutKill(async () => {
+      const cachedRecords = [];
+      for (const type of RECORD_TYPES)
+        cachedRecords.push(...(await app.account.database.read((sql) => listRecords(sql, type))));
+      expect(cachedRecords).toEqual(records);
+      expect((await app.listChanges()).map(({ payload }) => payload)).toEqual(payloads);
+    });
   }
 
   private async selectJson(statement: string) {

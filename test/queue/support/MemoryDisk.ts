@@ -30,6 +30,13 @@ export class MemoryDisk {
     this.remainingStatementCount = statementCount;
   }
 
+  async runWithoutKill(run: () => Promise<void>) {
+    const { remainingStatementCount } = this;
+    this.remainingStatementCount = Infinity;
+    await run();
+    this.remainingStatementCount = remainingStatementCount;
+  }
+
   /** Rolls back the previous launch's open transaction. Its connections never return from a statement again. */
   async startLaunch() {
     this.launchCount += 1;

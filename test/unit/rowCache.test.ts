@@ -1,0 +1,76 @@
+import { LocalDatabase } from '@/database/LocalDatabase';
+import { insertProcess, listUnsentChanges } from '@/database/queueQueries';
+import { findRecord, listRecords, replaceRecords, saveRecords } from '@/database/recordQueries';
+import { openNodeSqliteConnection } from '../fakes/openNodeSqliteConnection';
+
+const TASK = { id: 'b', status: 'open' };
+const PROCESS = {
+  id: 'process',
+  idempotencyKey: 'key',
+  kind: 'task_start',
+  recordType: 'task',
+  recordId: TASK.id,
+  payload: {},
+  payloadVersion: 1,
+  state: 'pending',
+  createdAt: '2027-01-11T12:00:00Z',
+};
+
+let connection;
+let database: LocalDatabase;
+
+function listTasks() {
+  return database.read((sql) => listRecords(sql, 'task'));
+}
+
+beforeEach(async () => {
+  connection = openNodeSqliteConnection();
+  database = await LocalDatabase.open(connection);
+  await database.write('records', (sql) => saveRecords(sql, 'task', [TASK]));
+  await listTasks();
+  await database.read(listUnsentChanges);
+});
+
+afterEach(() => database.close());
+
+it('reads listed records and unsent changes without a statement', async () => {
+  await database.write('records', (sql) => insertProcess(sql, PROCESS));
+  const query = jest.spyOn(connection, 'query');
+
+  const results = [await listTasks(), await database.read(listUnsentChanges)];
+
+  expect(results).toMatchObject([[TASK], [{ ...PROCESS, sequenceNumber: 1, attempts: 0 }]]);
+  expect(query).not.toHaveBeenCalled();
+});
+
+it('drops the changes of a transaction that rolls back', async () => {
+  const write = database.write('records', async (sql) => {
+    await saveRecords(sql, 'task', [{ ...TASK, status: 'completed' }]);
+    await insertProcess(sql, PROCESS);
+    throw new Error('The disk is full.');
+  });
+
+  await expect(write).rejects.toThrow('The disk is full.');
+  expect(await listTasks()).toEqual([TASK]);
+  expect(await database.read(listUnsentChanges)).toEqual([]);
+});
+
+it('lists an added record in order of id', async () => {
+  await database.write('records', (sql) => saveRecords(sql, 'task', [{ id: 'a' }]));
+
+  expect(await listTasks()).toEqual([{ id: 'a' }, TASK]);
+});
+
+it('keeps the identity of a record that a sync did not change', async () => {
+  const [taskBeforeSync] = await listTasks();
+
+  await database.write('records', (sql) => replaceRecords(sql, 'task', [{ ...TASK }], []));
+
+  expect((await listTasks())[0]).toBe(taskBeforeSync);
+});
+
+it('does not find an evicted record', async () => {
+  await database.write('records', (sql) => replaceRecords(sql, 'task', [], []));
+
+  expect(await database.read((sql) => findRecord(sql, 'task', TASK.id))).toBeUndefined();
+});
