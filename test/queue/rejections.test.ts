@@ -170,6 +170,25 @@ describe('Discard', () => {
       baseFields: { resolution: '' },
     });
   });
+
+  it('of two ONT swaps leaves the devices of one in the draft, and the serials of the other in its note', async () => {
+    app.goOffline();
+    for (const id of ['1', '2']) {
+      const devices = { oldDevice: { id, serial: `OLD${id}` }, newDevice: { identifiers: [`NEW${id}`] } };
+      await app.enqueueProcess('ont_swap', 'task-1', { id, ...devices });
+    }
+    rejectNextWrites(2);
+    await app.goOnline();
+
+    await discardFirstChange();
+    await discardFirstChange();
+
+    expect(await app.findDraft('task-1', 'ontSwap')).toMatchObject({
+      oldDevice: { serial: 'OLD1' },
+      newDevice: { identifiers: ['NEW1'] },
+      note: expect.stringMatching(/OLD2\n.*NEW2/),
+    });
+  });
 });
 
 it('sends the work on a cancelled task to the office as one ticket', async () => {

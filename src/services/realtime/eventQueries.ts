@@ -3,7 +3,7 @@ import type { EventGroup, NetworkEvent } from '@/types/events';
 
 const FEED_PAGE_SIZE = 50;
 
-export interface Page<Item> {
+interface Page<Item> {
   items: Item[];
   nextCursor: string | null;
 }

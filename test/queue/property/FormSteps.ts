@@ -63,7 +63,7 @@ export class FormSteps {
     const serial = ledger.createInput();
     const emptyDraft = { oldDevice: null, newDevice: { identifiers: [serial] }, note: '' };
     const draft = await this.typeText(recordId, 'ontSwap', 'note', emptyDraft);
-    ledger.addInput(draft.newDevice.identifiers[0], `${recordId}/newDevice`);
+    ledger.addInput(draft.newDevice.identifiers[0]);
     const payload = { ...draft, id: app.generateId(), note: { id: app.generateId(), body: draft.note } };
     await app.enqueueProcess('ont_swap', recordId, payload, { formName: 'ontSwap' });
   }

@@ -1,7 +1,7 @@
 import { buildProblem } from './buildProblem';
 import { buildProblemResponse, type ModelRequest, type ModelResponse, type ServerModel } from './ServerModel';
 
-export type RequestType = 'health' | 'write' | 'outcome' | 'sync' | 'task' | 'other';
+type RequestType = 'health' | 'write' | 'outcome' | 'sync' | 'task' | 'other';
 
 /**
  * - `lost_request`, `lost_response`: the connection breaks before or after the server handles the request.
@@ -11,7 +11,7 @@ export type RequestType = 'health' | 'write' | 'outcome' | 'sync' | 'task' | 'ot
  * - `gateway_timeout`: the server handles the request, and a proxy answers with its own page.
  * - A `ModelResponse`: that is the answer, and the server sees nothing.
  */
-export type Fault =
+type Fault =
   | 'lost_request'
   | 'lost_response'
   | 'late_request'

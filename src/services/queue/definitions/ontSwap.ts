@@ -14,6 +14,13 @@ export interface OntSwapPayload {
   note?: NoteInput;
 }
 
+function describeDevices(oldDevice: Device | null, newDevice: DeviceSelection): string[] {
+  return [
+    ...(oldDevice ? [i18n.t('processes.input.oldOnt', { serial: oldDevice.serial })] : []),
+    i18n.t('processes.input.newOnt', { serial: getSelectionSerial(newDevice) }),
+  ];
+}
+
 export const ontSwap: ProcessDefinition<OntSwapPayload, 'task', Task> = {
   recordType: 'task',
   payloadVersion: 1,
@@ -47,11 +54,7 @@ export const ontSwap: ProcessDefinition<OntSwapPayload, 'task', Task> = {
   },
   describeInput: ({ oldDevice, newDevice, note }) => ({
     title: i18n.t('processes.title.ontSwap'),
-    inputLines: [
-      ...(oldDevice ? [i18n.t('processes.input.oldOnt', { serial: oldDevice.serial })] : []),
-      i18n.t('processes.input.newOnt', { serial: getSelectionSerial(newDevice) }),
-      ...describeNote(note?.body),
-    ],
+    inputLines: [...describeDevices(oldDevice, newDevice), ...describeNote(note?.body)],
   }),
   async restoreDraft(sql, recordId, payload, editedSequenceNumber) {
     const key = { recordId, formName: 'ontSwap' } as const;
@@ -60,10 +63,12 @@ export const ontSwap: ProcessDefinition<OntSwapPayload, 'task', Task> = {
       note: payload.note?.body,
     };
     const draft = await findDraft(sql, key);
-    await saveDraft(sql, key, {
-      oldDevice,
-      newDevice: draft?.newDevice ?? newDevice,
-      note: joinNoteBodies(note, draft?.note),
-    });
+    if (!draft?.newDevice)
+      return saveDraft(sql, key, { oldDevice, newDevice, note: joinNoteBodies(note, draft?.note) });
+
+    // The form holds one pair of devices, so the serials of another pair go into its note.
+    const isOtherPair = newDevice && getSelectionSerial(newDevice) !== getSelectionSerial(draft.newDevice);
+    const serials = isOtherPair ? describeDevices(oldDevice, newDevice).join('\n') : undefined;
+    await saveDraft(sql, key, { ...draft, note: joinNoteBodies(serials, note, draft.note) });
   },
 };
