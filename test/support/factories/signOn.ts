@@ -11,7 +11,7 @@ export async function createSignOnUser(tenant: Row, localPart = 'sam'): Promise<
 
 /** Creates a tenant with four groups, three users and `extraUserCount` more. Returns its administrator. */
 export async function createStaffedTenant(extraUserCount = 0): Promise<Row> {
-  const tenant = await createTenant({ messagingEnabled: true });
+  const tenant = await createTenant({ messagingEnabled: true, timezone: 'America/Chicago' });
   const tenantId = tenant.id;
   const admin = await createUser(tenant, { name: 'Alex Brennan', role: 'admin' });
   const clerk = await createUser(tenant, { name: 'Noor Khalil', role: 'office' });
