@@ -61,6 +61,7 @@ export function Sheet({
         />
         <KeyboardAvoidingView
           behavior="padding"
+          pointerEvents="box-none"
           style={[styles.container, { marginBottom: insets.bottom, paddingTop: insets.top + SPACING.page }]}
         >
           {/* A sheet that a footer renders must not inherit the footer's limit. */}
@@ -103,7 +104,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  container: { flex: 1, justifyContent: 'flex-end' },
   content: { gap: SPACING.medium, paddingHorizontal: CONTENT_MARGIN },
   heading: { gap: 6 },
 }));

@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Pressable } from 'react-native';
 import { RADII, SIZES, SPACING } from '@/constants/theme';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { createStylesHook } from '@/hooks/useTheme';
 import { BarFontScaleLimit } from './BarFontScaleLimit';
 import { Button } from './Button';
@@ -16,12 +16,19 @@ export interface ToastCardProps {
   action?: { label: string; onPress: () => void };
 }
 
-export function ToastCard({ message, icon, action }: ToastCardProps): ReactElement {
+export function ToastCard({
+  message,
+  icon,
+  action,
+  onDismiss,
+}: ToastCardProps & { onDismiss: () => void }): ReactElement {
   const styles = useStyles();
-  const isLargeText = useIsLargeText();
+  // Beside an icon and a button, a narrow screen's message would take more lines and cover more content.
+  const isIconHidden = useIsNarrowScreen() && action !== undefined;
   return (
-    <View role="status" style={styles.toast}>
-      {icon && !isLargeText && <Icon icon={icon} color="onInverse" />}
+    // On a small screen the toast covers content, and a swipe is hard in gloves.
+    <Pressable role="status" accessible={false} onPress={onDismiss} style={styles.toast}>
+      {icon && !isIconHidden && <Icon icon={icon} color="onInverse" />}
       <BarFontScaleLimit>
         <SplitRow
           trailing={
@@ -35,7 +42,7 @@ export function ToastCard({ message, icon, action }: ToastCardProps): ReactEleme
           </Text>
         </SplitRow>
       </BarFontScaleLimit>
-    </View>
+    </Pressable>
   );
 }
 

@@ -7,21 +7,20 @@ const DURATION_WITH_ACTION_MS = 10_000;
 
 /** Returns the function that dismisses the toast. */
 export function showToast({ message, icon, action }: ToastCardProps): () => void {
+  const dismissToast = (): void => void toast.dismiss(toastId);
   const dismissingAction = action && {
     label: action.label,
     onPress: () => {
-      toast.dismiss(toastId);
+      dismissToast();
       action.onPress();
     },
   };
-  const toastId: string | number = toast.custom(
-    <ToastCard message={message} icon={icon} action={dismissingAction} />,
+  const toastId = toast.custom(
+    <ToastCard message={message} icon={icon} action={dismissingAction} onDismiss={dismissToast} />,
     {
       duration: action ? DURATION_WITH_ACTION_MS : DURATION_MS,
-      // On a small screen the toast covers content, and a swipe is hard in gloves.
-      onPress: () => toast.dismiss(toastId),
     },
   );
   AccessibilityInfo.announceForAccessibility(message);
-  return () => void toast.dismiss(toastId);
+  return dismissToast;
 }
