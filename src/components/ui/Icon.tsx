@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Colors } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
@@ -11,11 +11,11 @@ interface IconProps {
 }
 
 /** A decorative icon in a theme colour, hidden from screen readers. */
-export function Icon({ icon: Glyph, size = 20, color = 'text' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ icon: Glyph, size = 20, color = 'text' }: IconProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
       <Glyph size={size} color={colors[color]} />
     </View>
   );
-}
+});

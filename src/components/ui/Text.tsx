@@ -1,4 +1,4 @@
-import { use, type ReactElement } from 'react';
+import { memo, use, type ReactElement } from 'react';
 import {
   Text as NativeText,
   PixelRatio,
@@ -29,7 +29,7 @@ function limitFontScale(style: StyleProp<TextStyle>, maxFontScale: number): Nati
   };
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
   maxFontSizeMultiplier,
@@ -43,4 +43,4 @@ export function Text({
   );
   const textStyle = [TYPOGRAPHY[variant], { color: colors[color] }, style];
   return <NativeText {...props} {...limitFontScale(textStyle, maxFontScale)} />;
-}
+});
