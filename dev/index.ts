@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { App } from '@/App';
 import { createNativeServices } from '@/createNativeServices';
 import { createPreviewServices } from './fakes/createPreviewServices';
+import { keepCoveredScreensInLayout } from './fakes/keepCoveredScreensInLayout';
 import { emulateFontScale } from './fakes/previewFontScale';
 
 // The API runs on the machine that serves this bundle.
@@ -12,6 +13,9 @@ const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri ?? 'localho
 const apiUrl = `http://${hostname}:${process.env.EXPO_PUBLIC_API_PORT}`;
 
 const isPreview = Platform.OS === 'web';
-if (isPreview) emulateFontScale();
+if (isPreview) {
+  emulateFontScale();
+  keepCoveredScreensInLayout();
+}
 const services = isPreview ? createPreviewServices(apiUrl) : createNativeServices(apiUrl);
 registerRootComponent(() => createElement(App, { services }));
