@@ -1,4 +1,4 @@
-import { createUser } from '../support/factories';
+import { createUser, updateRow } from '../support/factories';
 import { createSignOnUser, createStaffedTenant } from '../support/factories/signOn';
 import { captureScreen, test } from '../support/playwright';
 import { openProviderWindow, submitProviderPassword } from '../support/playwright/signOnSteps';
@@ -56,4 +56,20 @@ test('tenant panel while loading, offline and without groups', async ({ page, ap
   await app.goOnline();
   await page.getByText('No groups yet.').waitFor();
   await captureScreen(page, 'tenant-no-groups');
+});
+
+test('tenant panel after a server error and after a change of role', async ({ page, app, tenant }) => {
+  await updateRow('tenants', tenant, { name: 'Upper Cedar Valley Rural Telephone and Fiber Cooperative' });
+  const admin = await createUser(tenant, { role: 'admin' });
+  await app.signIn(admin);
+  const json = { status: 500, code: 'internal_error', detail: 'The request failed.' };
+  await page.route('**/tenant', (route) => route.fulfill({ status: 500, json }), { times: 1 });
+  await openPanel(page);
+  await page.getByText("We couldn't load this").waitFor();
+  await captureScreen(page, 'tenant-error');
+
+  await updateRow('users', admin, { role: 'office' });
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await page.getByText('For administrators only').waitFor();
+  await captureScreen(page, 'tenant-forbidden');
 });

@@ -7,6 +7,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
 import type { TenantUser } from '@/types/tenant';
 
+const MIN_NAME_WIDTH = 140;
+
 interface TenantUserRowProps {
   user: TenantUser;
   tenantGroupCount: number;
@@ -23,6 +25,7 @@ export function TenantUserRow({ user, tenantGroupCount, isFirst, isLast }: Tenan
       <ListRow
         leading={<Avatar name={user.name} />}
         title={user.name}
+        minContentWidth={MIN_NAME_WIDTH}
         subtitle={isInAllGroups ? t('tenant.users.allGroups') : groupNames}
         trailing={
           user.isActive ? (

@@ -32,6 +32,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.page,
+    rowGap: SPACING.tiny,
     paddingVertical: 11,
   },
   value: { flexShrink: 1 },

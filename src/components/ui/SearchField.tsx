@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RADII } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { createStylesHook } from '@/hooks/useTheme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -15,9 +16,10 @@ interface SearchFieldProps extends Omit<InputBoxProps, 'leading' | 'trailing'> {
   onChangeText: (text: string) => void;
 }
 
-export function SearchField({ label, style, ...props }: SearchFieldProps): ReactElement {
+export function SearchField({ label, placeholder, style, ...props }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <InputBox
       role="searchbox"
@@ -25,6 +27,8 @@ export function SearchField({ label, style, ...props }: SearchFieldProps): React
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
+      // A placeholder does not wrap, so a long one would be cut off.
+      placeholder={isLargeText ? t('common.search') : placeholder}
       {...props}
       leading={<Icon icon={Search} size={18} />}
       trailing={

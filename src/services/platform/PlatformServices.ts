@@ -19,7 +19,7 @@ export interface ViewfinderProps {
   onError(): void;
 }
 
-export interface BarcodeScanner {
+interface BarcodeScanner {
   /** Prompts if the system still allows it, and returns whether the camera may be used. */
   requestPermission(): Promise<boolean>;
   /** Fills its parent with the camera preview. */

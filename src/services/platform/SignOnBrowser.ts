@@ -1,5 +1,5 @@
 /** A PKCE pair: `codeChallenge` is the SHA-256 digest of the random `codeVerifier`, in base64url. */
-export interface ProofKey {
+interface ProofKey {
   codeVerifier: string;
   codeChallenge: string;
 }

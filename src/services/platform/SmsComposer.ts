@@ -2,7 +2,7 @@
  * Android's composer always gives `unknown`. `unavailable` means that the phone cannot send any text, and `failed`
  * that it could not send this one.
  */
-export type ComposerResult = 'sent' | 'cancelled' | 'unknown' | 'unavailable' | 'failed';
+type ComposerResult = 'sent' | 'cancelled' | 'unknown' | 'unavailable' | 'failed';
 
 export interface SmsComposer {
   /** Opens the phone's SMS composer with `body` filled in, and resolves when the user leaves it. */
