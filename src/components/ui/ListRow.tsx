@@ -13,7 +13,6 @@ interface ListRowProps extends Pick<ViewProps, 'aria-label' | 'style' | 'testID'
   leading?: ReactNode;
   /** A string takes the row's text style; an element is rendered as given. So is `subtitle`. */
   title: ReactNode;
-  titleVariant?: 'rowTitle' | 'serial';
   subtitle?: ReactNode;
   /** Must not be a control when the row has `onPress`. */
   trailing?: ReactNode;
@@ -27,7 +26,6 @@ interface ListRowProps extends Pick<ViewProps, 'aria-label' | 'style' | 'testID'
 export function ListRow({
   leading,
   title,
-  titleVariant = 'rowTitle',
   subtitle,
   trailing,
   minContentWidth,
@@ -43,7 +41,7 @@ export function ListRow({
       {!isLargeText && leading}
       <SplitRow trailing={trailing} minContentWidth={minContentWidth}>
         <View style={styles.text}>
-          {typeof title === 'string' ? <Text variant={titleVariant}>{title}</Text> : title}
+          {typeof title === 'string' ? <Text variant="rowTitle">{title}</Text> : title}
           {typeof subtitle === 'string' ? (
             <Text variant="metadata" color="textMuted">
               {subtitle}
