@@ -49,3 +49,17 @@ it('reads a bounded number of pages for a tenant that the statistics do not cove
 
   expect(plan.pageAccessCount).toBeLessThan(1_500);
 });
+
+it('reads a bounded number of pages for a large tenant among many small ones', async () => {
+  await database.execute(sql`
+    with small_tenants as (
+      insert into tenants (name, timezone) select number, 'UTC' from generate_series(1, 300) as number returning id
+    )
+    insert into devices (tenant_id, serial, model, kind)
+    select id, number, 'F670L', 'ONT' from small_tenants, generate_series(1, 20) as number`);
+  await database.execute(sql`analyze devices`);
+
+  const plan = await explainSearch({ q: 'H' });
+
+  expect(plan.pageAccessCount).toBeLessThan(1_500);
+});

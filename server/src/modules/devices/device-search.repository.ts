@@ -32,7 +32,10 @@ function matchPrefix(key: SQL): SQL {
 function selectLengths(table: SQL, column: SQL): SQL {
   return sql`generate_series(
     ${PREFIX_LENGTH},
-    (select max(length(${column})) from ${table} where tenant_id = ${TENANT_ID} and ${column} is not null)
+    (
+      select length(${column}) from ${table} where tenant_id = ${TENANT_ID} and ${column} is not null
+      order by 1 desc limit 1
+    )
   )`;
 }
 
@@ -65,14 +68,16 @@ function selectSerialMatches(isStockOnly: boolean): SQL {
 
 /** Many devices share a model, so a recursive query steps through the distinct models in the index. */
 function selectModelMatches(isStockOnly: boolean): SQL {
-  const selectFirstModel = (lowerBound: SQL): SQL => sql`
-    select min(${MODEL_KEY}) from devices
-    where tenant_id = ${TENANT_ID} and ${lowerBound} and ${MODEL_KEY} < ${PREFIX_END}`;
+  // min() would read every match when the planner expects few, as it does among many small tenants.
+  const selectFirstModel = (lowerBound: SQL): SQL => sql`(
+    select ${MODEL_KEY} from devices
+    where tenant_id = ${TENANT_ID} and ${lowerBound} and ${MODEL_KEY} < ${PREFIX_END} order by 1 limit 1
+  )`;
   const models = sql`(
     with recursive models (model_key) as (
       ${selectFirstModel(sql`${MODEL_KEY} >= ${PREFIX}`)}
       union all
-      select (${selectFirstModel(sql`${MODEL_KEY} > model_key`)}) from models where model_key is not null
+      select ${selectFirstModel(sql`${MODEL_KEY} > model_key`)} from models where model_key is not null
     )
     select model_key, length(model_key) as match_length from models where model_key is not null
   ) as models`;
