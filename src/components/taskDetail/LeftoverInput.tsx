@@ -18,15 +18,20 @@ interface LeftoverInputProps {
   task: Task;
   /** A blocked task takes no new write, and its forms may open again. */
   isBlocked: boolean;
+  onAddNote: () => void;
 }
 
 /** Shows what the user entered for a task that no longer takes it, and offers a way to pass it on. */
-export function LeftoverInput({ task, isBlocked }: LeftoverInputProps): ReactElement | null {
+export function LeftoverInput({ task, isBlocked, onAddNote }: LeftoverInputProps): ReactElement | null {
   const { t } = useTranslation();
-  const { inputLines, sendToOffice, clearInput } = useLeftoverInput(task);
+  const { inputLines, isNoteOnly, sendToOffice, clearInput } = useLeftoverInput(task);
   const [isConfirming, setIsConfirming] = useState(false);
   if (inputLines.length === 0) return null;
   if (isBlocked) return <Banner tone="neutral" icon={FilePen} message={t('taskDetail.leftover.kept')} />;
+  if (isNoteOnly)
+    return (
+      <Banner tone="warning" icon={FilePen} message={t('taskDetail.leftover.note')} onPress={onAddNote} />
+    );
 
   async function sendInput(): Promise<void> {
     if (await runQueueAction(sendToOffice))

@@ -40,7 +40,9 @@ export function ReadOnlyTask({
       <ScreenScrollView>
         {blockingChange && <BlockingChangeBanner change={blockingChange} />}
         <TaskStateBanner view={view} />
-        {!isSheetOpen && <LeftoverInput task={task} isBlocked={blockingChange !== undefined} />}
+        {!isSheetOpen && (
+          <LeftoverInput task={task} isBlocked={blockingChange !== undefined} onAddNote={onAddNote} />
+        )}
         <TaskOverview task={task} />
         <ReadOnlyFields view={view} />
         <TaskActivity task={task} />

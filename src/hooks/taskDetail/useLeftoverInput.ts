@@ -23,6 +23,8 @@ type TaskDrafts = { [Name in (typeof FORM_NAMES)[number]]: FormDrafts[Name] | nu
 interface LeftoverInput {
   /** One line per item. Empty if there is no input, and while it is being read. */
   inputLines: string[];
+  /** True if the input is only the draft of Add note, which every task still accepts. */
+  isNoteOnly: boolean;
   sendToOffice(): Promise<EnqueueResult>;
   clearInput(): Promise<void>;
 }
@@ -99,5 +101,6 @@ export function useLeftoverInput(task: Task): LeftoverInput {
     return queue.enqueueProcess({ kind: 'task_escalation', recordId, payload, otherFormNames: FORM_NAMES });
   }
 
-  return { inputLines, sendToOffice, clearInput };
+  const isNoteOnly = drafts !== undefined && describeDrafts(task, { ...drafts, note: null }).length === 0;
+  return { inputLines, isNoteOnly, sendToOffice, clearInput };
 }

@@ -34,3 +34,14 @@ it("removes Home's banner for a draft that holds nothing to send once the task i
     expect(screen.queryByText(HOME_BANNER, { includeHiddenElements: true })).not.toBeOnTheScreen(),
   );
 });
+
+it('offers to finish a note draft that is the only input left on a completed task', async () => {
+  await renderTaskDetail({ status: 'completed' });
+  await pressButton('Add note');
+  await typeText('Your note', 'Half a');
+  await pressButton('Close');
+
+  await pressButton(/^You started a note/);
+
+  expect(await screen.findByLabelText('Your note')).toHaveDisplayValue('Half a');
+});
