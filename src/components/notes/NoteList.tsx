@@ -13,6 +13,8 @@ export function NoteList({ notes }: { notes: Note[] }): ReactElement {
   const { bottomPadding } = use(ScreenLayoutContext);
   return (
     <FlashList
+      // No row takes focus, so a hardware keyboard could not scroll the list.
+      tabIndex={0}
       data={notes}
       keyExtractor={(note) => note.id}
       renderItem={({ item, index }) => (
