@@ -1,11 +1,12 @@
 import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
-import { createServer as createHttpServer, type RequestListener, type Server } from 'node:http';
+import { createServer as createHttpServer, type Server } from 'node:http';
 import { createServer as createHttpsServer } from 'node:https';
 import type { AddressInfo } from 'node:net';
-import type { RequestHandler } from 'express';
+import type { Express, RequestHandler } from 'express';
 import type { ServerContext } from './context.js';
 import { createApp } from './http/app.js';
+import { createMessageClasses } from './http/message-classes.js';
 import { createMetrics } from './http/metrics.js';
 import { startRealtimeServer } from './integrations/realtime/realtime-server.js';
 import { startJobRunner } from './jobs/job-runner.js';
@@ -29,10 +30,11 @@ interface RunningServer {
   close(): Promise<void>;
 }
 
-function createApiServer({ TLS_CERTIFICATE_FILE, TLS_KEY_FILE }: Settings, app: RequestListener): Server {
-  if (!TLS_CERTIFICATE_FILE || !TLS_KEY_FILE) return createHttpServer(SERVER_TIMEOUTS, app);
+function createApiServer({ TLS_CERTIFICATE_FILE, TLS_KEY_FILE }: Settings, app: Express): Server {
+  const options = { ...SERVER_TIMEOUTS, ...createMessageClasses(app) };
+  if (!TLS_CERTIFICATE_FILE || !TLS_KEY_FILE) return createHttpServer(options, app);
   return createHttpsServer(
-    { ...SERVER_TIMEOUTS, cert: readFileSync(TLS_CERTIFICATE_FILE), key: readFileSync(TLS_KEY_FILE) },
+    { ...options, cert: readFileSync(TLS_CERTIFICATE_FILE), key: readFileSync(TLS_KEY_FILE) },
     app,
   );
 }
