@@ -3,7 +3,7 @@ import express, { type Express } from 'express';
 import { JSON_BODY_LIMIT_BYTES, LIMITS } from '../../server/src/limits';
 import { createFaultMiddleware } from '../faults/createFaultMiddleware';
 import { handleError, handleUnknownRoute } from './http/problems';
-import { accountRoutes, seedTenants } from './resources/accounts';
+import { accountRoutes, seedTenants, type TenantOverrides } from './resources/accounts';
 import { attachmentRoutes } from './resources/attachmentRoutes';
 import { seedAttachments } from './resources/attachments';
 import { deviceRoutes, seedDevices } from './resources/devices';
@@ -57,8 +57,8 @@ const ROUTES = [
   ...idempotencyKeyRoutes,
 ];
 
-function loadSeed(): ServerState {
-  const tenantScopes = seedTenants();
+function loadSeed(tenantOverrides: TenantOverrides): ServerState {
+  const tenantScopes = seedTenants(tenantOverrides);
   for (const scope of tenantScopes) {
     for (const seedResource of RESOURCE_SEEDERS) seedResource(scope);
   }
@@ -66,8 +66,8 @@ function loadSeed(): ServerState {
 }
 
 /** Creates a server that holds its own copy of dev/seed/ in memory, dated from today. */
-export function createMockApp(): Express {
-  const state = loadSeed();
+export function createMockApp(tenantOverrides: TenantOverrides = {}): Express {
+  const state = loadSeed(tenantOverrides);
   const app = express().set('etag', false);
   app.use(
     cors({ exposedHeaders: '*' }),

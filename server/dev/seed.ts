@@ -37,10 +37,10 @@ export const SEED_ACCOUNTS = z
   .parse(readSeedFile('tenants.json'));
 
 /** Loads dev/seed/ in one transaction, dated from today. */
-export function seedDatabase(database: Executor): Promise<void> {
+export function seedDatabase(database: Executor, tenantOverrides: { timezone?: string } = {}): Promise<void> {
   return database.transaction(async (transaction) => {
     for (const { directory, groups, users, ...settings } of SEED_ACCOUNTS.tenants) {
-      const tenant = await createTenant(transaction, settings);
+      const tenant = await createTenant(transaction, { ...settings, ...tenantOverrides });
       await findOrCreateGroups(transaction, tenant.id, groups);
       for (const user of users)
         await createUser(transaction, tenant.id, { ...user, password: SEED_ACCOUNTS.password });

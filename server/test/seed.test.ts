@@ -1,7 +1,10 @@
-import { expect, it } from 'vitest';
+import { afterAll, expect, it, vi } from 'vitest';
 import { SEED_ACCOUNTS, seedDatabase } from '../dev/seed.js';
 import { anonymousClient, createClient, database } from './support/test-server.js';
 
+// The stopped clock keeps the seed and the reads on one day.
+vi.useFakeTimers({ toFake: ['Date'] });
+afterAll(() => void vi.useRealTimers());
 await seedDatabase(database);
 
 async function listTodaysTasks(email) {

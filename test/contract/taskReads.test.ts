@@ -1,4 +1,5 @@
 import { getDateInZone } from '@/utils/dates';
+import { TEST_TIME_ZONE } from '../support/timeZone';
 import { buildProblemResponse, signIn } from './support/ContractClient';
 import { SEED_EMAILS, SEED_TASKS } from './support/seed';
 import { SERVERS } from './support/servers';
@@ -12,7 +13,7 @@ describe.each(SERVERS)('task reads on the $name server', ({ seedServer }) => {
 
   it('pages through the tasks of a date by due time', async () => {
     const { dueAt } = await client.getTask(SEED_TASKS.tomorrowInstall);
-    const path = `/tasks?date=${getDateInZone(dueAt, 'America/Chicago')}&limit=1`;
+    const path = `/tasks?date=${getDateInZone(dueAt, TEST_TIME_ZONE)}&limit=1`;
 
     const firstPage = await client.sendRead(path);
     const lastPage = await client.sendRead(`${path}&cursor=${firstPage.body.nextCursor}`);

@@ -5,6 +5,7 @@ import { ROOT_DIRECTORY, SERVER_DIRECTORY } from '../../dev/scripts/prerequisite
 import { test as baseTest, expect } from '../support/playwright';
 import { PreviewApp } from '../support/playwright/PreviewApp';
 import { startTestServer, type TestServer } from '../support/testServer';
+import { TEST_TIME_ZONE } from '../support/timeZone';
 
 const TENANT_NAME = 'Cedar Valley Fiber';
 const CREDENTIALS = { email: 'sam@cedarvalley.example', password: 'a password from stdin' };
@@ -38,7 +39,7 @@ function setUpTenantWithCli(server) {
   const tenantOption = ['--tenant', TENANT_NAME];
   const userOptions = ['--email', CREDENTIALS.email, '--name', 'Sam Whitaker', '--role', 'technician'];
 
-  runAdminCommand(server, ['create-tenant', '--name', TENANT_NAME, '--timezone', 'America/Chicago']);
+  runAdminCommand(server, ['create-tenant', '--name', TENANT_NAME, '--timezone', TEST_TIME_ZONE]);
   runAdminCommand(server, ['create-user', ...tenantOption, ...userOptions], CREDENTIALS.password);
   for (const resource of ['subscribers', 'devices']) {
     const sampleFile = path.join(samplesDirectory, `${resource}.csv`);

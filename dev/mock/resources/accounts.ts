@@ -16,6 +16,8 @@ type SeedTenant = Pick<Tenant, 'name' | 'timezone' | 'messagingEnabled'> & {
   users: { email: string; name: string; role: string; groups?: string[] }[];
 };
 
+export type TenantOverrides = Partial<Pick<Tenant, 'timezone'>>;
+
 export const users = new Collection<User>('User');
 
 function seedTenant({ directory, groups, users: seedUsers, ...settings }: SeedTenant): SeedScope {
@@ -43,8 +45,8 @@ function seedTenant({ directory, groups, users: seedUsers, ...settings }: SeedTe
   return scope;
 }
 
-export function seedTenants(): SeedScope[] {
-  return seedAccounts.tenants.map(seedTenant);
+export function seedTenants(overrides: TenantOverrides): SeedScope[] {
+  return seedAccounts.tenants.map((tenant) => seedTenant({ ...tenant, ...overrides }));
 }
 
 /** Builds the scope of a write that the user with `email` made in the app at `actionTime`. */

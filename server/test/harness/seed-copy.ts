@@ -7,10 +7,10 @@ const TENANT_NAMES = SEED_ACCOUNTS.tenants.map(({ name }) => name);
 const EMAILS = SEED_ACCOUNTS.tenants.flatMap((tenant) => tenant.users.map(({ email }) => email));
 
 /** Loads a private copy of dev/seed/. Returns the prefix that makes its emails and tenant names unique. */
-export function loadSeedCopy(database) {
+export function loadSeedCopy(database, tenantOverrides) {
   const prefix = `${randomUUID()}.`;
   return database.transaction(async (transaction) => {
-    await seedDatabase(transaction);
+    await seedDatabase(transaction, tenantOverrides);
     await transaction
       .update(users)
       .set({ email: sql`${prefix} || ${users.email}` })

@@ -20,7 +20,7 @@ export function createTestDataRouter(database, extraOperations) {
   const operations = {
     ...extraOperations,
     hashPassword,
-    loadSeedCopy: () => loadSeedCopy(database),
+    loadSeedCopy: (tenantOverrides) => loadSeedCopy(database, tenantOverrides),
     createTenant: (values) => createTenant(database, values),
     createSession: (tenantId, userId) => createSession(database, tenantId, userId),
     insertRows: (tableName, rows) => database.insert(schema[tableName]).values(rows).returning(),

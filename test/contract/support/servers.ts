@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { createMockApp } from '../../../dev/mock/createMockApp';
 import { runDataOperation } from '../../support/factories';
 import { createFaultScope, type FaultScope } from '../../support/testServer';
+import { TEST_TIME_ZONE } from '../../support/timeZone';
 
 /** A server with a copy of dev/seed/ and a fault switch that belong to one test. */
 export interface SeededServer extends FaultScope {
@@ -18,7 +19,7 @@ afterEach(() => {
 });
 
 export async function seedMockServer(): Promise<SeededServer> {
-  const server = createMockApp().listen(0, '127.0.0.1');
+  const server = createMockApp({ timezone: TEST_TIME_ZONE }).listen(0, '127.0.0.1');
   mockServers.push(server);
   await once(server, 'listening');
   const { port } = server.address() as AddressInfo;
@@ -26,7 +27,10 @@ export async function seedMockServer(): Promise<SeededServer> {
 }
 
 export async function seedRealServer(): Promise<SeededServer> {
-  return { ...createFaultScope(), emailPrefix: await runDataOperation('loadSeedCopy') };
+  return {
+    ...createFaultScope(),
+    emailPrefix: await runDataOperation('loadSeedCopy', { timezone: TEST_TIME_ZONE }),
+  };
 }
 
 export const SERVERS = [

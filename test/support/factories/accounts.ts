@@ -1,9 +1,10 @@
 import { randomBytes } from 'node:crypto';
 import type { Schemas } from '@/types/api';
+import { TEST_TIME_ZONE } from '../timeZone';
 import { insertRow, runDataOperation, type Row, type Values } from './rows';
 
+export { TEST_TIME_ZONE };
 export const TEST_PASSWORD = 'correct horse battery';
-export const TEST_TIME_ZONE = 'America/Chicago';
 
 let passwordHash: string | undefined;
 
