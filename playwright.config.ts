@@ -7,7 +7,9 @@ import { LARGE_PHONE } from './test/support/playwright/phones';
 function findChromium() {
   const candidates = (process.env.PATH ?? '')
     .split(path.delimiter)
-    .flatMap((directory) => ['chromium', 'chromium-browser'].map((name) => path.join(directory, name)));
+    .flatMap((directory: string) =>
+      ['chromium', 'chromium-browser'].map((name) => path.join(directory, name)),
+    );
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
   if (!executablePath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
   return executablePath;
