@@ -12,4 +12,5 @@ export function getTextbox(page: Page, name: string) {
 export async function openTask(page: Page, subscriberName = 'Dana Okafor') {
   await page.getByText(subscriberName, { exact: true }).last().click();
   await expect(page.getByText(/^Due /)).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeHidden();
 }
