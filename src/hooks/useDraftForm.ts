@@ -70,16 +70,17 @@ export function useDraftForm<Values extends FieldValues>({
     storeValues(getValues());
   }
 
-  const submitValues: DraftForm<Values>['submitValues'] = (saveValues, onInvalid) =>
-    handleSubmit(
-      () =>
-        submitWithoutValidation(async (validValues) => {
-          const isSaved = await saveValues(validValues);
-          setHasSaveFailed(!isSaved);
-          return isSaved;
-        }),
-      onInvalid,
-    )();
+  const submitValues: DraftForm<Values>['submitValues'] = (saveValues, onInvalid) => {
+    const submitValidValues = (): Promise<void> =>
+      submitWithoutValidation(async (validValues) => {
+        const isSaved = await saveValues(validValues);
+        setHasSaveFailed(!isSaved);
+        return isSaved;
+      });
+    // `handleSubmit` renders the whole form several times, which would delay the result of a valid submission.
+    const isValid = Object.keys(validateValues(getValues())).length === 0;
+    return isValid ? submitValidValues() : handleSubmit(submitValidValues, onInvalid)();
+  };
 
   return {
     values,

@@ -1,9 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
 import type { ChangeTopic, Sql } from '@/database/LocalDatabase';
 import { useAccount } from './useAccount';
 
 /**
  * Reads from SQLite, and again after each write to `topic`. `key` must hold every input of `query`.
+ * A covered screen neither reads nor renders until it shows again, so that it cannot delay a tap on another.
  * A query that reads from the server uses `useQuery` with a key that starts with `'remote'`.
  */
 export function useLocalQuery<Data>(
@@ -12,10 +14,13 @@ export function useLocalQuery<Data>(
   query: (sql: Sql) => Promise<Data>,
 ): UseQueryResult<Data> {
   const { database } = useAccount();
+  const isFocused = useIsFocused();
   return useQuery({
     queryKey: ['local', topic, ...key],
     queryFn: () => database.read(query),
     staleTime: Infinity,
     gcTime: 0,
+    enabled: isFocused,
+    notifyOnChangeProps: isFocused ? undefined : [],
   });
 }

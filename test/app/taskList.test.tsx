@@ -73,7 +73,7 @@ describe('today', () => {
 
     await escalateTask('Dana Okafor');
 
-    expect(await findTaskRow('Dana Okafor')).toHaveTextContent(/Ticket raised/);
+    await waitFor(async () => expect(await findTaskRow('Dana Okafor')).toHaveTextContent(/Ticket raised/));
   });
 
   it('keeps a cancelled task that has a draft reachable', async () => {

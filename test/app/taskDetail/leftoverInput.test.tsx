@@ -29,10 +29,11 @@ it("removes Home's banner for a draft that holds nothing to send once the task i
   await changeTaskOnServer(app, task, { cancelledAt: new Date().toISOString() });
 
   fireEvent.press(await screen.findByText(HOME_BANNER));
+  await screen.findByRole('button', { name: 'Back to tasks' });
+  await pressButton('Back');
 
-  await waitFor(() =>
-    expect(screen.queryByText(HOME_BANNER, { includeHiddenElements: true })).not.toBeOnTheScreen(),
-  );
+  await screen.findByText('No tasks assigned');
+  await waitFor(() => expect(screen.queryByText(HOME_BANNER)).not.toBeOnTheScreen());
 });
 
 it('offers to finish a note draft that is the only input left on a completed task', async () => {
