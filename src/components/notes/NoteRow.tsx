@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
 import { Text } from '@/components/ui/Text';
@@ -12,7 +12,10 @@ interface NoteRowProps {
   time: string;
 }
 
-export function NoteRow({ note: { authorName, body }, time }: NoteRowProps): ReactElement {
+export const NoteRow = memo(function NoteRow({
+  note: { authorName, body },
+  time,
+}: NoteRowProps): ReactElement {
   const isLargeText = useIsLargeText();
   return (
     <View style={styles.note}>
@@ -25,7 +28,7 @@ export function NoteRow({ note: { authorName, body }, time }: NoteRowProps): Rea
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   note: { flexDirection: 'row', gap: SPACING.medium, paddingVertical: SPACING.medium },

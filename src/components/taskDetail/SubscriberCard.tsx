@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Phone from 'lucide-react-native/icons/phone';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SubscriberStatusPill } from '@/components/subscribers/SubscriberStatusPill';
@@ -16,11 +16,18 @@ import { ListRow } from '@/components/ui/ListRow';
 import type { Task } from '@/types/api';
 import { joinDetails } from '@/utils/joinDetails';
 
+interface SubscriberCardProps {
+  taskId: string;
+  subscriber: Task['subscriber'];
+}
+
 /** Who the task is for, with a link to their account. */
-export function SubscriberCard({ task }: { task: Task }): ReactElement {
+export const SubscriberCard = memo(function SubscriberCard({
+  taskId,
+  subscriber,
+}: SubscriberCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { subscriber } = task;
   const { name, address, plan, phone, status } = subscriber;
   return (
     <Card style={styles.card}>
@@ -49,12 +56,12 @@ export function SubscriberCard({ task }: { task: Task }): ReactElement {
           disabled={phone === ''}
           onPress={() => startCall(phone)}
         />
-        <TextButton variant="secondary" size="compact" subscriber={subscriber} taskId={task.id} />
+        <TextButton variant="secondary" size="compact" subscriber={subscriber} taskId={taskId} />
       </ButtonRow>
       <TextRefusalNotice subscriber={subscriber} />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { paddingTop: 3 },

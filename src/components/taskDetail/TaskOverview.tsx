@@ -25,7 +25,7 @@ export function TaskOverview({ task }: { task: Task }): ReactElement {
           message={t('taskDetail.banner.rescheduled', { due: describeDueTime(task.dueAt, clock) })}
         />
       )}
-      <SubscriberCard task={task} />
+      <SubscriberCard taskId={task.id} subscriber={task.subscriber} />
       {task.instructions ? <Banner tone="info" icon={Info} message={task.instructions} /> : null}
     </>
   );
