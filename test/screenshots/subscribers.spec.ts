@@ -113,8 +113,11 @@ test('an account that is not stored', async ({ page, app, tenant, technician }) 
 
   await page.unroute(accountUrl);
   await getButton(page, 'Try again').click();
-  await getButton(page, 'Show 25 more: Orders').scrollIntoViewIfNeeded();
+  await getButton(page, 'Show all 40: Orders').scrollIntoViewIfNeeded();
   await captureScreen(page, 'subscriber-account-many-orders');
+
+  await getButton(page, 'Show all 40: Orders').click();
+  await captureScreen(page, 'subscriber-account-all-orders');
 });
 
 test('a cancelled order', async ({ page, app, tenant, technician }) => {

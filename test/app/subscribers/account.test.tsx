@@ -59,15 +59,28 @@ it('calls the subscriber', async () => {
   await waitFor(() => expect(openUrl).toHaveBeenCalledWith('tel:+12025550143'));
 });
 
-it('lists the first 5 orders, and the others on request', async () => {
-  const { user, subscriber } = await createAccountScenario();
-  for (let index = 0; index < 7; index++) await createOrder(subscriber, { number: `SO-2000${index}` });
-  await renderApp({ user });
-  await openAccount();
-  await screen.findByText('Orders · 8');
-  const initialRowCount = screen.getAllByRole('button', { name: /SO-/ }).length;
+describe('an account with 8 orders', () => {
+  async function openAccountWithOrders() {
+    const { user, subscriber } = await createAccountScenario();
+    for (let index = 0; index < 7; index++) await createOrder(subscriber, { number: `SO-2000${index}` });
+    await renderApp({ user });
+    await openAccount();
+    await screen.findByText('Orders · 8');
+  }
 
-  await pressButton('Show 3 more: Orders');
+  it('lists the first 5', async () => {
+    await openAccountWithOrders();
 
-  expect([initialRowCount, screen.getAllByRole('button', { name: /SO-/ }).length]).toEqual([5, 8]);
+    expect(screen.getAllByRole('button', { name: /SO-/ })).toHaveLength(5);
+  });
+
+  it('opens one of the others from the whole list, which then covers nothing', async () => {
+    await openAccountWithOrders();
+    await pressButton('Show all 8: Orders');
+
+    await pressButton(/SO-10482/);
+
+    expect(await screen.findByText('Linked tasks · 1')).toBeOnTheScreen();
+    expect(screen.queryAllByTestId('account-row', { includeHiddenElements: true })).toEqual([]);
+  });
 });
