@@ -59,14 +59,14 @@ it('starts with a snapshot of the devices in stock', async () => {
   expect(await cache.readPage()).toMatchObject({ items: [{ serial: 'A' }], isReset: true, hasMore: false });
 });
 
-it('limits a snapshot to the newest 20,000 devices, in pages of 2,000', async () => {
+it('limits a snapshot to the newest 20,000 devices, in pages of 500', async () => {
   const cache = await createStockCache();
   await insertStock(cache.tenant, 'OLD', 10);
   await insertStock(cache.tenant, 'NEW', 20_000);
 
   const pages = await cache.readAllPages();
 
-  expect(pages.map((page) => page.items.length)).toEqual(Array(10).fill(2_000));
+  expect(pages.map((page) => page.items.length)).toEqual(Array(40).fill(500));
   expect(cache.listSerials().filter((serial) => serial.startsWith('NEW'))).toHaveLength(20_000);
 });
 
@@ -85,15 +85,15 @@ it('sends only the changed devices after a snapshot, in any state', async () => 
   });
 });
 
-it('pages a list of more than 2,000 changes', async () => {
+it('pages a list of more than 500 changes', async () => {
   const cache = await createStockCache();
   await cache.readAllPages();
-  await insertStock(cache.tenant, 'A', 2_500);
+  await insertStock(cache.tenant, 'A', 700);
 
   const pages = await cache.readAllPages();
 
   expect(pages.map((page) => page.isReset)).toEqual([false, false]);
-  expect(cache.listSerials()).toHaveLength(2_500);
+  expect(cache.listSerials()).toHaveLength(700);
 });
 
 it('sends a change whose transaction commits after a later one', async () => {

@@ -16,8 +16,8 @@ import {
   type DeviceRow,
 } from './stock-sync.repository.js';
 
-const PAGE_SIZE = 2_000;
-const SNAPSHOT_PAGE_COUNT = 10;
+const PAGE_SIZE = 500;
+const SNAPSHOT_PAGE_COUNT = 40;
 const MIN_CACHED_DEVICE_COUNT = 15_000;
 const MAX_CACHED_DEVICE_COUNT = 25_000;
 
