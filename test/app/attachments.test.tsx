@@ -1,8 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { listRows } from '../support/factories';
+import { pressButton } from '../support/homeSteps';
 import { DOCUMENT, MISLABELLED_DOCUMENT, PHOTO } from '../support/pickedFiles';
-import { openTask, pressButton, renderTaskDetail, typeText } from './taskDetail/taskDetailActions';
+import { openTask, renderTaskDetail, typeText } from './taskDetail/taskDetailActions';
 
 const VIDEO = { fileName: 'drop.mp4', mime: 'video/mp4', bytes: Buffer.from('video') };
 

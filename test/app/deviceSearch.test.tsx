@@ -1,8 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createDevice, createTask, createTenantWithTechnician } from '../support/factories';
 import { typeSearch, typeWithWedge, waitForStockSync } from '../support/hardwareSteps';
+import { pressButton } from '../support/homeSteps';
 import { renderApp } from '../support/renderApp';
-import { openTask, pressButton } from './taskDetail/taskDetailActions';
+import { openTask } from './taskDetail/taskDetailActions';
 
 const ONT_SERIAL = 'HWTC1A2B3C4D';
 const ROUTER_SERIAL = 'RT77120045';

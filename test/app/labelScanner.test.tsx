@@ -10,8 +10,9 @@ import {
 } from '../support/factories';
 import { createInstalledDevice } from '../support/factories/swapTasks';
 import { waitForStockSync } from '../support/hardwareSteps';
+import { pressButton } from '../support/homeSteps';
 import { renderApp, scanBarcode } from '../support/renderApp';
-import { openTask, pressButton } from './taskDetail/taskDetailActions';
+import { openTask } from './taskDetail/taskDetailActions';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),

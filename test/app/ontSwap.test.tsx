@@ -8,8 +8,9 @@ import {
   OLD_ONT_SERIAL,
 } from '../support/factories/swapTasks';
 import { typeSearch, waitForStockSync } from '../support/hardwareSteps';
+import { pressButton } from '../support/homeSteps';
 import { renderApp, scanBarcode } from '../support/renderApp';
-import { openTask, pressButton } from './taskDetail/taskDetailActions';
+import { openTask } from './taskDetail/taskDetailActions';
 
 async function openSwapTask(oldSerials?) {
   const { tenant, technician } = await createTenantWithTechnician();

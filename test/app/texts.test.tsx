@@ -1,8 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { listRows, updateRow } from '../support/factories';
 import { createText, createTextHistory, createTextScenario } from '../support/factories/texts';
+import { pressButton } from '../support/homeSteps';
 import { renderApp } from '../support/renderApp';
-import { openTask, pressButton, typeText } from './taskDetail/taskDetailActions';
+import { openTask, typeText } from './taskDetail/taskDetailActions';
 
 const DIALOG_TITLE = "This text will be sent from your company's messaging number";
 const BODY = 'I am outside.';

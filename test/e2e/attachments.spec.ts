@@ -2,7 +2,7 @@ import { createTask, getRow } from '../support/factories';
 import { createTicket } from '../support/factories/tickets';
 import { expect, test } from '../support/playwright';
 import { chooseFiles, drawPhoto, openTaskPhotos, takePhoto } from '../support/playwright/attachmentSteps';
-import { getButton } from '../support/playwright/queueSteps';
+import { getButton } from '../support/playwright/screenSteps';
 import { chooseOption, getTicketRow, openTicketsTab } from '../support/playwright/ticketSteps';
 
 test('acceptance check 10: a photo added to a ticket shows a thumbnail as pending and then uploaded', async ({

@@ -3,13 +3,11 @@ import { expect, test } from '../support/playwright';
 import {
   completeWithNote,
   exhaustAttempts,
-  getButton,
   getToast,
-  goBack,
   openQueue,
-  openTask,
   scanDevice,
 } from '../support/playwright/queueSteps';
+import { getButton, goBack, openTask } from '../support/playwright/screenSteps';
 
 const NOTE = 'ONT is on the garage wall.';
 

@@ -1,7 +1,8 @@
 import { createDevice, createTask, getRow } from '../support/factories';
 import { createSwapTask, NEW_ONT_SERIAL } from '../support/factories/swapTasks';
 import { expect, test } from '../support/playwright';
-import { openTaskWithStock, pressButton, searchReplacement } from '../support/playwright/hardwareSteps';
+import { openTaskWithStock, searchReplacement } from '../support/playwright/hardwareSteps';
+import { pressButton } from '../support/playwright/screenSteps';
 
 const getDeviceState = async ({ id }) => (await getRow('devices', { id })).state;
 

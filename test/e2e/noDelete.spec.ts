@@ -1,7 +1,7 @@
 import { createTask, createTaskNote } from '../support/factories';
 import { createTicket } from '../support/factories/tickets';
 import { expect, test } from '../support/playwright';
-import { getButton, goBack, openTask } from '../support/playwright/queueSteps';
+import { getButton, goBack, openTask } from '../support/playwright/screenSteps';
 import { chooseOption, getTicketRow, openTicketsTab } from '../support/playwright/ticketSteps';
 
 /** Waits for `text`, which shows that the record has loaded, and checks everything on screen. */

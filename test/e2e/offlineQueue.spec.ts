@@ -2,14 +2,12 @@ import { createTask, getRow, listRows } from '../support/factories';
 import { expect, test } from '../support/playwright';
 import {
   completeWithNote,
-  getButton,
   getMoreTab,
   getToast,
-  goBack,
   openQueue,
-  openTask,
   timeOutWrite,
 } from '../support/playwright/queueSteps';
+import { getButton, goBack, openTask } from '../support/playwright/screenSteps';
 
 const NOTE = 'ONT is on the garage wall.';
 

@@ -1,7 +1,7 @@
 import { THEMES } from '../../src/constants/theme';
 import { createDevice, createTask, getRow, listRows } from '../support/factories';
 import { expect, test } from '../support/playwright';
-import { getButton, getTextbox, openTask } from '../support/playwright/taskDetail';
+import { getButton, getTextbox, openTask } from '../support/playwright/screenSteps';
 
 const SAVED_BANNER = /^Completed at .* · saved to the office$/;
 

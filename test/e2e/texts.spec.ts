@@ -1,7 +1,7 @@
 import { listRows } from '../support/factories';
 import { createTextHistory, createTextScenario } from '../support/factories/texts';
 import { expect, test } from '../support/playwright';
-import { getButton, openTask } from '../support/playwright/taskDetail';
+import { getButton, openTask } from '../support/playwright/screenSteps';
 import { answerComposer, confirmText, openTextScreen, submitText } from '../support/playwright/textSteps';
 
 const BODY = 'I am on my way.';

@@ -1,7 +1,8 @@
 import { createSubscriber, createTask, getRow, insertRows, listRows } from '../support/factories';
 import { createTicket, createTicketNotes } from '../support/factories/tickets';
 import { expect, test } from '../support/playwright';
-import { getButton, getMoreTab, goBack } from '../support/playwright/queueSteps';
+import { getMoreTab } from '../support/playwright/queueSteps';
+import { getButton, goBack } from '../support/playwright/screenSteps';
 import {
   addTicketNote,
   chooseOption,

@@ -2,8 +2,9 @@ import { truncate, writeFile } from 'node:fs/promises';
 import { createTask, getRow, insertRows } from '../support/factories';
 import { captureScreen, expect, test } from '../support/playwright';
 import { chooseFiles, drawPhoto, openTaskPhotos, recordVideo } from '../support/playwright/attachmentSteps';
-import { getButton, goBack, openQueue } from '../support/playwright/queueSteps';
+import { openQueue } from '../support/playwright/queueSteps';
 import { failRequests, holdRequests } from '../support/playwright/requestSteps';
+import { getButton, goBack } from '../support/playwright/screenSteps';
 
 const MEGABYTE = 1024 * 1024;
 const PERMIT = { name: 'Permit.pdf', mimeType: 'application/pdf', buffer: Buffer.from('%PDF-1.7\n%%EOF') };

@@ -1,7 +1,8 @@
 import { createDevice, createTask } from '../support/factories';
 import { createInstalledDevice } from '../support/factories/swapTasks';
 import { captureScreen, expect, test } from '../support/playwright';
-import { openTaskWithStock, pressButton } from '../support/playwright/hardwareSteps';
+import { openTaskWithStock } from '../support/playwright/hardwareSteps';
+import { pressButton } from '../support/playwright/screenSteps';
 import { injectSqliteFault } from '../support/playwright/sqliteFaults';
 
 test.beforeEach(async ({ page, app, tenant, technician }) => {

@@ -6,7 +6,8 @@ import {
   OLD_ONT_SERIAL,
 } from '../support/factories/swapTasks';
 import { captureScreen, expect, test } from '../support/playwright';
-import { openTaskWithStock, pressButton, searchReplacement } from '../support/playwright/hardwareSteps';
+import { openTaskWithStock, searchReplacement } from '../support/playwright/hardwareSteps';
+import { pressButton } from '../support/playwright/screenSteps';
 
 test('the four steps', async ({ page, app, tenant, technician }) => {
   await createSwapTask(tenant, technician);

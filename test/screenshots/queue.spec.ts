@@ -3,14 +3,12 @@ import { captureScreen, expect, test } from '../support/playwright';
 import {
   completeWithNote,
   exhaustAttempts,
-  getButton,
   getToast,
-  goBack,
   openQueue,
-  openTask,
   scanDevice,
   timeOutWrite,
 } from '../support/playwright/queueSteps';
+import { getButton, goBack, openTask } from '../support/playwright/screenSteps';
 import { injectSqliteFault } from '../support/playwright/sqliteFaults';
 
 const NOTE = 'ONT is on the garage wall, left of the breaker panel.';

@@ -3,8 +3,8 @@ import { buildPastInstant, createAccountScenario } from '../support/factories/su
 import { createText } from '../support/factories/texts';
 import { captureScreen, expect, test } from '../support/playwright';
 import { failRequests, holdRequests } from '../support/playwright/requestSteps';
+import { getButton, openTask } from '../support/playwright/screenSteps';
 import { getListRow, searchOrders, searchSubscribers } from '../support/playwright/subscriberSteps';
-import { getButton, openTask } from '../support/playwright/taskDetail';
 
 test('subscriber search', async ({ page, app }) => {
   const { tenant, user } = await createAccountScenario();

@@ -8,7 +8,7 @@ import {
   updateRow,
 } from '../support/factories';
 import { captureScreen, expect, test } from '../support/playwright';
-import { getButton, getTextbox, openTask } from '../support/playwright/taskDetail';
+import { getButton, getTextbox, openTask } from '../support/playwright/screenSteps';
 
 const INSTRUCTIONS = 'Side gate code is on the work order. Dog in the back yard.';
 

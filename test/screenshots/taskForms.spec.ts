@@ -1,7 +1,7 @@
 import { createSubscriber, createTask, createTaskNote, insertRows } from '../support/factories';
 import { captureScreen, expect, test } from '../support/playwright';
+import { getButton, getTextbox, openTask } from '../support/playwright/screenSteps';
 import { injectSqliteFault } from '../support/playwright/sqliteFaults';
-import { getButton, getTextbox, openTask } from '../support/playwright/taskDetail';
 
 test('an empty install for a suspended account', async ({ page, app, tenant, technician }) => {
   const subscriber = await createSubscriber(tenant, { status: 'suspended' });

@@ -2,7 +2,7 @@ import { createUser, updateRow } from '../support/factories';
 import { createText, createTextHistory, createTextScenario } from '../support/factories/texts';
 import { captureScreen, expect, test } from '../support/playwright';
 import { failRequests } from '../support/playwright/requestSteps';
-import { getButton, getTextbox } from '../support/playwright/taskDetail';
+import { getButton, getTextbox } from '../support/playwright/screenSteps';
 import { answerComposer, confirmText, openTextScreen, submitText } from '../support/playwright/textSteps';
 
 test('a service text that waits offline and expires', async ({ page, app }) => {

@@ -1,8 +1,9 @@
 import { createSubscriber, createTask, insertRow, updateRow } from '../support/factories';
 import { createTicket, createTicketNotes } from '../support/factories/tickets';
 import { captureScreen, expect, test } from '../support/playwright';
-import { getButton, getToast, goBack, timeOutWrite } from '../support/playwright/queueSteps';
+import { getToast, timeOutWrite } from '../support/playwright/queueSteps';
 import { failRequests } from '../support/playwright/requestSteps';
+import { getButton, goBack } from '../support/playwright/screenSteps';
 import { getListRow, searchSubscribers } from '../support/playwright/subscriberSteps';
 import {
   addTicketNote,

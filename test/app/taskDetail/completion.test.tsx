@@ -7,12 +7,12 @@ import {
   getRow,
   listRows,
 } from '../../support/factories';
+import { pressButton } from '../../support/homeSteps';
 import { renderApp, scanBarcode } from '../../support/renderApp';
 import {
   chooseOption,
   listNoteBodies,
   openTask,
-  pressButton,
   renderTaskDetail,
   typeText,
   waitForTaskRow,

@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { TaskDetailScreen } from '@/screens/tasks/TaskDetailScreen';
 import { getRow } from '../../support/factories';
-import { openTask, pressButton, renderTaskDetail, typeText, waitForTaskRow } from './taskDetailActions';
+import { pressButton } from '../../support/homeSteps';
+import { openTask, renderTaskDetail, typeText, waitForTaskRow } from './taskDetailActions';
 
 const STORAGE_ERROR = /^Your phone couldn't save what you entered/;
 

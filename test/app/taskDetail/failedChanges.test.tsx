@@ -1,10 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getRow, listRows, updateRow } from '../../support/factories';
+import { pressButton } from '../../support/homeSteps';
 import {
   chooseOption,
   listNoteBodies,
   openTask,
-  pressButton,
   renderTaskDetail,
   typeText,
   waitForTaskRow,

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { updateRow } from '../../support/factories';
-import { changeTaskOnServer, pressButton, renderTaskDetail, typeText } from './taskDetailActions';
+import { pressButton } from '../../support/homeSteps';
+import { changeTaskOnServer, renderTaskDetail, typeText } from './taskDetailActions';
 
 const HOME_BANNER = /^The task for Dana Okafor was cancelled/;
 

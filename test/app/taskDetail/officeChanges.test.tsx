@@ -1,9 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createUser, getRow, listRows, updateRow } from '../../support/factories';
+import { pressButton } from '../../support/homeSteps';
 import {
   changeTaskOnServer,
   listNoteBodies,
-  pressButton,
   renderTaskDetail,
   typeText,
   waitForTaskRow,

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton, renderTaskDetail, typeText, waitForTaskRow } from './taskDetailActions';
+import { pressButton } from '../../support/homeSteps';
+import { renderTaskDetail, typeText, waitForTaskRow } from './taskDetailActions';
 
 it('asks about the sign of a positive reading, and corrects it in one tap', async () => {
   await renderTaskDetail({ type: 'install' });

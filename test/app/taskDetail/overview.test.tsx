@@ -6,8 +6,9 @@ import {
   createTaskNote,
   createTenantWithTechnician,
 } from '../../support/factories';
+import { pressButton } from '../../support/homeSteps';
 import { renderApp } from '../../support/renderApp';
-import { openTask, pressButton, renderTaskDetail } from './taskDetailActions';
+import { openTask, renderTaskDetail } from './taskDetailActions';
 
 it("says that the subscriber's account is suspended", async () => {
   const { tenant, technician } = await createTenantWithTechnician();

@@ -1,13 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getRow, listRows } from '../../support/factories';
-import {
-  chooseOption,
-  listNoteBodies,
-  pressButton,
-  renderTaskDetail,
-  typeText,
-  waitUntilSent,
-} from './taskDetailActions';
+import { pressButton } from '../../support/homeSteps';
+import { chooseOption, listNoteBodies, renderTaskDetail, typeText, waitUntilSent } from './taskDetailActions';
 
 function tapTwice(name) {
   const button = screen.getByRole('button', { name });

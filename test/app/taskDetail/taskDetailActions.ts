@@ -2,10 +2,6 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTask, createTenantWithTechnician, getRow, listRows, updateRow } from '../../support/factories';
 import { renderApp } from '../../support/renderApp';
 
-export async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
-
 export async function chooseOption(name) {
   fireEvent.press(await screen.findByRole('radio', { name }));
 }

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { getButton, openTask } from './queueSteps';
+import { getButton, openTask } from './screenSteps';
 
 export async function openTaskPhotos(page: Page) {
   await openTask(page);

@@ -1,8 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-
-export function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
+import { pressButton } from './screenSteps';
 
 /** Signs in, waits for the stock cache and opens the subscriber's task. */
 export async function openTaskWithStock({ page, app, technician }, subscriberName: string) {

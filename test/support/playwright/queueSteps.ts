@@ -1,11 +1,8 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import type { PreviewApp } from './PreviewApp';
+import { getButton } from './screenSteps';
 
 const WRITE_TIMEOUT_MS = 30_000;
-
-export function getButton(scope: Page | Locator, name: string) {
-  return scope.getByRole('button', { name, exact: true });
-}
 
 export function getToast(page: Page, text: string) {
   return page.getByRole('status').filter({ hasText: text });
@@ -13,15 +10,6 @@ export function getToast(page: Page, text: string) {
 
 export function getMoreTab(page: Page) {
   return page.getByRole('tab', { name: /^More/ });
-}
-
-export async function openTask(page: Page, subscriberName = 'Dana Okafor') {
-  await page.getByRole('button').filter({ hasText: subscriberName }).last().click();
-  await getButton(page, 'Back').waitFor();
-}
-
-export function goBack(page: Page) {
-  return getButton(page, 'Back').click();
 }
 
 export async function openQueue(page: Page) {

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { getButton, getTextbox } from './taskDetail';
+import { getButton, getTextbox } from './screenSteps';
 
 /** Opens the screen from the next-task card. */
 export async function openTextScreen(page: Page) {

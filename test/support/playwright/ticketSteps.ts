@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { getButton } from './queueSteps';
+import { getButton } from './screenSteps';
 
 export function openTicketsTab(page: Page) {
   return page.getByRole('tab', { name: 'Tickets' }).click();
