@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Modal, Platform } from 'react-native';
 import { listRows } from '../support/factories';
 import { pressButton } from '../support/homeSteps';
 import { DOCUMENT, MISLABELLED_DOCUMENT, PHOTO } from '../support/pickedFiles';
@@ -238,6 +238,17 @@ describe('a recording over the size limit', () => {
     fireEvent(await screen.findByText(TITLE), 'requestClose');
 
     expect(await screen.findByText('Discard this recording?')).toBeOnTheScreen();
+  });
+
+  it('is confirmed in the same modal, since iOS presents none while it dismisses another', async () => {
+    await recordVideo();
+    await screen.findByText(TITLE);
+    const modal = screen.UNSAFE_getByProps({ visible: true, 'aria-label': TITLE, transparent: true });
+
+    await pressButton('Discard');
+
+    await screen.findByText('Discard this recording?');
+    expect(screen.UNSAFE_getAllByType(Modal).includes(modal)).toBe(true);
   });
 
   it('is offered again after an app kill', async () => {

@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { Sheet } from '@/components/ui/Sheet';
 import { useAccount, useProfile } from '@/hooks/useAccount';
@@ -34,20 +33,25 @@ export function RefusedRecordingSheet({ recording }: { recording: RefusedRecordi
     mediaPicker.releaseFile(recording.file);
   }
 
-  if (isConfirming)
+  // The same Sheet asks: iOS presents no modal while it dismisses another.
+  if (isConfirming) {
+    const keepRecording = (): void => setIsConfirming(false);
     return (
-      <ConfirmDialog
+      <Sheet
         visible
-        destructive
-        icon={Trash2}
+        onClose={keepRecording}
+        badge={<IconBadge icon={Trash2} tone="danger" />}
         title={t('attachments.recording.discardTitle')}
         message={t('attachments.recording.discardMessage')}
-        confirmLabel={t('queue.action.discard')}
-        cancelLabel={t('queue.action.keep')}
-        onConfirm={discardRecording}
-        onCancel={() => setIsConfirming(false)}
+        footer={
+          <ButtonRow>
+            <Button variant="secondary" label={t('queue.action.keep')} onPress={keepRecording} />
+            <Button variant="danger" label={t('queue.action.discard')} onPress={discardRecording} />
+          </ButtonRow>
+        }
       />
     );
+  }
 
   // A shared file is left for the system to remove, because the receiving app may still be reading it.
   const requestClose = sharing.isSuccess ? closeSheet : () => setIsConfirming(true);
