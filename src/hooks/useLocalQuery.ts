@@ -5,22 +5,24 @@ import { useAccount } from './useAccount';
 
 /**
  * Reads from SQLite, and again after each write to `topic`. `key` must hold every input of `query`.
- * A covered screen neither reads nor renders until it shows again, so that it cannot delay a tap on another.
+ * A covered screen neither reads nor renders until it shows again, so that it cannot delay a tap on another,
+ * unless `readsWhileCovered` is set.
  * A query that reads from the server uses `useQuery` with a key that starts with `'remote'`.
  */
 export function useLocalQuery<Data>(
   topic: ChangeTopic,
   key: QueryKey,
   query: (sql: Sql) => Promise<Data>,
+  { readsWhileCovered = false } = {},
 ): UseQueryResult<Data> {
   const { database } = useAccount();
-  const isFocused = useIsFocused();
+  const isActive = useIsFocused() || readsWhileCovered;
   return useQuery({
     queryKey: ['local', topic, ...key],
     queryFn: () => database.read(query),
     staleTime: Infinity,
     gcTime: 0,
-    enabled: isFocused,
-    notifyOnChangeProps: isFocused ? undefined : [],
+    enabled: isActive,
+    notifyOnChangeProps: isActive ? undefined : [],
   });
 }

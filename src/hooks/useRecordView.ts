@@ -28,8 +28,12 @@ export function useFetchedRecordView<Type extends RecordType, Response>(
   const { user } = useProfile();
   useEffect(() => synchronizer.retainRecord(id), [synchronizer, id]);
 
-  const localQuery = useLocalQuery('records', ['view', type, id], (sql) =>
-    findRecordView(sql, user, type, id),
+  // A covered form can be removed without showing again, and must not submit its input for a stale record.
+  const localQuery = useLocalQuery(
+    'records',
+    ['view', type, id],
+    (sql) => findRecordView(sql, user, type, id),
+    { readsWhileCovered: true },
   );
   const remoteQuery = useQuery({
     queryKey: ['remote', type, id],

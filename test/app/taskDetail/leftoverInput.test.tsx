@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { updateRow } from '../../support/factories';
 import { pressButton } from '../../support/homeSteps';
 import { changeTaskOnServer, renderTaskDetail, typeText } from './taskDetailActions';
@@ -35,6 +35,22 @@ it("removes Home's banner for a draft that holds nothing to send once the task i
 
   await screen.findByText('No tasks assigned');
   await waitFor(() => expect(screen.queryByText(HOME_BANNER)).not.toBeOnTheScreen());
+});
+
+it('closes the form of a covered task that is cancelled, so that leaving it sends no edit', async () => {
+  const { app, task } = await renderTaskDetail({ type: 'survey' });
+  await typeText('Hazards', 'Dog');
+  await pressButton(/^Dana Okafor/);
+  await changeTaskOnServer(app, task, { cancelledAt: new Date().toISOString() });
+  await waitFor(() =>
+    expect(screen.queryByDisplayValue('Dog', { includeHiddenElements: true })).not.toBeOnTheScreen(),
+  );
+
+  act(() => app.services.pushService.messages.emit({ type: 'task', change: 'several' }));
+  await pressButton('View');
+
+  expect(await screen.findByText(HOME_BANNER)).toBeOnTheScreen();
+  expect(app.requests).not.toContain(`PATCH /tasks/${task.id}`);
 });
 
 it('offers to finish a note draft that is the only input left on a completed task', async () => {
