@@ -8,10 +8,13 @@ const DOUBLE_TAP_INTERVAL_MS = 400;
  * from `value` makes the mount count as a change.
  */
 export function useHasJustChanged(value: unknown, previousValue = value): boolean {
-  const [settledValue, setSettledValue] = useState(previousValue);
+  const [lastChange, setLastChange] = useState({ value: previousValue, isRecent: false });
+  if (lastChange.value !== value) setLastChange({ value, isRecent: true });
+
   useEffect(() => {
-    const timer = setTimeout(() => setSettledValue(value), DOUBLE_TAP_INTERVAL_MS);
+    if (!lastChange.isRecent) return undefined;
+    const timer = setTimeout(() => setLastChange({ ...lastChange, isRecent: false }), DOUBLE_TAP_INTERVAL_MS);
     return () => clearTimeout(timer);
-  }, [value]);
-  return value !== settledValue;
+  }, [lastChange]);
+  return lastChange.isRecent;
 }
