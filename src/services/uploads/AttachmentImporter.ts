@@ -13,7 +13,7 @@ import { findFileKind, findLimitViolation } from '@/utils/attachments/fileRules'
 import { Emitter } from '@/utils/Emitter';
 import { Observable } from '@/utils/Observable';
 import type { AttachmentPaths } from './AttachmentPaths';
-import { buildUnsentIdTest } from './attachmentViews';
+import { buildUnsentIdPredicate } from './attachmentViews';
 import { clearOpenPick, findOpenPick, saveOpenPick, type IdentifiedFile } from './openPick';
 
 const MAX_PHOTO_PIXELS = 2_560;
@@ -109,7 +109,7 @@ export class AttachmentImporter {
 
     const { parent, source, files = this.identifyFiles(await mediaPicker.recoverFiles(), source) } = openPick;
     const newFiles = await database.read(async (sql) => {
-      const isUnsent = await buildUnsentIdTest(sql);
+      const isUnsent = await buildUnsentIdPredicate(sql);
       const stored = await listStoredAttachments(sql, parent.id);
       return files.filter(({ id }) => !isUnsent(id) && !stored.some((attachment) => attachment.id === id));
     });
@@ -121,7 +121,7 @@ export class AttachmentImporter {
     const { database, fileStorage, paths } = this.dependencies;
     return this.mutex.runExclusive(async () => {
       const fileNames = await fileStorage.listFileNames(paths.unsentDirectory);
-      const isUnsent = await database.read(buildUnsentIdTest);
+      const isUnsent = await database.read(buildUnsentIdPredicate);
       for (const fileName of fileNames)
         if (!isUnsent(fileName.replace(/\..*/, '')))
           await fileStorage.deleteFile(`${paths.unsentDirectory}/${fileName}`);

@@ -22,7 +22,7 @@ export async function listAttachmentViews(sql: Sql, parent: AttachmentParent): P
 }
 
 /** Returns a test for the ids whose file is still to be sent. It also covers processes of other app versions. */
-export async function buildUnsentIdTest(sql: Sql): Promise<(id: string) => boolean> {
+export async function buildUnsentIdPredicate(sql: Sql): Promise<(id: string) => boolean> {
   const payloads = (await listUnsentChanges(sql)).map(({ payload }) => payload);
   const text = JSON.stringify([payloads, await listUploads(sql)]);
   return (id) => text.includes(id);
