@@ -1,4 +1,4 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 export function getButton(scope: Page | Locator, name: string | RegExp) {
   return scope.getByRole('button', { name, exact: true });
@@ -20,5 +20,5 @@ export function goBack(page: Page) {
 export async function openTask(page: Page, subscriberName = 'Dana Okafor') {
   await page.getByRole('button').filter({ hasText: subscriberName }).last().click();
   await getButton(page, 'Back').waitFor();
-  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeHidden();
+  await page.getByRole('progressbar', { name: 'Loading' }).waitFor({ state: 'hidden' });
 }
