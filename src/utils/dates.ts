@@ -17,6 +17,9 @@ const FORMAT_OPTIONS = {
 
 type FormatName = keyof typeof FORMAT_OPTIONS;
 
+/** A date nearer to today than this is named by its weekday. */
+const DAYS_PER_WEEK = 7;
+
 /** Hermes takes milliseconds to construct each `Intl.DateTimeFormat`. */
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
@@ -57,13 +60,15 @@ export function formatRelativeDate(date: string, today: string): string {
   if (dayOffset === 0) return i18n.t('dates.today');
   if (dayOffset === 1) return i18n.t('dates.tomorrow');
   if (dayOffset === -1) return i18n.t('dates.yesterday');
-  if (Math.abs(dayOffset) < 7) return formatDate(date, 'weekday');
+  if (Math.abs(dayOffset) < DAYS_PER_WEEK) return formatDate(date, 'weekday');
   return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'monthDay' : 'monthDayYear');
 }
 
-/** Formats as "10:00 AM" on `today`, else with the day: "Fri 3:30 PM". */
+/** Formats as "10:00 AM" on `today`, else with the day: "Fri 3:30 PM" or "Jan 1, 3:30 PM". */
 export function formatDateTime(instant: string, timeZone: string, today: string): string {
   const date = getDateInZone(instant, timeZone);
   const time = formatTime(instant, timeZone);
-  return date === today ? time : i18n.t('dates.dateTime', { date: formatRelativeDate(date, today), time });
+  if (date === today) return time;
+  const key = Math.abs(getDayOffset(date, today)) < DAYS_PER_WEEK ? 'dates.dateTime' : 'dates.monthDayTime';
+  return i18n.t(key, { date: formatRelativeDate(date, today), time });
 }

@@ -75,6 +75,12 @@ describe('formatting', () => {
       'Fri 3:30 PM',
     );
   });
+
+  it('separates a day of the month from the time with a comma', () => {
+    expect(normalizeSpaces(formatDateTime('2027-01-01T18:31:00Z', CHICAGO, '2027-01-11'))).toBe(
+      'Jan 1, 12:31 PM',
+    );
+  });
 });
 
 // Jest cannot change the zone of its own process. Santiago skips the midnight of 5 September 2027.
