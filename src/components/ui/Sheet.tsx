@@ -62,7 +62,7 @@ export function Sheet({
         <KeyboardAvoidingView
           behavior="padding"
           pointerEvents="box-none"
-          style={[styles.container, { marginBottom: insets.bottom, paddingTop: insets.top + SPACING.page }]}
+          style={[styles.container, { paddingTop: insets.top + SPACING.page }]}
         >
           {/* A sheet that a footer renders must not inherit the footer's limit. */}
           <MaxFontScaleContext value={MAX_FONT_SCALE}>

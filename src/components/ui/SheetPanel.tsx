@@ -2,10 +2,13 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { DURATIONS_MS, RADII, SIZES, SPACING } from '@/constants/theme';
 import { createStylesHook } from '@/hooks/useTheme';
 
+const MARGIN = SPACING.small;
+const MIN_BOTTOM_PADDING = 20;
 const DISMISS_DISTANCE = 80;
 const DISMISS_VELOCITY = 800;
 /** The modal's fade covers the rest of the way in and out. */
@@ -21,6 +24,8 @@ interface SheetPanelProps {
 /** The sliding surface of a `Sheet`, with the grabber that drags it away. */
 export function SheetPanel({ visible, onClose, children }: SheetPanelProps): ReactElement {
   const styles = useStyles();
+  // The panel extends into the bottom inset, so that it covers the tab bar or footer behind it.
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom - MARGIN, MIN_BOTTOM_PADDING);
   const offset = useSharedValue(HIDDEN_OFFSET);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
@@ -38,7 +43,7 @@ export function SheetPanel({ visible, onClose, children }: SheetPanelProps): Rea
     });
 
   return (
-    <Animated.View style={[styles.panel, slideStyle]}>
+    <Animated.View style={[styles.panel, { paddingBottom }, slideStyle]}>
       {children}
       <GestureDetector gesture={dragGesture}>
         <View collapsable={false} style={styles.dragArea}>
@@ -53,9 +58,8 @@ const useStyles = createStylesHook(({ colors }) => ({
   panel: {
     flexShrink: 1,
     gap: SPACING.medium,
-    margin: SPACING.small,
+    margin: MARGIN,
     paddingTop: 32,
-    paddingBottom: 20,
     overflow: 'hidden',
     borderRadius: RADII.sheet,
     borderWidth: 1,
