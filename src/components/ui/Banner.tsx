@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { RADII, SIZES, SPACING, TONE_COLORS, type Tone } from '@/constants/theme';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
@@ -10,6 +10,8 @@ import { Icon } from './Icon';
 import { LiveRegion } from './LiveRegion';
 import { PressableSurface } from './PressableSurface';
 import { Text } from './Text';
+
+export const IsInBannerContext = createContext(false);
 
 interface BannerProps extends Pick<ViewProps, 'testID'> {
   tone: Tone;
@@ -49,7 +51,7 @@ export function Banner({
         {onPress && <Icon icon={ChevronRight} size={18} color={foreground} />}
       </View>
       {title ? <Text>{message}</Text> : null}
-      {children}
+      <IsInBannerContext value={true}>{children}</IsInBannerContext>
     </>
   );
 

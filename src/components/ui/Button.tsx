@@ -5,6 +5,7 @@ import { RADII, SIZES, SPACING, TONE_COLORS, type ColorPair } from '@/constants/
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { useTheme } from '@/hooks/useTheme';
+import { IsInBannerContext } from './Banner';
 import { IsInButtonRowContext } from './ButtonRow';
 import { Icon } from './Icon';
 import { PressableSurface } from './PressableSurface';
@@ -17,6 +18,8 @@ const VARIANTS = {
   inverse: { foreground: 'onInverse', background: 'onAccent', flexGrow: 8 },
 } satisfies Record<string, ColorPair & { flexGrow: number }>;
 
+/** The raised surface has the lightness of a banner's tint, so it would not stand out there. */
+const BANNER_SECONDARY_COLORS: ColorPair = { foreground: 'text', background: 'surface' };
 const DISABLED_COLORS: ColorPair = { foreground: 'borderStrong', background: 'surfaceRaised' };
 
 interface ButtonProps extends Pick<ViewProps, 'aria-label' | 'style' | 'testID'> {
@@ -44,10 +47,12 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const isInRow = use(IsInButtonRowContext);
+  const isInBanner = use(IsInBannerContext);
   const isNarrowScreen = useIsNarrowScreen();
   const isLargeText = useIsLargeText();
   const { flexGrow } = VARIANTS[variant];
-  const { foreground, background } = disabled ? DISABLED_COLORS : VARIANTS[variant];
+  const enabledColors = isInBanner && variant === 'secondary' ? BANNER_SECONDARY_COLORS : VARIANTS[variant];
+  const { foreground, background } = disabled ? DISABLED_COLORS : enabledColors;
   const isCompact = size === 'compact';
   // Without their icons, the buttons of a row still fit one line.
   const isIconHidden = loading || isLargeText || (isCompact && isInRow && isNarrowScreen);

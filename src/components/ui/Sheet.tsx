@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_FONT_SCALE, SPACING } from '@/constants/theme';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { createStylesHook } from '@/hooks/useTheme';
+import { IsInBannerContext } from './Banner';
 import { BarFontScaleLimit, MaxFontScaleContext } from './BarFontScaleLimit';
 import { SheetPanel } from './SheetPanel';
 import { Text } from './Text';
@@ -64,30 +65,32 @@ export function Sheet({
           pointerEvents="box-none"
           style={[styles.container, { paddingTop: insets.top + SPACING.page }]}
         >
-          {/* A sheet that a footer renders must not inherit the footer's limit. */}
+          {/* A sheet must not inherit the font limit of a footer or the button colours of a banner. */}
           <MaxFontScaleContext value={MAX_FONT_SCALE}>
-            <SheetPanel visible={visible} onClose={onClose}>
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                alwaysBounceVertical={false}
-                persistentScrollbar
-                contentContainerStyle={styles.content}
-              >
-                {!isLargeText && badge}
-                <View style={styles.heading}>
-                  <Text variant="title" role="heading">
-                    {title}
-                  </Text>
-                  {message ? <Text color="textSecondary">{message}</Text> : null}
-                </View>
-                {children}
-              </ScrollView>
-              {footer ? (
-                <View style={styles.content}>
-                  <BarFontScaleLimit>{footer}</BarFontScaleLimit>
-                </View>
-              ) : null}
-            </SheetPanel>
+            <IsInBannerContext value={false}>
+              <SheetPanel visible={visible} onClose={onClose}>
+                <ScrollView
+                  keyboardShouldPersistTaps="handled"
+                  alwaysBounceVertical={false}
+                  persistentScrollbar
+                  contentContainerStyle={styles.content}
+                >
+                  {!isLargeText && badge}
+                  <View style={styles.heading}>
+                    <Text variant="title" role="heading">
+                      {title}
+                    </Text>
+                    {message ? <Text color="textSecondary">{message}</Text> : null}
+                  </View>
+                  {children}
+                </ScrollView>
+                {footer ? (
+                  <View style={styles.content}>
+                    <BarFontScaleLimit>{footer}</BarFontScaleLimit>
+                  </View>
+                ) : null}
+              </SheetPanel>
+            </IsInBannerContext>
           </MaxFontScaleContext>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
