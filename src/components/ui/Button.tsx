@@ -69,6 +69,7 @@ export function Button({
         styles[size],
         { backgroundColor: colors[background] },
         isInRow && { flexGrow },
+        isInRow && isNarrowScreen && styles.narrow,
         style,
       ]}
     >
@@ -93,5 +94,6 @@ const styles = StyleSheet.create({
   },
   regular: { minHeight: SIZES.primaryButton, paddingHorizontal: SPACING.page },
   compact: { minHeight: SIZES.touchTarget, paddingHorizontal: SPACING.card },
+  narrow: { paddingHorizontal: SPACING.medium },
   label: { flexShrink: 1, textAlign: 'center' },
 });
