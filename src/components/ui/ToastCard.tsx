@@ -46,7 +46,7 @@ export function ToastCard({
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, scheme }) => ({
   toast: {
     minHeight: SIZES.primaryButton,
     flexDirection: 'row',
@@ -56,6 +56,9 @@ const useStyles = createStylesHook(({ colors }) => ({
     padding: SPACING.medium,
     paddingLeft: SPACING.page,
     borderRadius: RADII.card,
+    // In the dark scheme, the surface and the shadow do not separate the toast from a card.
+    borderWidth: 1,
+    borderColor: scheme === 'dark' ? colors.borderStrong : colors.toastSurface,
     backgroundColor: colors.toastSurface,
     boxShadow: `0 8px 24px ${colors.shadow}`,
   },
