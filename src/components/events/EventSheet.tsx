@@ -8,6 +8,7 @@ import { ListCard } from '@/components/ui/ListCard';
 import { Pill } from '@/components/ui/Pill';
 import { Sheet } from '@/components/ui/Sheet';
 import { SIZES, SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { TenantClock } from '@/hooks/useTenantClock';
 import type { NetworkEvent } from '@/types/events';
 import { formatDuration } from '@/utils/events/formatDuration';
@@ -22,7 +23,9 @@ interface EventSheetProps {
 
 export function EventSheet({ visible, event, clock, onClose }: EventSheetProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const tone = getEventTone(event);
+  const statusPill = <Pill label={formatEventStatus(event)} tone={tone} />;
   const { occurredAt, clearedAt } = event;
   return (
     <Sheet
@@ -33,11 +36,13 @@ export function EventSheet({ visible, event, clock, onClose }: EventSheetProps):
       badge={
         <View style={styles.badges}>
           <IconBadge icon={getEventIcon(event)} tone={tone} size={SIZES.largeBadge} />
-          <Pill label={formatEventStatus(event)} tone={tone} />
+          {statusPill}
         </View>
       }
       footer={<Button variant="secondary" label={t('events.details.done')} onPress={onClose} />}
     >
+      {/* At large text the sheet omits its badge. */}
+      {isLargeText && <View style={styles.badges}>{statusPill}</View>}
       <ListCard>
         <KeyValueRow label={t('events.details.group')} value={event.groupName} />
         <KeyValueRow
