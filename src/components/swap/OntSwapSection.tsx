@@ -57,7 +57,11 @@ function SwapEntry({ task, onOpenSwap }: { task: Task; onOpenSwap: () => void })
       <SectionHeader title={t('swap.section')} />
       <ListCard>
         {currentOnts.map((ont) => (
-          <DeviceRow key={ont.id} device={ont} trailing={<Pill label={t('swap.installed')} />} />
+          <DeviceRow
+            key={ont.id}
+            device={ont}
+            trailing={<Pill label={t('swap.installed')} tone="success" />}
+          />
         ))}
         {currentOnts.length === 0 && (
           <ListRow leading={<IconBadge icon={HardDrive} />} title={t('swap.current.noneTitle')} />
