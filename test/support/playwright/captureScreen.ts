@@ -2,7 +2,7 @@ import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import { ROOT_DIRECTORY } from '../../../dev/scripts/prerequisites';
-import { SIZES } from '../../../src/constants/theme';
+import { SIZES, THEMES } from '../../../src/constants/theme';
 import { listClippedTexts, listSmallTouchTargets } from './layoutChecks';
 import { emulateFontScale, emulatePhone, LARGE_PHONE, SMALL_PHONE } from './phones';
 
@@ -15,6 +15,13 @@ async function listSeriousViolations(page: Page) {
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
+}
+
+/** Resolves once the app has rendered the scheme, after which it sets the root view's background. */
+async function emulateColorScheme(page: Page, colorScheme: keyof typeof THEMES) {
+  await page.emulateMedia({ colorScheme });
+  const channels = Buffer.from(THEMES[colorScheme].colors.background.slice(1), 'hex');
+  await expect(page.locator('body')).toHaveCSS('background-color', `rgb(${channels.join(', ')})`);
 }
 
 async function writeScreenshot(page: Page, fileStem: string) {
@@ -50,7 +57,7 @@ export async function captureScreen(page: Page, name: string) {
     const { width } = phone.viewport;
     await emulatePhone(page, phone);
     for (const colorScheme of ['dark', 'light'] as const) {
-      await page.emulateMedia({ colorScheme });
+      await emulateColorScheme(page, colorScheme);
       await writeScreenshot(page, `${name}-${colorScheme}-${width}`);
       if (phone === LARGE_PHONE) await checkAccessibility(page, `${name}-${colorScheme}-${width}`);
     }
