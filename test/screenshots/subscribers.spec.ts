@@ -4,6 +4,7 @@ import { createText } from '../support/factories/texts';
 import { captureScreen, expect, test } from '../support/playwright';
 import { failRequests, holdRequests } from '../support/playwright/requestSteps';
 import { getButton, openTask } from '../support/playwright/screenSteps';
+import { injectSqliteFault } from '../support/playwright/sqliteFaults';
 import { getListRow, searchOrders, searchSubscribers } from '../support/playwright/subscriberSteps';
 
 test('subscriber search', async ({ page, app }) => {
@@ -92,6 +93,17 @@ test('subscriber search without a usable result', async ({ page, app, tenant, te
   await searchSubscribers(page, 'chen');
   await page.getByText(/^These are the first 20/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'subscriber-search-limit');
+});
+
+test('subscriber search in progress', async ({ page, app, technician }) => {
+  await app.signIn(technician);
+  await holdRequests(page, /q=dana/);
+  // After its timeout, the search falls back to the stored records.
+  await injectSqliteFault(page, 'stall', /^select .* from "records"/);
+  await searchSubscribers(page, 'dana');
+  await captureScreen(page, 'subscriber-search-loading');
+
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
 });
 
 test('an account that is not stored', async ({ page, app, tenant, technician }) => {

@@ -69,6 +69,20 @@ test('ticket list without a usable result', async ({ page, app, technician }) =>
   await captureScreen(page, 'tickets-offline-empty');
 });
 
+test('ticket list whose next page fails', async ({ page, app, technician }) => {
+  for (let index = 0; index < 31; index++) await createTicket(technician);
+  await app.signIn(technician);
+  await failRequests(page, /\/tickets\?.*cursor=/);
+  await openTicketsTab(page);
+  await getTicketRow(page).first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 10_000);
+    // A trial click fails while the tab bar covers the banner.
+    await page.getByText(/^We couldn't load older tickets/).click({ trial: true, timeout: 500 });
+  }).toPass();
+  await captureScreen(page, 'tickets-next-page-failed');
+});
+
 test('the tabs of a ticket', async ({ page, app, tenant, technician }) => {
   const [ticket, , longTicket] = await createTickets(tenant, technician);
   await createTicketNotes(ticket, 500);
@@ -163,4 +177,20 @@ test('new ticket', async ({ page, app, tenant, technician }) => {
 
   await goBack(page);
   await captureScreen(page, 'tickets-new-rolled-back');
+});
+
+test('a refused ticket that is discarded', async ({ page, app, tenant, technician }) => {
+  await createSubscriber(tenant);
+  await app.signIn(technician);
+  await openTicketsTab(page);
+  await fillNewTicket(page, 'Slow speeds in the evening');
+  await app.setFault('conflict', { code: 'not_found' });
+  await getButton(page, 'Create ticket').click();
+  await getButton(page, 'Discard').waitFor();
+  await captureScreen(page, 'ticket-new-failed');
+
+  await getButton(page, 'Discard').click();
+  await getButton(page.getByRole('dialog'), 'Discard').click();
+  await getButton(page, 'Open the form').waitFor();
+  await captureScreen(page, 'ticket-discarded');
 });
