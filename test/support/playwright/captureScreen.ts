@@ -8,6 +8,7 @@ import { emulateFontScale, emulatePhone, LARGE_PHONE, SMALL_PHONE } from './phon
 
 /** Longer than the app's transitions, which run in JavaScript where Playwright cannot finish them. */
 const TRANSITION_WAIT_MS = 400;
+const SCHEME_ATTEMPT_TIMEOUT_MS = 2_000;
 
 async function listSeriousViolations(page: Page) {
   // The page has no frames, so the legacy mode finds the same without opening a second page.
@@ -19,9 +20,16 @@ async function listSeriousViolations(page: Page) {
 
 /** Resolves once the app has rendered the scheme, after which it sets the root view's background. */
 async function emulateColorScheme(page: Page, colorScheme: keyof typeof THEMES) {
-  await page.emulateMedia({ colorScheme });
   const channels = Buffer.from(THEMES[colorScheme].colors.background.slice(1), 'hex');
-  await expect(page.locator('body')).toHaveCSS('background-color', `rgb(${channels.join(', ')})`);
+  // The page can miss a change of the media query, so each attempt starts from the other scheme.
+  await expect(async () => {
+    await page.emulateMedia({ colorScheme: colorScheme === 'dark' ? 'light' : 'dark' });
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+    await page.emulateMedia({ colorScheme });
+    await expect(page.locator('body')).toHaveCSS('background-color', `rgb(${channels.join(', ')})`, {
+      timeout: SCHEME_ATTEMPT_TIMEOUT_MS,
+    });
+  }).toPass();
 }
 
 async function writeScreenshot(page: Page, fileStem: string) {
