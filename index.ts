@@ -7,4 +7,5 @@ const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when this bundle was built.');
 
 const services = createNativeServices(apiUrl);
-registerRootComponent(() => createElement(App, { services }));
+const app = createElement(App, { services });
+registerRootComponent(() => app);

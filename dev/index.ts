@@ -18,4 +18,5 @@ if (isPreview) {
   keepCoveredScreensInLayout();
 }
 const services = isPreview ? createPreviewServices(apiUrl) : createNativeServices(apiUrl);
-registerRootComponent(() => createElement(App, { services }));
+const app = createElement(App, { services });
+registerRootComponent(() => app);

@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { BlockingChangeBanner } from '@/components/queue/BlockingChangeBanner';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import type { RecordView } from '@/services/queue/recordViews';
@@ -28,8 +28,6 @@ export function ReadOnlyTask({
   onAddNote,
 }: ReadOnlyTaskProps): ReactElement {
   const { record: task, blockingChange } = view;
-  // The parts below the fields render afterwards, so that they do not delay the result of Complete.
-  const hasRenderedOnce = useDeferredValue(true, false);
   return (
     <TaskFrame
       task={task}
@@ -47,8 +45,8 @@ export function ReadOnlyTask({
         )}
         <TaskOverview task={task} />
         <ReadOnlyFields view={view} />
-        {hasRenderedOnce && <TaskActivity task={task} />}
-        {hasRenderedOnce && <TaskLinks task={task} />}
+        <TaskActivity task={task} />
+        <TaskLinks task={task} />
       </ScreenScrollView>
     </TaskFrame>
   );

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DraftLoader } from '@/components/forms/DraftLoader';
 import { useHasJustChanged } from '@/hooks/taskDetail/useHasJustChanged';
@@ -28,7 +28,11 @@ interface TaskDetailProps {
 }
 
 /** Selects the form or the read-only view. The form reads its draft again each time that it returns. */
-export function TaskDetail({ view, editedChange, onEndEdit }: TaskDetailProps): ReactElement {
+export const TaskDetail = memo(function TaskDetail({
+  view,
+  editedChange,
+  onEndEdit,
+}: TaskDetailProps): ReactElement {
   const { user } = useProfile();
   const isFocused = useIsFocused();
   const { record: task, blockingChange } = view;
@@ -97,4 +101,4 @@ export function TaskDetail({ view, editedChange, onEndEdit }: TaskDetailProps): 
       )}
     </>
   );
-}
+});

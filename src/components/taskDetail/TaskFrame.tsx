@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TaskStatusPill } from '@/components/tasks/TaskStatusPill';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { useTenantClock } from '@/hooks/useTenantClock';
 import type { Task } from '@/types/api';
 import { joinDetails } from '@/utils/joinDetails';
 import { describeDueTime } from '@/utils/taskDetail/describeDueTime';
+import { LatestTaskStatusPill } from './LatestTaskStatusPill';
 
 interface TaskFrameProps {
   task: Task;
@@ -22,7 +22,7 @@ export function TaskFrame({ task, footer, children }: TaskFrameProps): ReactElem
     <StackScreen
       title={t(`tasks.type.${task.type}`)}
       subtitle={joinDetails(dueTime, task.orderNumber ?? undefined)}
-      trailing={<TaskStatusPill task={task} />}
+      trailing={<LatestTaskStatusPill />}
       onBack={() => navigation.goBack()}
       footer={footer}
     >

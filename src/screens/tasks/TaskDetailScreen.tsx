@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { useCallback, useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RecordUnavailable } from '@/components/subscribers/RecordUnavailable';
+import { LatestTaskContext } from '@/components/taskDetail/LatestTaskStatusPill';
 import { TaskDetail } from '@/components/taskDetail/TaskDetail';
 import { TaskSkeleton } from '@/components/taskDetail/TaskSkeleton';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
@@ -13,6 +14,8 @@ export function TaskDetailScreen({ route, navigation }: RootScreenProps<'TaskDet
   const { t } = useTranslation();
   const { taskId, editedSequenceNumber } = route.params;
   const { view, error, refetch } = useTask(taskId);
+  const deferredView = useDeferredValue(view);
+  const endEdit = useCallback(() => navigation.setParams({ editedSequenceNumber: undefined }), [navigation]);
 
   if (!view) {
     return (
@@ -28,14 +31,19 @@ export function TaskDetailScreen({ route, navigation }: RootScreenProps<'TaskDet
     );
   }
 
+  // A new status replaces most of the screen. The header's pill shows it at once, and the rest follows.
+  const isStatusNew = deferredView?.record.id === taskId && deferredView.record.status !== view.record.status;
+  const renderedView = isStatusNew ? deferredView : view;
   return (
-    <TaskDetail
-      key={taskId}
-      view={view}
-      editedChange={view.unsentChanges.find(
-        (change) => change.sequenceNumber === editedSequenceNumber && canResend(change),
-      )}
-      onEndEdit={() => navigation.setParams({ editedSequenceNumber: undefined })}
-    />
+    <LatestTaskContext value={view.record}>
+      <TaskDetail
+        key={taskId}
+        view={renderedView}
+        editedChange={renderedView.unsentChanges.find(
+          (change) => change.sequenceNumber === editedSequenceNumber && canResend(change),
+        )}
+        onEndEdit={endEdit}
+      />
+    </LatestTaskContext>
   );
 }
