@@ -1,7 +1,13 @@
+import type { LocalDatabase } from '@/database/LocalDatabase';
 import { findSyncState } from '@/database/syncStateQueries';
-import { useLocalQuery } from './useLocalQuery';
+import { useAccount } from './useAccount';
+import { buildLocalQuery, useBuiltLocalQuery, type LocalQuery } from './useLocalQuery';
+
+export function buildLastSyncTimeQuery(database: LocalDatabase): LocalQuery<string | null> {
+  return buildLocalQuery(database, 'records', ['lastSyncedAt'], (sql) => findSyncState(sql, 'lastSyncedAt'));
+}
 
 /** Returns the time of the last sync: null if there has been none, undefined while it is being read. */
 export function useLastSyncTime(): string | null | undefined {
-  return useLocalQuery('records', ['lastSyncedAt'], (sql) => findSyncState(sql, 'lastSyncedAt')).data;
+  return useBuiltLocalQuery(buildLastSyncTimeQuery(useAccount().database)).data;
 }

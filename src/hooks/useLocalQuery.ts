@@ -1,7 +1,35 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
-import type { ChangeTopic, Sql } from '@/database/LocalDatabase';
+import type { ChangeTopic, LocalDatabase, Sql } from '@/database/LocalDatabase';
 import { useAccount } from './useAccount';
+
+export interface LocalQuery<Data> {
+  queryKey: QueryKey;
+  queryFn(): Promise<Data>;
+}
+
+export function buildLocalQuery<Data>(
+  database: LocalDatabase,
+  topic: ChangeTopic,
+  key: QueryKey,
+  query: (sql: Sql) => Promise<Data>,
+): LocalQuery<Data> {
+  return { queryKey: ['local', topic, ...key], queryFn: () => database.read(query) };
+}
+
+export function useBuiltLocalQuery<Data>(
+  localQuery: LocalQuery<Data>,
+  { readsWhileCovered = false } = {},
+): UseQueryResult<Data> {
+  const isActive = useIsFocused() || readsWhileCovered;
+  return useQuery({
+    ...localQuery,
+    staleTime: Infinity,
+    gcTime: 0,
+    enabled: isActive,
+    notifyOnChangeProps: isActive ? undefined : [],
+  });
+}
 
 /**
  * Reads from SQLite, and again after each write to `topic`. `key` must hold every input of `query`.
@@ -13,16 +41,7 @@ export function useLocalQuery<Data>(
   topic: ChangeTopic,
   key: QueryKey,
   query: (sql: Sql) => Promise<Data>,
-  { readsWhileCovered = false } = {},
+  options?: { readsWhileCovered: boolean },
 ): UseQueryResult<Data> {
-  const { database } = useAccount();
-  const isActive = useIsFocused() || readsWhileCovered;
-  return useQuery({
-    queryKey: ['local', topic, ...key],
-    queryFn: () => database.read(query),
-    staleTime: Infinity,
-    gcTime: 0,
-    enabled: isActive,
-    notifyOnChangeProps: isActive ? undefined : [],
-  });
+  return useBuiltLocalQuery(buildLocalQuery(useAccount().database, topic, key, query), options);
 }

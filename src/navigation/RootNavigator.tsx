@@ -1,6 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { UploadRunner } from '@/components/attachments/UploadRunner';
 import { RealtimeListener } from '@/components/events/RealtimeListener';
 import { QueueToasts } from '@/components/queue/QueueToasts';
@@ -24,6 +24,8 @@ const Stack = createNativeStackNavigator<RootStackParams>();
 export function RootNavigator(): ReactElement {
   const { scheme, colors } = useTheme();
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  // Loading and connecting the socket client would delay the first screen.
+  const hasRenderedOnce = useDeferredValue(true, false);
 
   return (
     <NavigationContainer
@@ -44,7 +46,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Tenant" component={TenantScreen} />
       </Stack.Navigator>
       <QueueToasts />
-      <RealtimeListener />
+      {hasRenderedOnce && <RealtimeListener />}
       <UploadRunner />
     </NavigationContainer>
   );

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { AppearanceGate } from '@/components/account/AppearanceGate';
+import { LaunchGate } from '@/components/account/LaunchGate';
 import { AccountProvider } from '@/contexts/AccountProvider';
 import { useSessionExpiry } from '@/hooks/account/useSessionExpiry';
 import { useSessionState } from '@/hooks/account/useSessionState';
@@ -22,9 +22,9 @@ export function SessionSwitch(): ReactElement | null {
     case 'signed_in':
       return (
         <AccountProvider key={session.account.storageKey} account={session.account}>
-          <AppearanceGate>
+          <LaunchGate>
             <RootNavigator />
-          </AppearanceGate>
+          </LaunchGate>
         </AccountProvider>
       );
   }

@@ -2,17 +2,19 @@ import { use, useLayoutEffect, type ReactNode } from 'react';
 import { ApplyAppearanceContext } from '@/contexts/ThemeProvider';
 import { useAppearance } from '@/hooks/account/useAppearance';
 import { useHideSplashScreen } from '@/hooks/account/useHideSplashScreen';
+import { useIsTaskListPrefetched } from '@/hooks/tasks/useIsTaskListPrefetched';
 
-/** Renders nothing until the user's appearance is read, so that no screen is drawn in the wrong theme. */
-export function AppearanceGate({ children }: { children: ReactNode }): ReactNode {
+/** Renders nothing until the user's appearance and tasks are read, so that the first screen has both. */
+export function LaunchGate({ children }: { children: ReactNode }): ReactNode {
   const [appearance] = useAppearance();
   const applyAppearance = use(ApplyAppearanceContext);
-  useHideSplashScreen(appearance !== undefined);
+  const isReady = useIsTaskListPrefetched() && appearance !== undefined;
+  useHideSplashScreen(isReady);
 
   useLayoutEffect(() => {
     applyAppearance(appearance ?? 'system');
     return () => applyAppearance('system');
   }, [appearance, applyAppearance]);
 
-  return appearance === undefined ? null : children;
+  return isReady ? children : null;
 }
