@@ -6,6 +6,7 @@ import { ProblemError } from '../../http/problems.js';
 import type { ByteRange, FileStorage } from './file-storage.js';
 
 const DIRECTORY_MODE = 0o750;
+const READ_BLOCK_BYTES = 256 * 1024;
 
 function rethrowWriteError(error: NodeJS.ErrnoException): never {
   if (error.code !== 'ENOSPC' && error.code !== 'EDQUOT') throw error;
@@ -54,7 +55,7 @@ export class DirectoryStorage implements FileStorage {
   }
 
   async openReadStream(key: string, range?: ByteRange): Promise<Readable> {
-    return (await open(this.getPath(key))).createReadStream(range);
+    return (await open(this.getPath(key))).createReadStream({ ...range, highWaterMark: READ_BLOCK_BYTES });
   }
 
   async appendBytes(key: string, chunks: Uint8Array[]): Promise<void> {

@@ -1,6 +1,10 @@
-import { and, eq, getTableColumns, gt, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.js';
+import { defineJsonQuery } from '../../database/json-queries.js';
+import { matchRecordKey } from '../../database/prepared-query.js';
+import { buildProjection, selectParent } from '../../database/projections.js';
 import { attachments, users } from '../../database/schema/index.js';
+import { defineThreadQuery } from '../../database/thread-query.js';
 import { NotFoundError } from '../../http/problems.js';
 import type { Attachment, AttachmentParent } from './attachments.schemas.js';
 
@@ -15,29 +19,25 @@ function matchKey({ tenantId, id }: AttachmentKey): SQL | undefined {
   return and(eq(attachments.tenantId, tenantId), eq(attachments.id, id));
 }
 
-function selectAttachments(
-  database: Executor,
-  condition: SQL | undefined,
-  limit: number,
-): Promise<AttachmentRow[]> {
-  return database
-    .select({
-      ...getTableColumns(attachments),
-      parentType: sql<
-        Attachment['parentType']
-      >`case when ${attachments.taskId} is null then 'ticket' else 'task' end`,
-      parentId: sql<string>`coalesce(${attachments.taskId}, ${attachments.ticketId})`,
-      uploaderName: users.name,
-    })
-    .from(attachments)
-    .innerJoin(users, and(eq(users.tenantId, attachments.tenantId), eq(users.id, attachments.uploaderId)))
-    .where(condition)
-    .orderBy(attachments.sequenceNumber)
-    .limit(limit);
-}
+const ATTACHMENT_PROJECTION = buildProjection({
+  ...getTableColumns(attachments),
+  parentType: sql<
+    Attachment['parentType']
+  >`case when ${attachments.taskId} is null then 'ticket' else 'task' end`,
+  parentId: sql<string>`coalesce(${attachments.taskId}, ${attachments.ticketId})`,
+  uploaderName: selectParent(users.name, users, attachments.uploaderId),
+});
+
+const queryAttachment = defineJsonQuery(
+  'find_attachment',
+  ATTACHMENT_PROJECTION,
+  sql`${attachments} where ${matchRecordKey(attachments)}`,
+);
+
+const queryThread = defineThreadQuery('list_attachments', ATTACHMENT_PROJECTION, attachments);
 
 export async function getAttachment(database: Executor, key: AttachmentKey): Promise<AttachmentRow> {
-  const [attachment] = await selectAttachments(database, matchKey(key), 1);
+  const [attachment] = await queryAttachment(database, { tenantId: key.tenantId, id: key.id });
   if (!attachment) throw new NotFoundError('Attachment', key.id);
   return attachment;
 }
@@ -57,15 +57,10 @@ export function withAttachmentLock<Result>(
 export function listAttachments(
   database: Executor,
   tenantId: string,
-  { parentType, parentId }: AttachmentParent,
+  parent: AttachmentParent,
   page: { afterSequenceNumber: number; limit: number },
 ): Promise<AttachmentRow[]> {
-  const condition = and(
-    eq(attachments.tenantId, tenantId),
-    eq(parentType === 'task' ? attachments.taskId : attachments.ticketId, parentId),
-    gt(attachments.sequenceNumber, page.afterSequenceNumber),
-  );
-  return selectAttachments(database, condition, page.limit);
+  return queryThread(database, tenantId, parent, page);
 }
 
 /** Returns false if the tenant already has an attachment with this id. */

@@ -1,14 +1,9 @@
 import { sql } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.js';
 import { defineJsonQuery } from '../../database/json-queries.js';
-import {
-  bindParameter,
-  matchRecordKey,
-  RECORD_ID,
-  ROW_LIMIT,
-  TENANT_ID,
-} from '../../database/prepared-query.js';
+import { matchRecordKey } from '../../database/prepared-query.js';
 import { notes } from '../../database/schema/index.js';
+import { defineThreadQuery } from '../../database/thread-query.js';
 import { NOTE_PROJECTION } from './notes.projections.js';
 import type { Note, NoteParent } from './notes.schemas.js';
 
@@ -16,17 +11,7 @@ type SequencedNote = Note & { sequenceNumber: number };
 
 const queryNote = defineJsonQuery('find_note', NOTE_PROJECTION, sql`${notes} where ${matchRecordKey(notes)}`);
 
-function defineThreadQuery(parentColumn: typeof notes.taskId | typeof notes.ticketId) {
-  return defineJsonQuery(
-    `list_notes_by_${parentColumn.name}`,
-    NOTE_PROJECTION,
-    sql`${notes} where tenant_id = ${TENANT_ID} and ${parentColumn} = ${RECORD_ID}
-      and sequence_number > ${bindParameter('afterSequenceNumber', 'bigint')}
-      order by sequence_number limit ${ROW_LIMIT}`,
-  );
-}
-
-const THREAD_QUERIES = { task: defineThreadQuery(notes.taskId), ticket: defineThreadQuery(notes.ticketId) };
+const queryThread = defineThreadQuery('list_notes', NOTE_PROJECTION, notes);
 
 export async function findNote(database: Executor, tenantId: string, id: string): Promise<Note | undefined> {
   const [note] = await queryNote(database, { tenantId, id });
@@ -36,10 +21,10 @@ export async function findNote(database: Executor, tenantId: string, id: string)
 export function listNotes(
   database: Executor,
   tenantId: string,
-  { parentType, parentId }: NoteParent,
+  parent: NoteParent,
   page: { afterSequenceNumber: number; limit: number },
 ): Promise<SequencedNote[]> {
-  return THREAD_QUERIES[parentType](database, { tenantId, id: parentId, ...page });
+  return queryThread(database, tenantId, parent, page);
 }
 
 /** Returns false if the tenant already has a note with this id. */

@@ -1,5 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.js';
+import { runJsonQuery } from '../../database/json-queries.js';
+import { buildProjection, selectChildren, selectParent } from '../../database/projections.js';
 import { groups, sessions, userGroups, users } from '../../database/schema/index.js';
 
 export type UserSummary = Pick<
@@ -7,29 +9,26 @@ export type UserSummary = Pick<
   'id' | 'tenantId' | 'email' | 'name' | 'role' | 'isActive'
 > & { groups: string[] };
 
+const GROUP_NAME = selectParent(groups.name, groups, userGroups.groupId);
+
+const USER_SUMMARY_PROJECTION = buildProjection({
+  id: users.id,
+  tenantId: users.tenantId,
+  email: users.email,
+  name: users.name,
+  role: users.role,
+  isActive: users.isActive,
+  groups: selectChildren(GROUP_NAME, users, userGroups.userId, { orderBy: [GROUP_NAME] }),
+});
+
 /** Lists the tenant's users, or only the one with `email`. */
 export function listUsers(database: Executor, tenantId: string, email?: string): Promise<UserSummary[]> {
-  return database
-    .select({
-      id: users.id,
-      tenantId: users.tenantId,
-      email: users.email,
-      name: users.name,
-      role: users.role,
-      isActive: users.isActive,
-      groups: sql<string[]>`array_remove(array_agg(${groups.name} order by ${groups.name}), null)`,
-    })
-    .from(users)
-    .leftJoin(userGroups, and(eq(userGroups.tenantId, users.tenantId), eq(userGroups.userId, users.id)))
-    .leftJoin(groups, and(eq(groups.tenantId, userGroups.tenantId), eq(groups.id, userGroups.groupId)))
-    .where(
-      and(
-        eq(users.tenantId, tenantId),
-        email === undefined ? undefined : sql`lower(${users.email}) = lower(${email})`,
-      ),
-    )
-    .groupBy(users.tenantId, users.id)
-    .orderBy(users.email);
+  const hasEmail = email === undefined ? undefined : sql`lower(${users.email}) = lower(${email})`;
+  return runJsonQuery(
+    database,
+    USER_SUMMARY_PROJECTION,
+    sql`${users} where ${and(eq(users.tenantId, tenantId), hasEmail)} order by ${users.email}`,
+  );
 }
 
 export async function findPasswordHash(
