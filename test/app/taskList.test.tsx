@@ -154,7 +154,9 @@ describe('with no network', () => {
 
     await startTask('Dana Okafor');
 
-    expect(await findTaskRow('Dana Okafor')).toHaveTextContent(/In progress.*Waiting to send/);
+    await waitFor(async () =>
+      expect(await findTaskRow('Dana Okafor')).toHaveTextContent(/In progress.*Waiting to send/),
+    );
   });
 });
 

@@ -1,7 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+/** Finds and presses in one step: a button can unmount in between, and `fireEvent` then does nothing. */
 export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+  const getButton = () => screen.getByRole('button', { name, disabled: false });
+  await waitFor(getButton);
+  fireEvent.press(getButton());
 }
 
 export function findTaskRow(subscriberName: string) {
