@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
-import { createServer as createHttpServer, type Server } from 'node:http';
+import { createServer as createHttpServer, type Server, type ServerOptions } from 'node:http';
 import { createServer as createHttpsServer } from 'node:https';
 import type { AddressInfo } from 'node:net';
 import type { Express, RequestHandler } from 'express';
@@ -15,7 +15,9 @@ import type { Settings } from './settings.js';
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 const IDLE_CLOSE_INTERVAL_MS = 100;
 
-const SERVER_TIMEOUTS = {
+type ServerTimeouts = Pick<ServerOptions, 'headersTimeout' | 'requestTimeout' | 'keepAliveTimeout'>;
+
+const SERVER_TIMEOUTS: ServerTimeouts = {
   headersTimeout: 20_000,
   /** The time to receive one request, which may be an upload chunk on a slow link. */
   requestTimeout: 300_000,
@@ -30,8 +32,12 @@ interface RunningServer {
   close(): Promise<void>;
 }
 
-function createApiServer({ TLS_CERTIFICATE_FILE, TLS_KEY_FILE }: Settings, app: Express): Server {
-  const options = { ...SERVER_TIMEOUTS, ...createMessageClasses(app) };
+function createApiServer(
+  { TLS_CERTIFICATE_FILE, TLS_KEY_FILE }: Settings,
+  timeouts: ServerTimeouts,
+  app: Express,
+): Server {
+  const options = { ...timeouts, ...createMessageClasses(app) };
   if (!TLS_CERTIFICATE_FILE || !TLS_KEY_FILE) return createHttpServer(options, app);
   return createHttpsServer(
     { ...options, cert: readFileSync(TLS_CERTIFICATE_FILE), key: readFileSync(TLS_KEY_FILE) },
@@ -57,12 +63,14 @@ async function closeServer(server: Server): Promise<void> {
 export async function startServer(
   context: ServerContext,
   middleware: RequestHandler[] = [],
+  timeouts = SERVER_TIMEOUTS,
 ): Promise<RunningServer> {
   const { settings, database, logger } = context;
   const metrics = settings.METRICS_PORT === undefined ? undefined : createMetrics(database.$client);
   const realtimeServer = await startRealtimeServer(context);
   const apiServer = createApiServer(
     settings,
+    timeouts,
     // The metrics leave out Socket.IO, whose requests are slow by design.
     createApp(context, [
       ...middleware,

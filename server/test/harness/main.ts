@@ -35,9 +35,17 @@ async function enableSignOn(tenantId, domain) {
   return (await signOnPromise).enableTenant(tenantId, domain);
 }
 
-const server = await startServer(context, [
-  createTestDataRouter(context.database, { enableSignOn }),
-  allowPreviewPopup,
-  ...createDevelopmentMiddleware(),
-]);
+// Compiling a test file can block a Jest worker for a minute, so it would not see an idle connection time out.
+// Its next request would reuse that connection and read the server's 408.
+const DISABLED_TIMEOUTS = { headersTimeout: 0, requestTimeout: 0, keepAliveTimeout: 0 };
+
+const server = await startServer(
+  context,
+  [
+    createTestDataRouter(context.database, { enableSignOn }),
+    allowPreviewPopup,
+    ...createDevelopmentMiddleware(),
+  ],
+  DISABLED_TIMEOUTS,
+);
 process.send({ serverUrl: `http://127.0.0.1:${server.port}`, databaseUrl: temporaryDatabase.url });

@@ -15,7 +15,8 @@ export async function runDataOperation<Result>(operation: string, ...parameters:
     headers: { 'Content-Type': 'application/json' },
     body: JSON.stringify(parameters),
   });
-  if (!response.ok) throw new Error(`${operation}(${parameters[0]}) failed: ${await response.text()}`);
+  if (!response.ok)
+    throw new Error(`Data operation "${operation}" returned ${response.status}: ${await response.text()}`);
   return response.json();
 }
 
