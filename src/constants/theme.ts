@@ -120,11 +120,11 @@ export const TYPOGRAPHY = {
 } as const;
 
 export const MAX_FONT_SCALE = 2;
-/** Titles start large, so they scale less: at 200% a single word would not fit a line. */
+/** At 200% a single word of a title would not fit a line. Each limit keeps it larger than 200% body text. */
 export const MAX_TITLE_FONT_SCALES: Partial<Record<keyof typeof TYPOGRAPHY, number>> = {
   wordmark: 1.25,
-  tabTitle: 1.3,
-  title: 1.5,
+  tabTitle: 1.4,
+  title: 1.75,
   serialTitle: 1.5,
 };
 

@@ -2,6 +2,7 @@ import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { buildLargeContentProps } from '@/components/ui/buildLargeContentProps';
 import { PressableSurface } from '@/components/ui/PressableSurface';
 import { Text } from '@/components/ui/Text';
 import { FONTS, RADII, SIZES, SPACING } from '@/constants/theme';
@@ -32,8 +33,7 @@ export function TabBarItem({ options, isFocused, onPress }: TabBarItemProps): Re
       role="tab"
       aria-label={badge ? t('common.tabWithBadge', { title, badge }) : title}
       aria-selected={isFocused}
-      accessibilityShowsLargeContentViewer
-      accessibilityLargeContentTitle={title}
+      {...buildLargeContentProps(title)}
       onPress={onPress}
       style={[styles.tab, isFocused && styles.focusedTab]}
     >

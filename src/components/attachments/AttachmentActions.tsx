@@ -83,6 +83,7 @@ export function AttachmentActions({ parent }: { parent: AttachmentParent }): Rea
         <Button
           variant="secondary"
           icon={isNarrowScreen ? undefined : Images}
+          largeTextIcon={Images}
           label={t('attachments.action.gallery')}
           loading={busySource === 'gallery'}
           onPress={() => adder.addFiles('gallery')}
@@ -91,6 +92,7 @@ export function AttachmentActions({ parent }: { parent: AttachmentParent }): Rea
         <Button
           variant="secondary"
           icon={isNarrowScreen ? undefined : Paperclip}
+          largeTextIcon={Paperclip}
           label={t('attachments.action.file')}
           loading={busySource === 'file'}
           onPress={() => adder.addFiles('file')}

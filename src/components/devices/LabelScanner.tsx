@@ -76,6 +76,7 @@ export function LabelScanner({ target, onTypeSerial, onClose }: LabelScannerProp
           <Button
             variant="secondary"
             icon={Keyboard}
+            largeTextIcon={Keyboard}
             label={t('devices.scanner.typeSerial')}
             onPress={onTypeSerial}
           />

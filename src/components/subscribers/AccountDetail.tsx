@@ -14,6 +14,7 @@ import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { useRememberSubscriber } from '@/hooks/subscribers/useRecentSubscribers';
 import { useDeliveryRefresh } from '@/hooks/texts/useDeliveryRefresh';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import type { RecordView } from '@/services/queue/recordViews';
@@ -32,8 +33,9 @@ interface AccountDetailProps {
 export function AccountDetail({ view, remoteQuery }: AccountDetailProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  // Regular buttons would stack on a narrow screen and cover a quarter of it.
-  const buttonSize = useIsNarrowScreen() ? 'compact' : 'regular';
+  const isLargeText = useIsLargeText();
+  // Regular buttons would stack on a narrow screen, but only they scale to 200% in a footer.
+  const buttonSize = useIsNarrowScreen() && !isLargeText ? 'compact' : 'regular';
   const { record: account, blockingChange } = view;
   const refreshProps = usePullToRefresh(remoteQuery.refetch);
   useRememberSubscriber(account.id);
@@ -41,6 +43,7 @@ export function AccountDetail({ view, remoteQuery }: AccountDetailProps): ReactE
 
   return (
     <StackScreen
+      hasScrollingTitle
       title={account.name}
       subtitle={t('subscribers.account.number', { accountNo: account.accountNo })}
       trailing={<SubscriberStatusPill status={account.status} />}

@@ -46,6 +46,7 @@ export function ConfirmSwapStep({
 
   return (
     <SwapStepScreen
+      hasScrollingTitle
       task={task}
       step="confirm"
       title={t(oldDevice ? 'swap.confirm.title' : 'swap.confirm.assignTitle')}

@@ -47,6 +47,7 @@ export function CurrentOntStep({ task, form, onClose }: CurrentOntStepProps): Re
 
   return (
     <SwapStepScreen
+      hasScrollingTitle
       task={task}
       step="current"
       title={t('swap.current.title')}

@@ -21,6 +21,7 @@ export function SwapOutcomeStep({ task, swap, onClose }: SwapOutcomeStepProps): 
   const title = t(`swap.outcome.${swap.status}.title`);
   return (
     <SwapStepScreen
+      hasScrollingTitle
       task={task}
       step="outcome"
       title={t('swap.title')}

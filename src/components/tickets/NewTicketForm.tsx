@@ -57,6 +57,7 @@ export function NewTicketForm({ source, formDraft, onQueued }: NewTicketFormProp
 
   return (
     <StackScreen
+      hasScrollingTitle
       title={t(source.editedChange ? 'tickets.new.editTitle' : 'tickets.new.title')}
       backVariant="close"
       onBack={() => navigation.goBack()}

@@ -12,9 +12,11 @@ import { Banner } from '@/components/ui/Banner';
 import { BarFontScaleLimit } from '@/components/ui/BarFontScaleLimit';
 import { Button } from '@/components/ui/Button';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { useTicketCommands } from '@/hooks/tickets/useTicketCommands';
 import { useIsOffline } from '@/hooks/useAccount';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useTenantClock } from '@/hooks/useTenantClock';
 import type { RecordView } from '@/services/queue/recordViews';
@@ -38,6 +40,7 @@ export function TicketDetail({ view, tab, onSelectTab, onRefresh }: TicketDetail
   const navigation = useNavigation();
   const clock = useTenantClock();
   const isOffline = useIsOffline();
+  const isLargeText = useIsLargeText();
   const { record: ticket, blockingChange, unsentChanges } = view;
   const { addNote } = useTicketCommands(ticket);
   const [isNoteSheetOpen, setIsNoteSheetOpen] = useState(false);
@@ -54,6 +57,14 @@ export function TicketDetail({ view, tab, onSelectTab, onRefresh }: TicketDetail
   );
   const notice =
     blockingBanner ?? (isOffline && <Banner tone="warning" icon={CloudOff} message={offlineMessage} />);
+  const heading = {
+    title: ticket.subject,
+    subtitle: joinDetails(ticket.subscriber.name, formatCreationTime(ticket.createdAt, clock)),
+  };
+  // At large text the header has room for only a few words of the subject, which moves into the details.
+  const header = isLargeText
+    ? { title: t('tickets.title') }
+    : { ...heading, trailing: <TicketStatusPill status={ticket.status} /> };
   const footers = {
     details: null,
     notes: blockingChange ? null : (
@@ -63,18 +74,13 @@ export function TicketDetail({ view, tab, onSelectTab, onRefresh }: TicketDetail
   };
 
   return (
-    <StackScreen
-      title={ticket.subject}
-      subtitle={joinDetails(ticket.subscriber.name, formatCreationTime(ticket.createdAt, clock))}
-      trailing={<TicketStatusPill status={ticket.status} />}
-      onBack={() => navigation.goBack()}
-      footer={footers[tab]}
-    >
+    <StackScreen {...header} onBack={() => navigation.goBack()} footer={footers[tab]}>
       <BarFontScaleLimit>
         <TicketTabs ticket={ticket} selectedTab={tab} onSelect={onSelectTab} />
       </BarFontScaleLimit>
       {tab === 'details' && (
         <ScreenScrollView {...refreshProps}>
+          {isLargeText && <ScreenTitle {...heading} />}
           {notice}
           <TicketDetailsTab ticket={ticket} isBlocked={blockingChange !== undefined} />
         </ScreenScrollView>

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Chip } from '@/components/ui/Chip';
-import { ChipRow } from '@/components/ui/ChipRow';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SPACING } from '@/constants/theme';
 import { useAttachments } from '@/hooks/attachments/useAttachments';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { Ticket } from '@/types/tickets';
 
+/** The screen width, at 100% text, below which the tabs with their long labels would wrap. */
+const MIN_LONG_LABELS_WIDTH = 300;
 const TABS = ['details', 'notes', 'attachments'] as const;
 export type TicketTab = (typeof TABS)[number];
 
@@ -21,10 +20,11 @@ interface TicketTabsProps {
 export function TicketTabs({ ticket, selectedTab, onSelect }: TicketTabsProps): ReactElement {
   const { t } = useTranslation();
   const attachmentCount = useAttachments({ type: 'ticket', id: ticket.id }).attachments.length;
-  const isLargeText = useIsLargeText();
+  const { width, fontScale } = useWindowDimensions();
+  const hasShortLabels = width / fontScale < MIN_LONG_LABELS_WIDTH;
   const itemCounts = { details: 0, notes: ticket.notes.length, attachments: attachmentCount };
   const options = TABS.map((tab) => {
-    const label = t(`tickets.detail.${tab}`);
+    const label = t(`tickets.detail.${tab === 'attachments' && hasShortLabels ? 'attachmentsShort' : tab}`);
     const itemCount = itemCounts[tab];
     return {
       value: tab,
@@ -33,28 +33,12 @@ export function TicketTabs({ ticket, selectedTab, onSelect }: TicketTabsProps): 
   });
   return (
     <View style={styles.tabs}>
-      {isLargeText ? (
-        // Segments would wrap, and a second pinned line leaves too little height for the content.
-        <View role="radiogroup" aria-label={t('tickets.detail.tabs')}>
-          <ChipRow>
-            {options.map(({ value, label }) => (
-              <Chip
-                key={value}
-                label={label}
-                selected={value === selectedTab}
-                onPress={() => onSelect(value)}
-              />
-            ))}
-          </ChipRow>
-        </View>
-      ) : (
-        <SegmentedControl
-          label={t('tickets.detail.tabs')}
-          options={options}
-          value={selectedTab}
-          onChange={onSelect}
-        />
-      )}
+      <SegmentedControl
+        label={t('tickets.detail.tabs')}
+        options={options}
+        value={selectedTab}
+        onChange={onSelect}
+      />
     </View>
   );
 }

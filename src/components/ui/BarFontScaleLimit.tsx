@@ -8,7 +8,7 @@ const MIN_BAR_WIDTH = 256;
 
 export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
 
-/** Limits the text size of headers, footers and toasts, which do not scroll and would crowd out the content. */
+/** Limits the text, other than titles, of bars and toasts, which do not scroll and would crowd out the content. */
 export function BarFontScaleLimit({ children }: { children: ReactNode }): ReactElement {
   const { width } = useWindowDimensions();
   const maxFontScale = Math.max(1, Math.min(MAX_BAR_FONT_SCALE, width / MIN_BAR_WIDTH));

@@ -6,7 +6,9 @@ import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { useTheme } from '@/hooks/useTheme';
 import { IsInBannerContext } from './Banner';
+import { buildLargeContentProps } from './buildLargeContentProps';
 import { IsInButtonRowContext } from './ButtonRow';
+import { MaxButtonFontScaleContext } from './FooterFontScaleLimit';
 import { Icon } from './Icon';
 import { PressableSurface } from './PressableSurface';
 import { Text } from './Text';
@@ -29,6 +31,8 @@ interface ButtonProps extends Pick<ViewProps, 'aria-label' | 'style' | 'testID'>
   variant?: keyof typeof VARIANTS;
   size?: 'regular' | 'compact';
   icon?: LucideIcon;
+  /** Replaces the label at large text, so that a footer's main button has the width to scale fully. */
+  largeTextIcon?: LucideIcon;
   /** Shows a spinner instead of the icon and ignores presses. */
   loading?: boolean;
   disabled?: boolean;
@@ -40,6 +44,7 @@ export function Button({
   variant = 'primary',
   size = 'regular',
   icon,
+  largeTextIcon,
   loading = false,
   disabled = false,
   style,
@@ -48,6 +53,7 @@ export function Button({
   const { colors } = useTheme();
   const isInRow = use(IsInButtonRowContext);
   const isInBanner = use(IsInBannerContext);
+  const maxFontScale = use(MaxButtonFontScaleContext);
   const isNarrowScreen = useIsNarrowScreen();
   const isLargeText = useIsLargeText();
   const { flexGrow } = VARIANTS[variant];
@@ -56,11 +62,13 @@ export function Button({
   const isCompact = size === 'compact';
   // Without their icons, the buttons of a row still fit one line.
   const isIconHidden = loading || isLargeText || (isCompact && isInRow && isNarrowScreen);
+  const isIconOnly = isLargeText && largeTextIcon !== undefined;
 
   return (
     <PressableSurface
       aria-label={label}
       aria-busy={loading}
+      {...(isIconOnly && buildLargeContentProps(label))}
       {...props}
       disabled={disabled || loading}
       onPress={() => onPress()}
@@ -75,9 +83,17 @@ export function Button({
     >
       {loading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
       {!isIconHidden && icon && <Icon icon={icon} size={isCompact ? 18 : 20} color={foreground} />}
-      <Text variant={isCompact ? 'compactButton' : 'rowTitle'} color={foreground} style={styles.label}>
-        {label}
-      </Text>
+      {isIconOnly && !loading && <Icon icon={largeTextIcon} size={28} color={foreground} />}
+      {!isIconOnly && (
+        <Text
+          variant={isCompact ? 'compactButton' : 'rowTitle'}
+          color={foreground}
+          maxFontSizeMultiplier={isCompact ? undefined : maxFontScale}
+          style={styles.label}
+        >
+          {label}
+        </Text>
+      )}
     </PressableSurface>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { RADII, SIZES, SPACING } from '@/constants/theme';
 import { createStylesHook } from '@/hooks/useTheme';
+import { buildLargeContentProps } from './buildLargeContentProps';
 import { Icon } from './Icon';
 import { PressableSurface } from './PressableSurface';
 import { Text } from './Text';
@@ -35,6 +36,7 @@ export function Chip({
   const color = selected ? 'background' : 'textSecondary';
   return (
     <PressableSurface
+      {...buildLargeContentProps(label)}
       {...props}
       role={role}
       aria-checked={role === 'button' ? undefined : Boolean(selected)}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, type ViewProps } from 'react-native';
 import { RADII, SIZES, SPACING, type Colors } from '@/constants/theme';
 import { createStylesHook, useTheme } from '@/hooks/useTheme';
+import { buildLargeContentProps } from './buildLargeContentProps';
 import { Icon } from './Icon';
 import { PressableSurface } from './PressableSurface';
 
@@ -42,6 +43,7 @@ export function IconButton({
   return (
     <PressableSurface
       aria-label={label}
+      {...buildLargeContentProps(label)}
       testID={testID}
       aria-busy={loading}
       disabled={disabled || loading}

@@ -9,6 +9,8 @@ interface ScreenLayout {
   /** The padding that scrolling content needs below its last child. */
   bottomPadding: number;
   footerHeight: number;
+  /** The first item of a `ScreenScrollView`. */
+  scrollingTitle?: ReactNode;
 }
 
 export const ScreenLayoutContext = createContext<ScreenLayout>({ bottomPadding: 0, footerHeight: 0 });
@@ -18,7 +20,12 @@ interface ScreenProps extends Partial<ScreenLayout> {
 }
 
 /** The canvas of every screen: background, corner glow and top safe area, with no header. */
-export function Screen({ children, bottomPadding, footerHeight = 0 }: ScreenProps): ReactElement {
+export function Screen({
+  children,
+  bottomPadding,
+  footerHeight = 0,
+  scrollingTitle,
+}: ScreenProps): ReactElement {
   const styles = useStyles();
   const { scheme } = useTheme();
   const insets = useSafeAreaInsets();
@@ -27,7 +34,11 @@ export function Screen({ children, bottomPadding, footerHeight = 0 }: ScreenProp
       <CornerGlow color="accent" opacity={scheme === 'dark' ? 0.17 : 0.22} height={340} />
       <View style={[styles.content, { paddingTop: insets.top }]}>
         <ScreenLayoutContext
-          value={{ bottomPadding: bottomPadding ?? insets.bottom + SPACING.page, footerHeight }}
+          value={{
+            bottomPadding: bottomPadding ?? insets.bottom + SPACING.page,
+            footerHeight,
+            scrollingTitle,
+          }}
         >
           {children}
         </ScreenLayoutContext>

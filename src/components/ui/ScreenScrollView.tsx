@@ -21,10 +21,11 @@ export function ScreenScrollView({
   onRefresh,
   refreshing = false,
   contentContainerStyle,
+  children,
   ...props
 }: ScreenScrollViewProps): ReactElement {
   const { colors } = useTheme();
-  const { bottomPadding, footerHeight } = use(ScreenLayoutContext);
+  const { bottomPadding, footerHeight, scrollingTitle } = use(ScreenLayoutContext);
   return (
     <KeyboardAwareScrollView
       keyboardShouldPersistTaps="handled"
@@ -36,7 +37,10 @@ export function ScreenScrollView({
       }
       {...props}
       contentContainerStyle={[styles.content, { paddingBottom: bottomPadding }, contentContainerStyle]}
-    />
+    >
+      {scrollingTitle}
+      {children}
+    </KeyboardAwareScrollView>
   );
 }
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { RADII, SIZES, SPACING } from '@/constants/theme';
 import { createStylesHook } from '@/hooks/useTheme';
+import { buildLargeContentProps } from './buildLargeContentProps';
 import { PressableSurface } from './PressableSurface';
 import { Text } from './Text';
 
@@ -40,6 +41,7 @@ export function SegmentedControl<Value extends string>({
             key={option.value}
             role="radio"
             aria-checked={isSelected}
+            {...buildLargeContentProps(option.label)}
             disabled={disabled}
             onPress={() => onChange(option.value)}
             style={styles.target}

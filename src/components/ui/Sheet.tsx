@@ -8,7 +8,8 @@ import { MAX_FONT_SCALE, SPACING } from '@/constants/theme';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { createStylesHook } from '@/hooks/useTheme';
 import { IsInBannerContext } from './Banner';
-import { BarFontScaleLimit, MaxFontScaleContext } from './BarFontScaleLimit';
+import { MaxFontScaleContext } from './BarFontScaleLimit';
+import { FooterFontScaleLimit } from './FooterFontScaleLimit';
 import { SheetPanel } from './SheetPanel';
 import { Text } from './Text';
 
@@ -86,7 +87,7 @@ export function Sheet({
                 </ScrollView>
                 {footer ? (
                   <View style={styles.content}>
-                    <BarFontScaleLimit>{footer}</BarFontScaleLimit>
+                    <FooterFontScaleLimit>{footer}</FooterFontScaleLimit>
                   </View>
                 ) : null}
               </SheetPanel>

@@ -4,20 +4,24 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
-import { SPACING } from '@/constants/theme';
+import { MAX_FONT_SCALE, SPACING } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { createStylesHook } from '@/hooks/useTheme';
 import { BarFontScaleLimit } from './BarFontScaleLimit';
+import { FooterFontScaleLimit } from './FooterFontScaleLimit';
 import { IconButton } from './IconButton';
 import { Screen } from './Screen';
+import { ScreenTitle } from './ScreenTitle';
 import { SplitRow } from './SplitRow';
 import { Text } from './Text';
 
 interface StackScreenProps {
   title: string;
   subtitle?: string;
+  /** At large text, moves the title and subtitle into the `ScreenScrollView` among `children`. */
+  hasScrollingTitle?: boolean;
   onBack: () => void;
   backVariant?: 'back' | 'close';
   trailing?: ReactNode;
@@ -30,6 +34,7 @@ interface StackScreenProps {
 export function StackScreen({
   title,
   subtitle,
+  hasScrollingTitle = false,
   onBack,
   backVariant = 'back',
   trailing,
@@ -42,33 +47,44 @@ export function StackScreen({
   const isNarrowScreen = useIsNarrowScreen();
   const isLargeText = useIsLargeText();
   const isTitleCompact = isLargeText || (isNarrowScreen && Boolean(trailing));
+  const isTitleScrolling = hasScrollingTitle && isLargeText;
   const [footerHeight, setFooterHeight] = useState(0);
   const footerLayout = footer ? { footerHeight, bottomPadding: SPACING.page } : {};
 
   return (
-    <Screen {...footerLayout}>
-      <View style={[styles.header, isNarrowScreen && styles.narrowHeader]}>
+    <Screen
+      {...footerLayout}
+      scrollingTitle={isTitleScrolling && <ScreenTitle title={title} subtitle={subtitle} />}
+    >
+      <View
+        style={[styles.header, isNarrowScreen && styles.narrowHeader, isLargeText && styles.largeTextHeader]}
+      >
         <IconButton
           icon={backVariant === 'close' ? X : ChevronLeft}
           label={t(`common.${backVariant}`)}
           onPress={onBack}
         />
         <BarFontScaleLimit>
-          <SplitRow trailing={trailing}>
-            <Text
-              variant="title"
-              role="heading"
-              numberOfLines={2}
-              style={isTitleCompact && styles.narrowTitle}
-            >
-              {title}
-            </Text>
-            {subtitle ? (
-              <Text variant="metadata" color="textMuted" numberOfLines={2}>
-                {subtitle}
+          {isTitleScrolling ? (
+            <View style={styles.loneTrailing}>{trailing}</View>
+          ) : (
+            <SplitRow trailing={trailing}>
+              <Text
+                variant="title"
+                role="heading"
+                numberOfLines={2}
+                maxFontSizeMultiplier={isTitleCompact ? MAX_FONT_SCALE : undefined}
+                style={[isTitleCompact && styles.narrowTitle, isLargeText && styles.largeTextTitle]}
+              >
+                {title}
               </Text>
-            ) : null}
-          </SplitRow>
+              {subtitle ? (
+                <Text variant="metadata" color="textMuted" numberOfLines={2}>
+                  {subtitle}
+                </Text>
+              ) : null}
+            </SplitRow>
+          )}
         </BarFontScaleLimit>
       </View>
       <View style={styles.body}>{children}</View>
@@ -79,7 +95,7 @@ export function StackScreen({
           onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           style={[styles.footer, { paddingBottom: bottomInset }]}
         >
-          <BarFontScaleLimit>{footer}</BarFontScaleLimit>
+          <FooterFontScaleLimit>{footer}</FooterFontScaleLimit>
         </KeyboardStickyView>
       ) : null}
     </Screen>
@@ -96,6 +112,10 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   narrowHeader: { gap: SPACING.small },
   narrowTitle: { fontSize: 17, lineHeight: 22 },
+  largeTextHeader: { paddingVertical: SPACING.small },
+  // As large as a row's title, on lines that leave the content its height.
+  largeTextTitle: { fontSize: 16, lineHeight: 19 },
+  loneTrailing: { flex: 1, alignItems: 'flex-end' },
   body: { flex: 1 },
   footer: {
     gap: SPACING.small,

@@ -8,7 +8,7 @@ import {
   type StyleProp,
   type TextStyle,
 } from 'react-native';
-import { MAX_FONT_SCALE, MAX_TITLE_FONT_SCALES, TYPOGRAPHY, type Colors } from '@/constants/theme';
+import { MAX_TITLE_FONT_SCALES, TYPOGRAPHY, type Colors } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { MaxFontScaleContext } from './BarFontScaleLimit';
 
@@ -37,10 +37,7 @@ export const Text = memo(function Text({
   ...props
 }: TextProps): ReactElement {
   const { colors } = useTheme();
-  const maxFontScale = Math.min(
-    maxFontSizeMultiplier ?? MAX_TITLE_FONT_SCALES[variant] ?? MAX_FONT_SCALE,
-    use(MaxFontScaleContext),
-  );
+  const maxFontScale = maxFontSizeMultiplier ?? MAX_TITLE_FONT_SCALES[variant] ?? use(MaxFontScaleContext);
   const textStyle = [TYPOGRAPHY[variant], { color: colors[color] }, style];
   return <NativeText {...props} {...limitFontScale(textStyle, maxFontScale)} />;
 });

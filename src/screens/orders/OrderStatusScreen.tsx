@@ -33,6 +33,7 @@ export function OrderStatusScreen({ route, navigation }: RootScreenProps<'OrderS
   );
   return (
     <StackScreen
+      hasScrollingTitle
       title={order.number}
       subtitle={joinDetails(order.type, order.subscriber.name)}
       trailing={<OrderStatusPill status={order.status} />}
