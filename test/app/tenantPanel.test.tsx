@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createTenantWithTechnician, createUser, updateRow } from '../support/factories';
+import { createGroup } from '../support/factories/events';
 import { createStaffedTenant } from '../support/factories/signOn';
 import { openTab, pressButton } from '../support/homeSteps';
 import { renderApp } from '../support/renderApp';
@@ -18,6 +19,16 @@ it('shows the settings, the groups and the users', async () => {
   expect(screen.getAllByText('On')).toHaveLength(2);
   expect(screen.getByText('Groups · 4')).toBeOnTheScreen();
   expect(screen.getByText('Harbor, North ring')).toBeOnTheScreen();
+});
+
+it('lists the groups in the order of their numbers', async () => {
+  const admin = await createStaffedTenant();
+  for (const number of [100, 10, 2]) await createGroup({ id: admin.tenantId }, `Cabinet ${number}`);
+
+  await openPanel(admin);
+
+  const labels = await screen.findAllByText(/^Cabinet/);
+  expect(labels.map(({ props }) => props.children)).toEqual(['Cabinet 2', 'Cabinet 10', 'Cabinet 100']);
 });
 
 it('is not offered to a technician', async () => {

@@ -15,6 +15,7 @@ import { SPACING } from '@/constants/theme';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useTheme } from '@/hooks/useTheme';
 import type { TenantOverview, UserFilter } from '@/types/tenant';
+import { compareNames } from '@/utils/compareNames';
 import { filterUsers } from '@/utils/tenant/filterUsers';
 import { TenantGroups } from './TenantGroups';
 import { TenantSettingsCard } from './TenantSettingsCard';
@@ -44,10 +45,11 @@ export function TenantPanel({ overview, isStale, onRefresh }: TenantPanelProps):
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const refreshProps = usePullToRefresh(onRefresh);
   const { settings, groups, users } = overview;
-  const sortedUsers = useMemo(() => {
-    const { compare } = new Intl.Collator();
-    return [...users].sort((first, second) => compare(first.name, second.name));
-  }, [users]);
+  const sortedGroups = useMemo(() => [...groups].sort(compareNames), [groups]);
+  const sortedUsers = useMemo(
+    () => [...users].sort((left, right) => compareNames(left.name, right.name)),
+    [users],
+  );
   const matchingUsers = useMemo(() => filterUsers(sortedUsers, filter), [sortedUsers, filter]);
 
   const header = (
@@ -56,7 +58,7 @@ export function TenantPanel({ overview, isStale, onRefresh }: TenantPanelProps):
       <Banner tone="info" icon={Lock} message={t('tenant.readOnly')} />
       <TenantSettingsCard settings={settings} />
       <TenantGroups
-        groups={groups}
+        groups={sortedGroups}
         selectedGroup={filter.group}
         onSelect={(group) => setFilter({ ...filter, group })}
       />

@@ -6,6 +6,7 @@ import { CardSegment } from '@/components/ui/CardSegment';
 import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
 import type { TenantUser } from '@/types/tenant';
+import { compareNames } from '@/utils/compareNames';
 
 const MIN_NAME_WIDTH = 140;
 
@@ -19,7 +20,7 @@ interface TenantUserRowProps {
 export function TenantUserRow({ user, tenantGroupCount, isFirst, isLast }: TenantUserRowProps): ReactElement {
   const { t } = useTranslation();
   const isInAllGroups = tenantGroupCount > 1 && user.groups.length === tenantGroupCount;
-  const groupNames = user.groups.join(', ') || t('tenant.users.noGroup');
+  const groupNames = [...user.groups].sort(compareNames).join(', ') || t('tenant.users.noGroup');
   return (
     <CardSegment testID="tenant-user" isFirst={isFirst} isLast={isLast}>
       <ListRow

@@ -4,6 +4,7 @@ import { useAccount } from '@/hooks/useAccount';
 import { useStoredValue } from '@/hooks/useStoredValue';
 import { fetchGroups } from '@/services/realtime/eventQueries';
 import type { EventGroup } from '@/types/events';
+import { compareNames } from '@/utils/compareNames';
 import { EVENTS_QUERY_KEY } from './useEventFeed';
 import { usePollInterval } from './usePollInterval';
 
@@ -31,6 +32,7 @@ export function useGroupFilter(): GroupFilter {
     queryKey: [...EVENTS_QUERY_KEY, 'groups'],
     queryFn: async ({ signal }) => {
       const fetchedGroups = await fetchGroups(api, signal);
+      fetchedGroups.sort((left, right) => compareNames(left.name, right.name));
       storeGroups(fetchedGroups);
       return fetchedGroups;
     },
