@@ -1,3 +1,4 @@
+import { setTimeout as delay } from 'node:timers/promises';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   createSubscriber,
@@ -6,7 +7,7 @@ import {
   insertRows,
   updateRow,
 } from '../support/factories';
-import { createEvent, createGroup } from '../support/factories/events';
+import { buildEvent, createEvent, createGroup } from '../support/factories/events';
 import { findTaskRow, openTab, pressButton } from '../support/homeSteps';
 import { renderApp } from '../support/renderApp';
 
@@ -19,7 +20,11 @@ beforeEach(async () => {
 });
 
 const findRow = (name) => screen.findByRole('button', { name });
-const pushEvent = (app, event) => act(() => app.services.pushService.messages.emit({ type: 'event', event }));
+
+function pushEvent(app, row) {
+  const event = { ...row, groupName: 'Harbor', cleared: row.clearedAt !== null };
+  act(() => app.services.pushService.messages.emit({ type: 'event', event }));
+}
 
 async function openEvents(options) {
   const app = await renderApp({ user: technician, ...options });
@@ -109,6 +114,79 @@ describe('the feed', () => {
     fireEvent(row, 'touchEnd');
     expect(await findRow(/^Alarm/)).toBeOnTheScreen();
   });
+});
+
+describe('a pushed event', () => {
+  const SEVERAL_BATCH_INTERVALS_MS = 300;
+  const listEventRequests = (app) => app.requests.filter((request) => /^GET \/(events|groups)/.test(request));
+
+  /** Holds the response of the next feed request, which has read the database, until its release. */
+  function holdFeedResponse() {
+    const originalFetch = globalThis.fetch;
+    return new Promise((resolve) => {
+      globalThis.fetch = async (url, options) => {
+        const response = await originalFetch(url, options);
+        if (!String(url).includes('/events?')) return response;
+        globalThis.fetch = originalFetch;
+        await new Promise((releaseResponse) => resolve(releaseResponse));
+        return response;
+      };
+    });
+  }
+
+  it('joins a feed of several pages without a request', async () => {
+    const occurredAt = new Date(Date.now() - 60_000).toISOString();
+    await insertRows(
+      'networkEvents',
+      Array.from({ length: 51 }, () => buildEvent(harbor, { occurredAt })),
+    );
+    const app = await openEvents();
+    // The list of this renderer is at its end from the start, so it loads the second page by itself.
+    await waitFor(() => expect(app.requests).toContainEqual(expect.stringMatching(/^GET \/events.*cursor=/)));
+    const expectedRequests = listEventRequests(app);
+
+    pushEvent(app, await createEvent(harbor, { kind: 'alarm' }));
+
+    await findRow(/^Alarm/);
+    expect(listEventRequests(app)).toEqual(expectedRequests);
+  });
+
+  it('outlasts a running fetch that read before it', async () => {
+    const app = await openEvents();
+    await screen.findByText('No events for selected groups');
+    await openTab('Tasks');
+    await createEvent(harbor);
+    const heldResponse = holdFeedResponse();
+    await openTab('Events');
+    const releaseResponse = await act(() => heldResponse);
+
+    pushEvent(app, await createEvent(harbor, { kind: 'alarm' }));
+    await act(() => delay(SEVERAL_BATCH_INTERVALS_MS));
+    releaseResponse();
+
+    await findRow(/^Outage/);
+    expect(await findRow(/^Alarm/)).toBeOnTheScreen();
+  });
+
+  it('is counted when the filter opens', async () => {
+    const app = await openEvents();
+    await screen.findByText('No events for selected groups');
+    pushEvent(app, await createEvent(harbor, { kind: 'alarm' }));
+
+    await pressButton('Filter by group');
+
+    expect(await findRow('Show 1 event')).toBeOnTheScreen();
+  });
+});
+
+it('lists the groups in the order of their numbers', async () => {
+  for (const number of [100, 10, 2]) await createGroup(tenant, `Cabinet ${number}`);
+  await openEvents();
+
+  await pressButton('Filter by group');
+
+  const labels = await screen.findAllByText(/^Cabinet/);
+  expect(labels.map(({ props }) => props.children)).toEqual(['Cabinet 2', 'Cabinet 10', 'Cabinet 100']);
 });
 
 it('finds a group beyond those that the filter lists by its name', async () => {

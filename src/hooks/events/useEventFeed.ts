@@ -6,7 +6,8 @@ import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useStoredValue } from '@/hooks/useStoredValue';
 import { fetchEventPage } from '@/services/realtime/eventQueries';
 import type { NetworkEvent } from '@/types/events';
-import { filterCachedEvents, mergeCachedEvents } from '@/utils/events/eventFeed';
+import { filterFeedEvents, mergeCachedEvents, type FeedPage } from '@/utils/events/eventFeed';
+import { useApplyPushedEvents } from './useApplyPushedEvents';
 import { usePollInterval } from './usePollInterval';
 import { useIsInBackground } from './useIsInBackground';
 import { useIsPushConnected } from './usePushRegistration';
@@ -34,10 +35,13 @@ export function useEventFeed(groupIds: string[] | undefined, now: string): Event
   const isInBackground = useIsInBackground();
   const [cachedEvents, storeEvents] = useStoredValue<NetworkEvent[]>({ area: 'cache', name: 'events' });
 
+  const queryKey = [...EVENTS_QUERY_KEY, 'feed', groupIds];
   const query = useInfiniteQuery({
-    queryKey: [...EVENTS_QUERY_KEY, 'feed', groupIds],
-    queryFn: ({ pageParam, signal }) =>
-      fetchEventPage(account.api, { groupIds: groupIds ?? [], cursor: pageParam }, signal),
+    queryKey,
+    queryFn: async ({ pageParam, signal }): Promise<FeedPage> => {
+      const page = await fetchEventPage(account.api, { groupIds: groupIds ?? [], cursor: pageParam }, signal);
+      return { ...page, cursorEvent: page.nextCursor ? page.items.at(-1) : undefined };
+    },
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
     // A query fetches each time that it becomes enabled.
@@ -46,6 +50,7 @@ export function useEventFeed(groupIds: string[] | undefined, now: string): Event
     // The pages of an earlier filter would be older than the stored events.
     gcTime: 0,
   });
+  useApplyPushedEvents(queryKey, { groupIds: groupIds ?? [], now });
   const fetchedEvents = useMemo(() => query.data?.pages.flatMap((page) => page.items), [query.data]);
 
   const cacheEvents = useEffectEvent((events: NetworkEvent[]) =>
@@ -69,8 +74,7 @@ export function useEventFeed(groupIds: string[] | undefined, now: string): Event
   const state = getState();
   return {
     state,
-    events:
-      fetchedEvents ?? (groupIds && cachedEvents ? filterCachedEvents(cachedEvents, groupIds, now) : []),
+    events: fetchedEvents ?? (groupIds && cachedEvents ? filterFeedEvents(cachedEvents, groupIds, now) : []),
     isLive: isConnected && state === 'ready',
     isRefreshing: refreshing,
     hasOlderEvents: query.hasNextPage && !isOffline,

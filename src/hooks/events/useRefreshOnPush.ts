@@ -16,7 +16,10 @@ function createRefresher(queryClient: QueryClient, queryKey: QueryKey): () => Pr
   });
 }
 
-/** Fetches what each message is about, and everything on each connection, which fills the gap before it. */
+/**
+ * Fetches the tasks or outages that a message is about, and everything on each connection, which fills the gap
+ * before it. The feed applies event messages itself.
+ */
 export function useRefreshOnPush(): void {
   const { pushService } = useServices();
   const account = useAccount();
@@ -29,7 +32,6 @@ export function useRefreshOnPush(): void {
     const unsubscribeFromMessages = pushService.onMessage((message) => {
       // After `sessionEnded`, the 401 of this refresh signs the user out.
       if (message.type !== 'event') return void account.refreshRecords();
-      void refreshEvents();
       const outages = queryClient.getQueryData<NetworkEvent[]>(OUTAGES_QUERY_KEY);
       const { id, kind } = message.event;
       if (kind === 'outage' || outages?.some((outage) => outage.id === id)) void refreshOutages();

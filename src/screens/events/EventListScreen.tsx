@@ -32,8 +32,13 @@ export function EventListScreen(): ReactElement {
   const [openSheet, setOpenSheet] = useState<'filter' | 'event'>();
   // It outlives `openSheet`, so that the sheet keeps its content while it fades out.
   const [selectedEvent, setSelectedEvent] = useState<NetworkEvent>();
-  const openFilter = (): void => setOpenSheet('filter');
   const closeSheet = (): void => setOpenSheet(undefined);
+
+  function openFilter(): void {
+    // A pushed event does not update the groups and their counts.
+    filter.reloadGroups();
+    setOpenSheet('filter');
+  }
 
   function openEvent(event: NetworkEvent): void {
     setSelectedEvent(event);

@@ -6,6 +6,13 @@ const MAX_CACHED_EVENT_COUNT = 200;
 
 export type FeedItem = { type: 'header'; date: string } | { type: 'event'; event: NetworkEvent };
 
+export interface FeedPage {
+  items: NetworkEvent[];
+  nextCursor: string | null;
+  /** The event, as fetched, at which `nextCursor` points. It marks the page's end even after it has changed. */
+  cursorEvent: NetworkEvent | undefined;
+}
+
 /** Orders as the server does: newest first, then by descending id. */
 function compareEvents(left: NetworkEvent, right: NetworkEvent): number {
   return `${left.occurredAt}${left.id}` < `${right.occurredAt}${right.id}` ? 1 : -1;
@@ -28,9 +35,31 @@ export function mergeCachedEvents(
   return [...fetchedEvents, ...otherEvents].slice(0, MAX_CACHED_EVENT_COUNT).sort(compareEvents);
 }
 
-export function filterCachedEvents(events: NetworkEvent[], groupIds: string[], now: string): NetworkEvent[] {
+export function filterFeedEvents(events: NetworkEvent[], groupIds: string[], now: string): NetworkEvent[] {
   const startTime = Date.parse(now) - FEED_PERIOD_MS;
   return events.filter((event) => isInGroups(event, groupIds) && Date.parse(event.occurredAt) >= startTime);
+}
+
+/**
+ * Removes the previous version of each of `pushedEvents`, and inserts those that belong in the feed into the
+ * page whose range covers them. An event that is older than the last page arrives with a later page.
+ */
+export function applyPushedEvents(
+  pages: FeedPage[],
+  pushedEvents: NetworkEvent[],
+  { groupIds, now }: { groupIds: string[]; now: string },
+): FeedPage[] {
+  const pushedIds = new Set(pushedEvents.map(({ id }) => id));
+  const feedEvents = filterFeedEvents(pushedEvents, groupIds, now);
+  const findPage = (event: NetworkEvent): FeedPage | undefined =>
+    pages.find(({ cursorEvent }) => !cursorEvent || compareEvents(event, cursorEvent) < 0);
+  return pages.map((page) => ({
+    ...page,
+    items: [
+      ...page.items.filter(({ id }) => !pushedIds.has(id)),
+      ...feedEvents.filter((event) => findPage(event) === page),
+    ].sort(compareEvents),
+  }));
 }
 
 /** Updates `pinnedEvents` in place and appends older pages. Events that would move a row are only counted. */
