@@ -9,7 +9,7 @@ import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { createStylesHook } from '@/hooks/useTheme';
 import { IsInBannerContext } from './Banner';
 import { MaxFontScaleContext } from './BarFontScaleLimit';
-import { FooterFontScaleLimit } from './FooterFontScaleLimit';
+import { SheetFooter } from './SheetFooter';
 import { SheetPanel } from './SheetPanel';
 import { Text } from './Text';
 
@@ -85,11 +85,7 @@ export function Sheet({
                   </View>
                   {children}
                 </ScrollView>
-                {footer ? (
-                  <View style={styles.content}>
-                    <FooterFontScaleLimit>{footer}</FooterFontScaleLimit>
-                  </View>
-                ) : null}
+                {footer ? <SheetFooter style={styles.content}>{footer}</SheetFooter> : null}
               </SheetPanel>
             </IsInBannerContext>
           </MaxFontScaleContext>

@@ -16,6 +16,7 @@ import { Screen } from './Screen';
 import { ScreenTitle } from './ScreenTitle';
 import { SplitRow } from './SplitRow';
 import { Text } from './Text';
+import { ToastSpacer } from './ToastSpacer';
 
 interface StackScreenProps {
   title: string;
@@ -88,6 +89,7 @@ export function StackScreen({
         </BarFontScaleLimit>
       </View>
       <View style={styles.body}>{children}</View>
+      <ToastSpacer barClearance={footer ? footerHeight + SPACING.small : 0} />
       {footer ? (
         <KeyboardStickyView
           // The keyboard covers the home bar, so the footer's inset for it slides behind the keyboard.

@@ -6,6 +6,7 @@ import { BarFontScaleLimit } from './BarFontScaleLimit';
 import { Screen } from './Screen';
 import { SplitRow } from './SplitRow';
 import { Text } from './Text';
+import { ToastSpacer } from './ToastSpacer';
 
 interface TabScreenProps {
   title: string;
@@ -17,8 +18,9 @@ interface TabScreenProps {
 }
 
 export function TabScreen({ title, kicker, trailing, children }: TabScreenProps): ReactElement {
+  const tabBarClearance = useTabBarClearance();
   return (
-    <Screen bottomPadding={useTabBarClearance()}>
+    <Screen bottomPadding={tabBarClearance}>
       <View style={styles.header}>
         <BarFontScaleLimit>
           <SplitRow trailing={trailing}>
@@ -34,6 +36,7 @@ export function TabScreen({ title, kicker, trailing, children }: TabScreenProps)
         </BarFontScaleLimit>
       </View>
       {children}
+      <ToastSpacer barClearance={tabBarClearance} />
     </Screen>
   );
 }

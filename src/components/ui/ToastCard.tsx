@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Pressable } from 'react-native';
 import { RADII, SIZES, SPACING } from '@/constants/theme';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
@@ -9,6 +9,7 @@ import { Button } from './Button';
 import { Icon } from './Icon';
 import { SplitRow } from './SplitRow';
 import { Text } from './Text';
+import { toastHeights, useRegisterHeight } from './toastLayout';
 
 export interface ToastCardProps {
   message: string;
@@ -23,11 +24,19 @@ export function ToastCard({
   onDismiss,
 }: ToastCardProps & { onDismiss: () => void }): ReactElement {
   const styles = useStyles();
+  const [height, setHeight] = useState(0);
+  useRegisterHeight(toastHeights, height);
   // Beside an icon and a button, a narrow screen's message would take more lines and cover more content.
   const isIconHidden = useIsNarrowScreen() && action !== undefined;
   return (
-    // On a small screen the toast covers content, and a swipe is hard in gloves.
-    <Pressable role="status" accessible={false} onPress={onDismiss} style={styles.toast}>
+    // A tap dismisses too, because a swipe is hard in gloves.
+    <Pressable
+      role="status"
+      accessible={false}
+      onPress={onDismiss}
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height + SPACING.small)}
+      style={styles.toast}
+    >
       {icon && !isIconHidden && <Icon icon={icon} color="onInverse" />}
       <BarFontScaleLimit>
         <SplitRow

@@ -3,10 +3,12 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { Toaster } from 'sonner-native';
 import { DURATIONS_MS, SPACING } from '@/constants/theme';
-import { useTabBarClearance } from '@/hooks/useTabBarClearance';
+import { useBottomInset } from '@/hooks/useBottomInset';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
+import { useObservable } from '@/hooks/useObservable';
+import { barClearances } from './toastLayout';
 
-/** A footer's buttons are as tall as the tab bar, and may have a caption above them. */
-const FOOTER_CAPTION_HEIGHT = 24;
+const MAX_TOAST_COUNT = 3;
 
 const ANIMATION = {
   enter: FadeInDown.duration(DURATIONS_MS.transition),
@@ -16,12 +18,14 @@ const ANIMATION = {
 /** Mount once, after the navigator, inside the gesture, safe area, keyboard and theme providers. */
 export function ToastHost(): ReactElement {
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-  const offset = useTabBarClearance() + FOOTER_CAPTION_HEIGHT + keyboardHeight;
+  const offset = Math.max(useBottomInset(), ...Object.values(useObservable(barClearances))) + keyboardHeight;
+  const isShortScreen = useIsShortScreen();
   return (
     <Toaster
       position="bottom-center"
       animation={ANIMATION}
       offset={offset}
+      visibleToasts={isShortScreen ? 1 : MAX_TOAST_COUNT}
       gap={SPACING.small}
       swipeToDismissDirection="left"
     />

@@ -2,8 +2,8 @@ import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import { ROOT_DIRECTORY } from '../../../dev/scripts/prerequisites';
-import { SIZES, THEMES } from '../../../src/constants/theme';
-import { listClippedTexts, listSmallTouchTargets } from './layoutChecks';
+import { SIZES, THEMES, TYPOGRAPHY } from '../../../src/constants/theme';
+import { listClippedTexts, listSmallTitles, listSmallTouchTargets } from './layoutChecks';
 import { emulateFontScale, emulatePhone, LARGE_PHONE, SMALL_PHONE } from './phones';
 
 /** Longer than the app's transitions, which run in JavaScript where Playwright cannot finish them. */
@@ -56,8 +56,8 @@ async function checkLayout(page: Page, fileStem: string) {
 
 /**
  * Writes screenshots/<name>-<theme>-<width>.png for both themes and phones, and
- * screenshots/<name>-large-text-<width>.png with text at 200%. Checks accessibility, touch targets
- * and clipped text.
+ * screenshots/<name>-large-text-<width>.png with text at 200%. Checks accessibility, touch targets,
+ * clipped text and the size of titles.
  */
 export async function captureScreen(page: Page, name: string) {
   // This order ends on the default phone and theme.
@@ -73,6 +73,9 @@ export async function captureScreen(page: Page, name: string) {
     await emulateFontScale(page, 2);
     await writeScreenshot(page, `${name}-large-text-${width}`);
     await checkLayout(page, `${name}-large-text-${width}`);
+    expect
+      .soft(await page.evaluate(listSmallTitles, 2 * TYPOGRAPHY.rowTitle.fontSize), `small titles in ${name}`)
+      .toEqual([]);
     await emulateFontScale(page, 1);
   }
 }

@@ -12,6 +12,17 @@ export function listSmallTouchTargets(minSize: number) {
     );
 }
 
+/** Lists the titles of the screen that are smaller than `minFontSize`. Section labels are uppercase. */
+export function listSmallTitles(minFontSize: number) {
+  return Array.from(document.querySelectorAll('[role="heading"]'))
+    .filter((heading) => heading.checkVisibility() && !heading.closest('[aria-hidden="true"]'))
+    .filter((heading) => {
+      const { fontSize, textTransform } = getComputedStyle(heading);
+      return textTransform !== 'uppercase' && parseFloat(fontSize) < minFontSize;
+    })
+    .map((heading) => heading.textContent);
+}
+
 /** Lists text that leaves the screen, or a container that hides its overflow, where no scrolling reveals it. */
 export function listClippedTexts() {
   const TOLERANCE = 1;
