@@ -1,6 +1,10 @@
 import { render, screen } from '@testing-library/react-native';
+import Keyboard from 'lucide-react-native/icons/keyboard';
 import { Dimensions, Platform, StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { BarFontScaleLimit } from '@/components/ui/BarFontScaleLimit';
+import { Button } from '@/components/ui/Button';
+import { FooterFontScaleLimit } from '@/components/ui/FooterFontScaleLimit';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -49,6 +53,33 @@ it('limits the text of a bar to 125% on a small phone', () => {
   );
 
   expect(getDrawnSize('Complete')).toEqual(scaleVariant('body', 1.25));
+});
+
+it.each([
+  ['hidden', 2],
+  ['visible', 1.25],
+])("with the keyboard %s, scales a footer's button by %d", (keyboardState, expectedScale) => {
+  useKeyboardState.mockImplementationOnce((selectState) =>
+    selectState({ isVisible: keyboardState === 'visible' }),
+  );
+
+  render(
+    <FooterFontScaleLimit>
+      <Button label="Complete" onPress={jest.fn()} />
+    </FooterFontScaleLimit>,
+  );
+
+  expect(getDrawnSize('Complete')).toEqual(scaleVariant('rowTitle', expectedScale));
+});
+
+it('gives the label of a button that shows only its icon to the large content viewer', () => {
+  render(<Button label="Type serial" largeTextIcon={Keyboard} onPress={jest.fn()} />);
+
+  expect(screen.queryByText('Type serial')).toBeNull();
+  expect(screen.getByRole('button', { name: 'Type serial' }).props).toMatchObject({
+    accessibilityShowsLargeContentViewer: true,
+    accessibilityLargeContentTitle: 'Type serial',
+  });
 });
 
 it('does not limit the content of a sheet that a bar renders', () => {

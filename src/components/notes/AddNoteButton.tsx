@@ -11,6 +11,7 @@ export function AddNoteButton({ onPress }: { onPress: () => void }): ReactElemen
     <Button
       variant="secondary"
       icon={isNarrowScreen ? undefined : NotebookPen}
+      largeTextIcon={NotebookPen}
       label={t('taskDetail.notes.add')}
       onPress={onPress}
     />

@@ -23,6 +23,7 @@ export function TaskFrame({ task, footer, children }: TaskFrameProps): ReactElem
   const orderNumber = useIsNarrowScreen() ? null : task.orderNumber;
   return (
     <StackScreen
+      hasScrollingTitle
       title={t(`tasks.type.${task.type}`)}
       subtitle={joinDetails(dueTime, orderNumber ?? undefined)}
       trailing={<LatestTaskStatusPill />}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { DraftLoader } from '@/components/forms/DraftLoader';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { useDeliveryRefresh } from '@/hooks/texts/useDeliveryRefresh';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { RecordView } from '@/services/queue/recordViews';
 import type { StoredAccount } from '@/types/subscribers';
 import { formatPhone } from '@/utils/subscribers/formatPhone';
@@ -21,6 +22,7 @@ interface TextConversationProps {
 
 export function TextConversation({ view, taskId, onRefresh, onBack }: TextConversationProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { record: subscriber, blockingChange } = view;
   const listRef = useRef<TextListHandle>(null);
   const composerRef = useRef<TextComposerHandle>(null);
@@ -51,7 +53,7 @@ export function TextConversation({ view, taskId, onRefresh, onBack }: TextConver
 
   return (
     <StackScreen
-      title={t('texts.title', { name: subscriber.name })}
+      title={isLargeText ? subscriber.name : t('texts.title', { name: subscriber.name })}
       subtitle={formatPhone(subscriber.phone)}
       onBack={onBack}
       footer={isRefused ? <TextRefusalNotice subscriber={subscriber} /> : composer}

@@ -65,10 +65,10 @@ export function StackScreen({
           label={t(`common.${backVariant}`)}
           onPress={onBack}
         />
-        <BarFontScaleLimit>
-          {isTitleScrolling ? (
-            <View style={styles.loneTrailing}>{trailing}</View>
-          ) : (
+        {isTitleScrolling ? (
+          <View style={styles.loneTrailing}>{trailing}</View>
+        ) : (
+          <BarFontScaleLimit>
             <SplitRow trailing={trailing}>
               <Text
                 variant="title"
@@ -85,10 +85,12 @@ export function StackScreen({
                 </Text>
               ) : null}
             </SplitRow>
-          )}
-        </BarFontScaleLimit>
+          </BarFontScaleLimit>
+        )}
       </View>
-      <View style={styles.body}>{children}</View>
+      <View testID="screen-content" style={styles.body}>
+        {children}
+      </View>
       <ToastSpacer barClearance={footer ? footerHeight + SPACING.small : 0} />
       {footer ? (
         <KeyboardStickyView

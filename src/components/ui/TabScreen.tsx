@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTabBarClearance } from '@/hooks/useTabBarClearance';
 import { BarFontScaleLimit } from './BarFontScaleLimit';
 import { Screen } from './Screen';
@@ -18,10 +19,11 @@ interface TabScreenProps {
 }
 
 export function TabScreen({ title, kicker, trailing, children }: TabScreenProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const tabBarClearance = useTabBarClearance();
   return (
     <Screen bottomPadding={tabBarClearance}>
-      <View style={styles.header}>
+      <View style={[styles.header, isLargeText && styles.largeTextHeader]}>
         <BarFontScaleLimit>
           <SplitRow trailing={trailing}>
             {kicker ? (
@@ -48,4 +50,5 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.page + SPACING.tiny,
     paddingRight: SPACING.page,
   },
+  largeTextHeader: { paddingVertical: SPACING.small },
 });

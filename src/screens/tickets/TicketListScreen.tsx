@@ -36,7 +36,7 @@ export function TicketListScreen(): ReactElement {
 
   return (
     <TabScreen
-      kicker={tenant.name}
+      kicker={isLargeText ? undefined : tenant.name}
       title={t('navigation.tickets')}
       trailing={
         isLargeText ? (

@@ -12,9 +12,13 @@ export async function emulatePhone(page: Page, { viewport, insets }: typeof LARG
 }
 
 /** Sets the phone's text size: 2 is 200%. */
-export function emulateFontScale(page: Page, fontScale: number) {
-  return page.evaluate(([type, detail]) => window.dispatchEvent(new CustomEvent(type, { detail })), [
-    FONT_SCALE_EVENT,
-    fontScale,
-  ] as const);
+export async function emulateFontScale(page: Page, fontScale: number) {
+  const dispatchFontScale = () =>
+    page.evaluate(([type, detail]) => window.dispatchEvent(new CustomEvent(type, { detail })), [
+      FONT_SCALE_EVENT,
+      fontScale,
+    ] as const);
+  await dispatchFontScale();
+  // The first event scales the text before React has rendered the styles and limits for `fontScale`.
+  await dispatchFontScale();
 }
