@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { sql } from 'drizzle-orm';
 import { expect, it, vi } from 'vitest';
 import { createUser, updateUser } from '../src/modules/users/users.service.js';
 import { createTenant } from './support/factories.js';
+import { hasBlockedQuery } from './support/locks.js';
 import { anonymousClient, createClient, database } from './support/test-server.js';
 
 const tenant = await createTenant();
@@ -17,13 +17,6 @@ const createPasswordUser = () =>
   });
 const getLoginStatus = async (email) =>
   (await anonymousClient.post('/auth/login').send({ email, password })).status;
-
-async function hasBlockedQuery() {
-  const { rowCount } = await database.execute(
-    sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
-  );
-  return rowCount > 0;
-}
 
 it('refuses a login whose password is reset before its session is stored', async () => {
   const { email } = await createPasswordUser();

@@ -6,6 +6,7 @@ import { expect, it, onTestFinished } from 'vitest';
 import { connectDatabase } from '../src/database/connection.js';
 import { migrateDatabase } from '../src/database/migrations.js';
 import { searchOrders } from '../src/modules/orders/order-search.repository.js';
+import { searchTickets } from '../src/modules/tickets/ticket-search.repository.js';
 import { createTemporaryDatabase } from './support/databases.js';
 
 const RELEASED_MIGRATION_COUNT = 15;
@@ -58,6 +59,15 @@ it.each(['UTF8', 'SQL_ASCII'])('finds an order of release 1.0.0 in a %s database
   await migrateDatabase(url);
 
   expect(await searchOrders(database, RELEASED_TENANT_ID, '1048')).toMatchObject([{ number: 'SO-10482' }]);
+});
+
+it("finds a ticket of release 1.0.0 by its subscriber's name", async () => {
+  const { url, database } = await createReleasedDatabase('UTF8');
+
+  await migrateDatabase(url);
+
+  const tickets = await searchTickets(database, RELEASED_TENANT_ID, { text: 'zoe muller', limit: 1 });
+  expect(tickets).toMatchObject([{ subject: 'No light' }]);
 });
 
 it('refuses a new database whose encoding is not UTF8', async () => {

@@ -34,6 +34,14 @@ describe.each(SERVERS)('tickets on the $name server', ({ seedServer }) => {
     });
   });
 
+  it("finds a ticket by its subscriber's phone number with spaces", async () => {
+    const query = new URLSearchParams({ q: ticket.subscriber.phone.replace(/(\d{3})(\d{4})$/, ' $1 $2') });
+
+    const response = await client.sendRead(`/tickets?${query}`);
+
+    expect(response.body.items).toContainEqual(ticket);
+  });
+
   it('accepts a change to another field than the one that changed meanwhile', async () => {
     await changeField('status', 'pending');
 

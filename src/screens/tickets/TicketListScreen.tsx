@@ -16,7 +16,6 @@ import { useProfile } from '@/hooks/useAccount';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { TicketFilter } from '@/types/tickets';
-import { compactPhoneQuery } from '@/utils/subscribers/searchText';
 import { listStatusOptions } from '@/utils/tickets/listTicketFields';
 
 export function TicketListScreen(): ReactElement {
@@ -26,7 +25,7 @@ export function TicketListScreen(): ReactElement {
   const isLargeText = useIsLargeText();
   const [typedText, setTypedText] = useState('');
   const [status, setStatus] = useState<TicketFilter['status']>('open');
-  const searchText = useDebouncedValue(compactPhoneQuery(typedText.trim()));
+  const searchText = useDebouncedValue(typedText.trim());
   const statusOptions = [...listStatusOptions(), { value: undefined, label: t('tickets.list.allStatuses') }];
   const newTicketAction = {
     icon: Plus,

@@ -32,18 +32,20 @@ export function foldText(text: string): string {
     .replace(/[\u00df-\u0153]/g, (letter) => LETTER_REPLACEMENTS[letter] ?? letter);
 }
 
-/** Splits a query into folded terms. Digits alone are one number, without the trunk prefix that E.164 omits. */
-export function splitTerms(query: string): string[] {
-  const terms = foldText(query).split(/\s+/).filter(Boolean);
-  const digits = terms.join('');
-  if (!/^\d+$/.test(digits)) return terms;
-  return [digits.length >= MIN_PHONE_LENGTH ? digits.replace(/^0{1,2}/, '') : digits];
+/**
+ * Returns the digits of a query that holds only a punctuated number, or undefined for any other query. A phone
+ * number loses the trunk prefix that E.164 omits.
+ */
+export function parseNumberQuery(query: string): string | undefined {
+  const digits = foldText(query).replace(/\s/g, '');
+  if (!/^\d+$/.test(digits)) return undefined;
+  return digits.length >= MIN_PHONE_LENGTH ? digits.replace(/^0{1,2}/, '') : digits;
 }
 
-/** Reduces a phone number, however it is punctuated, to the digits that its E.164 form holds. Other text is unchanged. */
-export function compactPhoneQuery(query: string): string {
-  const digits = splitTerms(query).join('');
-  return digits.length >= MIN_PHONE_LENGTH && /^\d+$/.test(digits) ? digits : query;
+/** Splits a query into folded terms. */
+export function splitTerms(query: string): string[] {
+  const number = parseNumberQuery(query);
+  return number ? [number] : foldText(query).split(/\s+/).filter(Boolean);
 }
 
 export function findWordStartIndex(foldedText: string, term: string): number {

@@ -1,6 +1,6 @@
 import type { NewTicketDraft, Ticket, TicketFilter, TicketSummary } from '@/types/tickets';
 import { buildSearchText } from '@/utils/subscribers/rankSubscribers';
-import { foldText } from '@/utils/subscribers/searchText';
+import { foldText, parseNumberQuery } from '@/utils/subscribers/searchText';
 
 /** True for the tickets that an account lists. */
 export function isUnresolved({ status }: TicketSummary): boolean {
@@ -12,7 +12,9 @@ export function matchesFilter({ subject, subscriber, status }: Ticket, filter: T
   if (filter.status && filter.status !== status) return false;
   if (filter.searchText === '') return true;
   const foldedQuery = foldText(filter.searchText);
-  return foldText(subject).includes(foldedQuery) || buildSearchText(subscriber).includes(foldedQuery);
+  const terms = [foldedQuery, parseNumberQuery(foldedQuery) ?? foldedQuery];
+  const texts = [foldText(subject), buildSearchText(subscriber)];
+  return terms.some((term) => texts.some((text) => text.includes(term)));
 }
 
 export function compareNewestFirst(left: TicketSummary, right: TicketSummary): number {

@@ -1,6 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.js';
 import { escapeLikePattern } from '../../database/like-patterns.js';
+import { parseNumberQuery } from './number-query.js';
 import type { SubscriberSummary } from './subscribers.schemas.js';
 
 // A common name matches too many subscribers to rank. The search collects candidates from its sources in
@@ -14,16 +15,12 @@ const SAMPLE_SIZE = 2_000;
 const MIN_INFIX_LENGTH = 3;
 /** Up to this length, a term occurs inside so many words that those could displace the words it starts. */
 const MAX_AMBIGUOUS_LENGTH = 4;
-const MIN_PHONE_LENGTH = 7;
 
 const COLUMNS = sql`id, account_no, name, phone, address, plan, status, group_id, search_text`;
 
-/** Splits a folded query into terms. Digits alone are one number, without the trunk prefix that E.164 omits. */
 function splitTerms(foldedQuery: string): string[] {
-  const terms = foldedQuery.split(/\s+/).filter(Boolean);
-  const digits = terms.join('');
-  if (!/^\d+$/.test(digits)) return terms;
-  return [digits.length >= MIN_PHONE_LENGTH ? digits.replace(/^0{1,2}/, '') : digits];
+  const number = parseNumberQuery(foldedQuery);
+  return number ? [number] : foldedQuery.split(/\s+/).filter(Boolean);
 }
 
 function buildWordStartPattern(term: string): string {

@@ -1,9 +1,16 @@
-import { and, desc, eq, gte, inArray, like, sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.js';
 import { escapeLikePattern } from '../../database/like-patterns.js';
-import { subscribers, tickets } from '../../database/schema/index.js';
+import { parseNumberQuery } from '../subscribers/number-query.js';
 import { listTicketsByIds } from './tickets.repository.js';
 import type { Ticket } from './tickets.schemas.js';
+
+// The trigram index reads every match before it returns the first, so it is slow for a common term. The search
+// first scans the newest tickets in the list's index, where a common term fills the page.
+
+/** Scanning this many index entries takes about as long as the trigram index needs for a term that they miss. */
+const SCAN_SIZE = 10_000;
+const NEWEST_FIRST = sql`order by created_at desc, id desc`;
 
 interface TicketSearch {
   text: string | undefined;
@@ -12,56 +19,62 @@ interface TicketSearch {
   limit: number;
 }
 
-type TicketKey = Pick<Ticket, 'id' | 'createdAt'>;
-
-/** Selects the page's newest tickets that satisfy `textCondition`. */
-function selectTicketKeys(
-  database: Executor,
-  tenantId: string,
-  { status, before, limit }: TicketSearch,
-  textCondition?: SQL,
-): Promise<TicketKey[]> {
-  return database
-    .select({ id: tickets.id, createdAt: tickets.createdAt })
-    .from(tickets)
-    .where(
-      and(
-        eq(tickets.tenantId, tenantId),
-        status && eq(tickets.status, status),
-        before && sql`(${tickets.createdAt}, ${tickets.id}) < (${before[0]}, ${before[1]})`,
-        textCondition,
-      ),
-    )
-    .orderBy(desc(tickets.createdAt), desc(tickets.id))
-    .limit(limit);
+/** Builds the FROM and WHERE clauses of the tickets that the page may hold, whatever their text. */
+function buildSource(tenantId: string, { status, before }: TicketSearch): SQL {
+  const source = sql`from tickets where tenant_id = ${tenantId}`;
+  if (status) source.append(sql` and status = ${status}`);
+  if (before) source.append(sql` and (created_at, id) < (${before[0]}, ${before[1]})`);
+  return source;
 }
 
-/** Runs one query per table, because PostgreSQL uses no index for an OR across the two. */
-async function listCandidates(
+function matchAnyTerm(terms: string[], matchTerm: (term: string) => SQL): SQL {
+  return sql`(${sql.join(terms.map(matchTerm), sql` or `)})`;
+}
+
+function matchTicketText(term: string): SQL {
+  const pattern = sql`fold_search_text(${`%${escapeLikePattern(term)}%`})`;
+  return sql`search_text like ${pattern} or subscriber_search_text like ${pattern}`;
+}
+
+function selectRecentMatches(source: SQL, terms: string[]): SQL {
+  // `indexed_search_text` is null for a text that is too long for the index. The subquery then reads the row.
+  return sql`
+    select id from (
+      select tenant_id, created_at, id, indexed_search_text ${source} ${NEWEST_FIRST} limit ${SCAN_SIZE}
+    ) as recent
+    where coalesce(
+      ${matchAnyTerm(terms, (term) => sql`strpos(indexed_search_text, fold_search_text(${term})) > 0`)},
+      (select ${matchAnyTerm(terms, matchTicketText)} from tickets where tenant_id = recent.tenant_id and id = recent.id)
+    )`;
+}
+
+function selectAllMatches(source: SQL, terms: string[]): SQL {
+  // MATERIALIZED hides the page's limit, with which the planner prefers to scan every ticket in order.
+  return sql`
+    with matches as materialized (select created_at, id ${source} and ${matchAnyTerm(terms, matchTicketText)})
+    select id from matches`;
+}
+
+async function listPageIds(database: Executor, selection: SQL, limit: number): Promise<string[]> {
+  const { rows } = await database.execute<{ id: string }>(sql`${selection} ${NEWEST_FIRST} limit ${limit}`);
+  return rows.map(({ id }) => id);
+}
+
+async function listMatchingIds(
   database: Executor,
   tenantId: string,
   search: TicketSearch,
-): Promise<TicketKey[]> {
-  if (!search.text) return selectTicketKeys(database, tenantId, search);
+): Promise<string[]> {
+  const { text, limit } = search;
+  const source = buildSource(tenantId, search);
+  if (!text) return listPageIds(database, sql`select id ${source}`, limit);
 
-  const pattern = sql`fold_search_text(${`%${escapeLikePattern(search.text)}%`})`;
-  const subjectMatches = await selectTicketKeys(
-    database,
-    tenantId,
-    search,
-    like(tickets.searchText, pattern),
-  );
-  // If the subjects fill the page, no older ticket can be on it.
-  const oldestOnPage = subjectMatches[search.limit - 1];
-  const subscriberIds = database
-    .select({ id: subscribers.id })
-    .from(subscribers)
-    .where(and(eq(subscribers.tenantId, tenantId), like(subscribers.searchText, pattern)));
-  const matchesSubscriber = and(
-    inArray(tickets.subscriberId, subscriberIds),
-    oldestOnPage && gte(tickets.createdAt, oldestOnPage.createdAt),
-  );
-  return [...subjectMatches, ...(await selectTicketKeys(database, tenantId, search, matchesSubscriber))];
+  // A subscriber's phone number is stored without spaces, and a subject may hold one with them.
+  const terms = [...new Set([text, parseNumberQuery(text) ?? text])];
+  const recentIds = await listPageIds(database, selectRecentMatches(source, terms), limit);
+  return recentIds.length === limit
+    ? recentIds
+    : listPageIds(database, selectAllMatches(source, terms), limit);
 }
 
 /** Lists the matching tickets, newest first. */
@@ -70,6 +83,5 @@ export async function searchTickets(
   tenantId: string,
   search: TicketSearch,
 ): Promise<Ticket[]> {
-  const candidateIds = (await listCandidates(database, tenantId, search)).map(({ id }) => id);
-  return (await listTicketsByIds(database, tenantId, candidateIds)).slice(0, search.limit);
+  return listTicketsByIds(database, tenantId, await listMatchingIds(database, tenantId, search));
 }
