@@ -11,6 +11,9 @@ export type Sql = SqliteRemoteDatabase & { cache: RowCache };
 /** What a write changed, so that only the queries on that topic run again. */
 export type ChangeTopic = 'records' | 'drafts' | 'stock';
 
+/** The mutex's default priority is 0. */
+const LOW_PRIORITY = -1;
+
 /** The SQLite database of one account. A mutex keeps other statements out of an open transaction. */
 export class LocalDatabase {
   readonly changes = new Emitter<ChangeTopic>();
@@ -40,19 +43,30 @@ export class LocalDatabase {
   }
 
   /** Runs `update` in one transaction, then notifies the subscribers of `topic`. */
-  async write<Result>(topic: ChangeTopic, update: (sql: Sql) => Promise<Result>): Promise<Result> {
-    const result = await this.mutex.runExclusive(() =>
-      runTransaction(this.connection, () => update(this.sql)).catch((error) => {
-        // The cache holds the changes that were rolled back.
-        this.sql.cache = new RowCache();
-        throw error;
-      }),
-    );
-    this.changes.emit(topic);
-    return result;
+  write<Result>(topic: ChangeTopic, update: (sql: Sql) => Promise<Result>): Promise<Result> {
+    return this.mutex.runExclusive(() => this.commitAndNotify(topic, update));
+  }
+
+  /** As `write`, but every waiting `read` and `write` runs first, so that it delays no screen. */
+  writeAtLowPriority<Result>(topic: ChangeTopic, update: (sql: Sql) => Promise<Result>): Promise<Result> {
+    return this.mutex.runExclusive(() => this.commitAndNotify(topic, update), LOW_PRIORITY);
   }
 
   close(): Promise<void> {
-    return this.mutex.runExclusive(() => this.connection.close());
+    return this.mutex.runExclusive(() => this.connection.close(), LOW_PRIORITY);
+  }
+
+  private async commitAndNotify<Result>(
+    topic: ChangeTopic,
+    update: (sql: Sql) => Promise<Result>,
+  ): Promise<Result> {
+    const result = await runTransaction(this.connection, () => update(this.sql)).catch((error) => {
+      // The cache holds the changes that were rolled back.
+      this.sql.cache = new RowCache();
+      throw error;
+    });
+    // The mutex is still held, so the reads that subscribers start precede a waiting write of low priority.
+    this.changes.emit(topic);
+    return result;
   }
 }

@@ -23,20 +23,31 @@ export async function listUnsentChanges(sql: Sql): Promise<UnsentChange[]> {
     ...(await sql.select().from(queuedProcesses)),
     ...(await sql.select().from(unconfirmedChanges)).map(markUnconfirmed),
   ]);
-  return [...sql.cache.unsentChanges];
+  return sql.cache.unsentChanges;
 }
 
 export async function insertProcess(sql: Sql, process: ProcessRow): Promise<void> {
   cacheChanges(sql, await sql.insert(queuedProcesses).values(process).returning());
 }
 
+export async function updateProcessState(
+  sql: Sql,
+  sequenceNumber: number,
+  state: ProcessRow['state'],
+): Promise<void> {
+  await sql.update(queuedProcesses).set({ state }).where(eq(queuedProcesses.sequenceNumber, sequenceNumber));
+  sql.cache.unsentChanges &&= sql.cache.unsentChanges.map((change) =>
+    change.sequenceNumber === sequenceNumber ? { ...change, state } : change,
+  );
+}
+
 /** Removes a queued process or an unconfirmed change. */
 export async function deleteUnsentChange(sql: Sql, sequenceNumber: number): Promise<void> {
-  await sql.delete(queuedProcesses).where(eq(queuedProcesses.sequenceNumber, sequenceNumber));
-  await sql.delete(unconfirmedChanges).where(eq(unconfirmedChanges.sequenceNumber, sequenceNumber));
-  sql.cache.unsentChanges &&= sql.cache.unsentChanges.filter(
-    (change) => change.sequenceNumber !== sequenceNumber,
-  );
+  const changes = await listUnsentChanges(sql);
+  const storedChange = changes.find((change) => change.sequenceNumber === sequenceNumber);
+  const table = storedChange?.state === 'unconfirmed' ? unconfirmedChanges : queuedProcesses;
+  await sql.delete(table).where(eq(table.sequenceNumber, sequenceNumber));
+  sql.cache.unsentChanges = changes.filter((change) => change !== storedChange);
 }
 
 /** Stores `change` under its sequence number, in the table that its state belongs to. */

@@ -12,8 +12,18 @@ export const records = sqliteTable(
     type: text().$type<RecordType>().notNull(),
     id: text().notNull(),
     data: text({ mode: 'json' }).notNull(),
+    /** The `TaskProjection` of a task. Its index stores it, so listing the tasks reads none of their `data`. */
+    taskProjection: text().generatedAlwaysAs(
+      sql`CASE type WHEN 'task' THEN json_remove(data, '$.assigneeName', '$.previousAssigneeIds', '$.orderNumber', '$.instructions', '$.templateId', '$.template', '$.fields', '$.assignedDeviceIds', '$.assignedDevices', '$.subscriberDevices', '$.swaps', '$.notes', '$.completionNoteId') END`,
+      { mode: 'virtual' },
+    ),
   },
-  (table) => [primaryKey({ columns: [table.type, table.id] })],
+  (table) => [
+    primaryKey({ columns: [table.type, table.id] }),
+    index('records_task_projection_index')
+      .on(table.taskProjection)
+      .where(sql`task_projection IS NOT NULL`),
+  ],
 );
 
 const processColumns = {

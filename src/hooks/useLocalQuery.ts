@@ -6,6 +6,8 @@ import { useAccount } from './useAccount';
 export interface LocalQuery<Data> {
   queryKey: QueryKey;
   queryFn(): Promise<Data>;
+  /** False for a long list of cached rows: comparing it by index is slow once a row is added or removed. */
+  structuralSharing?: boolean;
 }
 
 export function buildLocalQuery<Data>(

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useDeferredValue, type ReactElement } from 'react';
 import { UploadRunner } from '@/components/attachments/UploadRunner';
 import { RealtimeListener } from '@/components/events/RealtimeListener';
+import { AccountRunner } from '@/components/queue/AccountRunner';
 import { QueueToasts } from '@/components/queue/QueueToasts';
 import { useTheme } from '@/hooks/useTheme';
 import { TaskAttachmentsScreen } from '@/screens/attachments/TaskAttachmentsScreen';
@@ -24,7 +25,7 @@ const Stack = createNativeStackNavigator<RootStackParams>();
 export function RootNavigator(): ReactElement {
   const { scheme, colors } = useTheme();
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
-  // Loading and connecting the socket client would delay the first screen.
+  // A sync, and loading and connecting the socket client, would delay the first screen.
   const hasRenderedOnce = useDeferredValue(true, false);
 
   return (
@@ -46,6 +47,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Tenant" component={TenantScreen} />
       </Stack.Navigator>
       <QueueToasts />
+      {hasRenderedOnce && <AccountRunner />}
       {hasRenderedOnce && <RealtimeListener />}
       <UploadRunner />
     </NavigationContainer>

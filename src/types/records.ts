@@ -1,4 +1,4 @@
-import type { Task } from './api';
+import type { Task, TaskSummary } from './api';
 import type { StoredAccount } from './subscribers';
 import type { Ticket } from './tickets';
 
@@ -8,6 +8,9 @@ export interface Records {
   task: Task;
   ticket: Ticket;
 }
+
+/** The fields of a stored task that lists show. */
+export type TaskProjection = TaskSummary & Pick<Task, 'tickets'>;
 
 export const RECORD_TYPES = ['subscriber', 'task', 'ticket'] as const;
 export type RecordType = (typeof RECORD_TYPES)[number];

@@ -71,6 +71,23 @@ describe('a sync', () => {
     expect(await app.findView('new-task')).not.toBeNull();
   });
 
+  it('that starts while the queue is being sent is fetched once, after the last send', async () => {
+    await enqueueNotesOffline(['task-1', 'task-2', 'task-3']);
+    app.network.clearFaults();
+    app.network.clearRequests();
+    app.network.planFaults('write', 'held_response');
+    void app.account.processor.drainQueue();
+    await waitUntilIdle();
+
+    void app.account.synchronizer.syncRecords();
+    await waitUntilIdle();
+    app.network.releaseResponses();
+    await waitUntilIdle();
+
+    const paths = app.network.listRequests('write', 'sync').map(({ path }) => path);
+    expect(paths).toEqual(['/notes', '/notes', '/notes', '/sync']);
+  });
+
   it('evicts a task that left the offline data', async () => {
     await syncAfterReassignment();
 

@@ -5,7 +5,7 @@ import { findDraft } from '@/database/draftQueries';
 import { listUnsentChanges } from '@/database/queueQueries';
 import { searchStock } from '@/database/stockQueries';
 import { findDefinition } from '@/services/queue/processDefinitions';
-import { listRecordViews } from '@/services/queue/recordViews';
+import { listRecordViews, listTaskProjectionViews } from '@/services/queue/recordViews';
 import { SessionManager } from '@/services/session/SessionManager';
 import { createMemorySecureStorage } from '../fakes/createMemorySecureStorage';
 import { FakeDisk } from '../fakes/FakeDisk';
@@ -106,6 +106,14 @@ describe('the database of release 1.0.0', () => {
       fields: { opticalPowerDbm: '-19.4', ontLocation: 'Hall closet' },
       notes: [{ body: 'Gate code is 4412.' }, { body: 'Zoë’s Wi-Fi works 👍' }],
     });
+  });
+
+  it('lists the projection of each task with the values of the whole task', async () => {
+    const projectionViews = await account.database.read((sql) => listTaskProjectionViews(sql, technician));
+
+    const views = await account.database.read((sql) => listRecordViews(sql, technician, 'task'));
+    expect(projectionViews).toHaveLength(4);
+    expect(views).toMatchObject(projectionViews);
   });
 
   it('finds a device in its stock cache', async () => {

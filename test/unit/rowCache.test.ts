@@ -1,3 +1,4 @@
+import { insertAttachments, listUploads, updateUpload } from '@/database/attachmentQueries';
 import { LocalDatabase } from '@/database/LocalDatabase';
 import { insertProcess, listUnsentChanges } from '@/database/queueQueries';
 import { findRecord, listRecords, replaceRecords, saveRecords } from '@/database/recordQueries';
@@ -13,6 +14,16 @@ const PROCESS = {
   payload: {},
   payloadVersion: 1,
   state: 'pending',
+  createdAt: '2027-01-11T12:00:00Z',
+};
+const ATTACHMENT = {
+  id: 'photo',
+  parentType: 'task',
+  parentId: TASK.id,
+  kind: 'photo',
+  mime: 'image/jpeg',
+  sizeBytes: 100,
+  fileName: 'photo.jpg',
   createdAt: '2027-01-11T12:00:00Z',
 };
 
@@ -67,6 +78,24 @@ it('keeps the identity of a record that a sync did not change', async () => {
   await database.write('records', (sql) => replaceRecords(sql, 'task', [{ ...TASK }], []));
 
   expect((await listTasks())[0]).toBe(taskBeforeSync);
+});
+
+it('lists the other records of a type after one of them was read', async () => {
+  await database.write('records', (sql) => saveRecords(sql, 'task', [{ id: 'a' }]));
+  database = await LocalDatabase.open(connection);
+
+  await database.read((sql) => findRecord(sql, 'task', TASK.id));
+
+  expect(await listTasks()).toEqual([{ id: 'a' }, TASK]);
+});
+
+it('lists the uploads again after one of them changed', async () => {
+  await database.write('records', (sql) => insertAttachments(sql, [ATTACHMENT], 'pending'));
+  await database.read(listUploads);
+
+  await database.write('records', (sql) => updateUpload(sql, ATTACHMENT.id, { state: 'failed' }));
+
+  expect(await database.read(listUploads)).toMatchObject([{ id: ATTACHMENT.id, state: 'failed' }]);
 });
 
 it('does not find an evicted record', async () => {

@@ -6,11 +6,11 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useOpenTask } from '@/hooks/tasks/useOpenTask';
 import type { TenantClock } from '@/hooks/useTenantClock';
 import type { RecordView } from '@/services/queue/recordViews';
-import type { Task, TaskSummary } from '@/types/api';
+import type { TaskSummary } from '@/types/api';
 
 interface LinkedTaskListProps {
   tasks: TaskSummary[];
-  taskViews: RecordView<Task>[];
+  taskViews: RecordView<TaskSummary>[];
   clock: TenantClock;
 }
 

@@ -9,11 +9,12 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { SPACING } from '@/constants/theme';
 import { useUploads } from '@/hooks/attachments/useUploads';
-import { useChangeSummaries } from '@/hooks/queue/useChangeSummaries';
 import { useLastSyncLabel } from '@/hooks/queue/useLastSyncLabel';
+import { useUnsentChanges } from '@/hooks/queue/useUnsentChanges';
 import { useAccount, useIsOffline } from '@/hooks/useAccount';
 import { useLastSyncTime } from '@/hooks/useLastSyncTime';
 import { useObservable } from '@/hooks/useObservable';
+import { findDefinition } from '@/services/queue/processDefinitions';
 import { isWaiting } from '@/services/queue/queueRules';
 import { joinDetails } from '@/utils/joinDetails';
 import { UnconfirmedChangesBanner } from './UnconfirmedChangesBanner';
@@ -27,15 +28,16 @@ export function HomeBanners(): ReactElement | null {
   const hasRefreshFailed = useObservable(account.hasRefreshFailed);
   const hasSynced = Boolean(useLastSyncTime());
   const lastSyncLabel = useLastSyncLabel() ?? '';
-  const { data: summaries = [] } = useChangeSummaries();
+  const changes = useUnsentChanges() ?? [];
   const { data: uploads = [] } = useUploads();
 
   const failedUploadCount = uploads.filter(({ state }) => state === 'failed').length;
   const pendingUploadCount = uploads.length - failedUploadCount;
-  const waitingCount = summaries.filter(({ change }) => isWaiting(change)).length + pendingUploadCount;
-  const failedCount = summaries.filter(({ status }) => status === 'failed').length + failedUploadCount;
-  const unconfirmed = summaries.filter(({ status }) => status === 'unconfirmed');
-  const hasUnsupported = summaries.some(({ status }) => status === 'unsupported');
+  const waitingCount = changes.filter(isWaiting).length + pendingUploadCount;
+  const supportedChanges = changes.filter(findDefinition);
+  const failedCount = supportedChanges.filter(({ state }) => state === 'failed').length + failedUploadCount;
+  const hasUnconfirmed = supportedChanges.some(({ state }) => state === 'unconfirmed');
+  const hasUnsupported = supportedChanges.length < changes.length;
   const openQueue = (): void => navigation.navigate('OfflineQueue');
   const offlineMessage =
     waitingCount > 0
@@ -74,7 +76,7 @@ export function HomeBanners(): ReactElement | null {
         onPress={openQueue}
       />
     ),
-    unconfirmed.length > 0 && <UnconfirmedChangesBanner key="unconfirmed" summaries={unconfirmed} />,
+    hasUnconfirmed && <UnconfirmedChangesBanner key="unconfirmed" />,
   ].filter(Boolean);
 
   return banners.length > 0 ? <View style={styles.banners}>{banners}</View> : null;

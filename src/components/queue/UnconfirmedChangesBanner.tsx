@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { ListRow } from '@/components/ui/ListRow';
 import { SplitRow } from '@/components/ui/SplitRow';
-import type { ChangeSummary } from '@/hooks/queue/changeSummaries';
+import { useChangeSummaries } from '@/hooks/queue/useChangeSummaries';
 import { useOpenRecord } from '@/hooks/queue/useOpenRecord';
 import { RedoButton } from './RedoButton';
 import { ShowAllButton } from './ShowAllButton';
@@ -13,10 +13,12 @@ import { ShowAllButton } from './ShowAllButton';
 const COLLAPSED_ROW_COUNT = 2;
 
 /** Home's list of unconfirmed changes. A row opens the record, where the change can also be dismissed. */
-export function UnconfirmedChangesBanner({ summaries }: { summaries: ChangeSummary[] }): ReactElement {
+export function UnconfirmedChangesBanner(): ReactElement | null {
   const { t } = useTranslation();
   const openRecord = useOpenRecord();
   const [isExpanded, setIsExpanded] = useState(false);
+  const summaries = useChangeSummaries().data?.filter(({ status }) => status === 'unconfirmed') ?? [];
+  if (summaries.length === 0) return null;
 
   return (
     <Banner

@@ -1,11 +1,11 @@
 import type { Sql } from '@/database/LocalDatabase';
 import { listUnsentChanges } from '@/database/queueQueries';
-import { findRecord, listRecords } from '@/database/recordQueries';
+import { findRecord } from '@/database/recordQueries';
 import { i18n } from '@/locales/i18n';
 import type { ProcessDescription } from '@/services/queue/ProcessDefinition';
 import { findDefinition } from '@/services/queue/processDefinitions';
 import { isBlocking } from '@/services/queue/queueRules';
-import { buildCreatedRecords } from '@/services/queue/recordViews';
+import { buildCreatedRecords, listChangedRecords } from '@/services/queue/recordViews';
 import type { UnsentChange } from '@/types/queue';
 import type { Records, RecordType } from '@/types/records';
 import { describeProblem, type ProblemDescription } from '@/utils/queue/describeProblem';
@@ -57,7 +57,7 @@ export async function listChangeSummaries(sql: Sql): Promise<ChangeSummary[]> {
   const blockedRecordIds = new Set(changes.filter(isBlocking).map((change) => change.recordId));
   const recordsById = new Map<string, Records[RecordType]>();
   for (const type of new Set(changes.map((change) => change.recordType))) {
-    const records = [...buildCreatedRecords(changes, type), ...(await listRecords(sql, type))];
+    const records = [...buildCreatedRecords(changes, type), ...(await listChangedRecords(sql, type))];
     for (const record of records) recordsById.set(record.id, record);
   }
   return changes.map((change) =>

@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
+import { buildUnsentChangesQuery } from '@/hooks/queue/useUnsentChanges';
 import { useAccount } from '@/hooks/useAccount';
 import { buildLastSyncTimeQuery } from '@/hooks/useLastSyncTime';
 import { buildOwnTasksQuery } from './useOwnTasks';
@@ -18,6 +19,7 @@ export function useIsTaskListPrefetched(): boolean {
     void Promise.all([
       queryClient.prefetchQuery({ ...buildOwnTasksQuery(database, profile.getValue().user), gcTime }),
       queryClient.prefetchQuery({ ...buildLastSyncTimeQuery(database), gcTime }),
+      queryClient.prefetchQuery({ ...buildUnsentChangesQuery(database), gcTime }),
     ]).then(() => setIsPrefetched(true));
   }, [database, profile, queryClient]);
 

@@ -1,12 +1,19 @@
-import { listRecords } from '@/database/recordQueries';
+import { listDraftKeys } from '@/database/draftKeyQueries';
+import { findRecords } from '@/database/recordQueries';
 import { useProfile } from '@/hooks/useAccount';
-import { useDraftKeys } from '@/hooks/useDraftKeys';
+import { useInvalidateOnWrite } from '@/hooks/useInvalidateOnWrite';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
 import { listOrphanedDrafts, type OrphanedDraft } from '@/utils/tasks/orphanedDrafts';
 
+const QUERY_KEY = ['local', 'records', 'orphanedDrafts'];
+
 export function useOrphanedDrafts(): OrphanedDraft[] {
   const { user } = useProfile();
-  const draftKeys = useDraftKeys();
-  const tasksQuery = useLocalQuery('records', ['confirmedTasks'], (sql) => listRecords(sql, 'task'));
-  return listOrphanedDrafts(tasksQuery.data ?? [], draftKeys, user.id);
+  useInvalidateOnWrite('drafts', QUERY_KEY);
+  const { data } = useLocalQuery('records', ['orphanedDrafts'], async (sql) => {
+    const draftKeys = await listDraftKeys(sql);
+    const recordIds = [...new Set(draftKeys.map(({ recordId }) => recordId))].sort();
+    return listOrphanedDrafts(await findRecords(sql, 'task', recordIds), draftKeys, user.id);
+  });
+  return data ?? [];
 }

@@ -1,11 +1,11 @@
-import { useMemo } from 'react';
-import { useAccount, useIsOffline } from '@/hooks/useAccount';
+import { useMemo, useSyncExternalStore } from 'react';
+import { useAccount } from '@/hooks/useAccount';
 import { useLastSyncTime } from '@/hooks/useLastSyncTime';
 import { useObservable } from '@/hooks/useObservable';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import type { TenantClock } from '@/hooks/useTenantClock';
 import { isUnreachableError } from '@/services/api/errors';
-import type { Task } from '@/types/api';
+import type { TaskSummary } from '@/types/api';
 import { findNextTask } from '@/utils/tasks/findNextTask';
 import {
   isDateSynced,
@@ -22,7 +22,7 @@ export type TaskListState = 'ready' | 'loading' | 'failed' | 'first_sync_offline
 interface TaskList {
   state: TaskListState;
   entries: TaskListEntry[];
-  nextTask: Task | undefined;
+  nextTask: TaskSummary | undefined;
   isRefreshing: boolean;
   refresh(): void;
 }
@@ -30,12 +30,17 @@ interface TaskList {
 /** Lists the user's tasks on `date`: from SQLite within the synced days, else from the server. */
 export function useTaskList(date: string, clock: TenantClock): TaskList {
   const account = useAccount();
-  const isOffline = useIsOffline();
   const hasSyncFailed = useObservable(account.hasRefreshFailed);
   // Declared in this order, the tasks are read first, so the first sync never shows as an empty list.
   const storedQuery = useOwnTasks();
   const lastSyncTime = useLastSyncTime();
   const isRemoteDate = typeof lastSyncTime === 'string' && !isDateSynced(date, lastSyncTime, clock);
+  const needsServer = lastSyncTime === null || isRemoteDate;
+  // A list of stored tasks does not render again when the connection changes.
+  const isOffline = useSyncExternalStore(
+    account.connection.isOffline.subscribe,
+    () => needsServer && account.connection.isOffline.getValue(),
+  );
   const remoteQuery = useRemoteTasks(date, isRemoteDate && !isOffline);
   const { refreshing, onRefresh } = usePullToRefresh(() =>
     Promise.all([account.refreshRecords(), storedQuery.refetch(), isRemoteDate && remoteQuery.refetch()]),

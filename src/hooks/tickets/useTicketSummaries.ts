@@ -1,12 +1,17 @@
+import { useProfile } from '@/hooks/useAccount';
+import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { listChangedRecordViews } from '@/services/queue/recordViews';
 import type { Task } from '@/types/api';
 import type { StoredAccount } from '@/types/subscribers';
 import type { Ticket, TicketSummary } from '@/types/tickets';
 import { mergeOpenTickets, replaceTickets } from '@/utils/tickets/ticketRules';
-import { useTicketViews } from './useTicketViews';
 
 function useChangedTickets(): Ticket[] {
-  const { data: views = [] } = useTicketViews();
-  return views.filter(({ unsentChanges }) => unsentChanges.length > 0).map(({ record }) => record);
+  const { user } = useProfile();
+  const { data: views = [] } = useLocalQuery('records', ['changedTicketViews'], (sql) =>
+    listChangedRecordViews(sql, user, 'ticket'),
+  );
+  return views.map(({ record }) => record);
 }
 
 /** Lists the account's open and pending tickets, with unsent tickets and changes applied. */

@@ -36,6 +36,8 @@ export interface ProcessDefinition<
   staysPendingOffline?: boolean;
   /** True if the process is enqueued, and waits, even while its record has a blocking change. */
   isAcceptedWhileBlocked?: boolean;
+  /** True if `applyOptimistically` changes no field of `TaskProjection`, so that a list need not read the task. */
+  keepsProjection?: boolean;
   sendRequest(client: TypedClient, request: WriteRequest<Payload>): Promise<{ data?: Response }>;
   storeResponse(sql: Sql, response: Response): Promise<void>;
   /** True if `record` already shows the change. Such a process is not enqueued, and not applied a second time. */

@@ -1,5 +1,5 @@
 import type { LocalDatabase, Sql } from '@/database/LocalDatabase';
-import { listUnsentChanges, saveUnsentChange } from '@/database/queueQueries';
+import { listUnsentChanges, saveUnsentChange, updateProcessState } from '@/database/queueQueries';
 import type { ApiClient } from '@/services/api/ApiClient';
 import type { ConnectionMonitor } from '@/services/api/ConnectionMonitor';
 import { ConnectivityError, UnexpectedResponseError } from '@/services/api/errors';
@@ -70,17 +70,19 @@ export class QueueProcessor {
 
   /** Checks the connection, then sends until no process can be sent. Resolves with whether the server answered. */
   readonly drainQueue = coalesceRuns(async () => {
-    const { connection, database } = this.dependencies;
+    const { connection, database, sendGuard } = this.dependencies;
     const changes = await database.read(listUnsentChanges);
     // Runs never overlap, so only an app kill or a storage failure leaves a process running.
     for (const change of changes.filter(({ state }) => state === 'running'))
-      await database.write('records', (sql) => saveUnsentChange(sql, { ...change, state: 'pending' }));
+      await database.write('records', (sql) => updateProcessState(sql, change.sequenceNumber, 'pending'));
     if (!(await connection.checkHealth())) return false;
 
     for (const change of changes.filter(({ state }) => state === 'unconfirmed'))
       if (!(await this.lookUpOutcome(change))) return false;
-    let canContinue = true;
-    while (canContinue) canContinue = await this.sendNextProcess();
+    await sendGuard.runSendSequence(async () => {
+      let canContinue = true;
+      while (canContinue) canContinue = await this.sendNextProcess();
+    });
     return !connection.isOffline.getValue();
   });
 
@@ -169,16 +171,16 @@ export class QueueProcessor {
   /** Returns whether the server settled a process, so that the next one can follow without a health check. */
   private async sendNextProcess(): Promise<boolean> {
     const { api, database, connection } = this.dependencies;
-    const process = await database.write('records', async (sql) => {
+    const process = await database.writeAtLowPriority('records', async (sql) => {
       const next = findNextProcess(await listUnsentChanges(sql));
-      if (next) await saveUnsentChange(sql, { ...next, state: 'running' });
+      if (next) await updateProcessState(sql, next.sequenceNumber, 'running');
       return next;
     });
     if (!process) return false;
 
     return this.runInterruptibleSend(async (send) => {
       const result = await sendProcess(api, process, send.controller.signal);
-      const event = await database.write('records', (sql) =>
+      const event = await database.writeAtLowPriority('records', (sql) =>
         storeSendResult(sql, process, result, send.isInterrupted),
       );
 

@@ -1,9 +1,9 @@
 import type { Sql } from '@/database/LocalDatabase';
 import { listUnsentChanges } from '@/database/queueQueries';
-import { findRecord, listRecords } from '@/database/recordQueries';
+import { findRecord, findRecords, listRecords, listTaskProjections } from '@/database/recordQueries';
 import type { User } from '@/types/api';
 import type { UnsentChange } from '@/types/queue';
-import type { Records, RecordType } from '@/types/records';
+import type { Records, RecordType, TaskProjection } from '@/types/records';
 import { findDefinition } from './processDefinitions';
 import { isBlocking, isWaiting } from './queueRules';
 
@@ -22,6 +22,11 @@ function groupByRecordId(changes: UnsentChange[]): Map<string, UnsentChange[]> {
   const groups = new Map<string, UnsentChange[]>();
   for (const change of changes) groups.set(change.recordId, [...(groups.get(change.recordId) ?? []), change]);
   return groups;
+}
+
+function listRecordIds(changes: UnsentChange[], type: RecordType): string[] {
+  const ids = changes.filter(({ recordType }) => recordType === type).map(({ recordId }) => recordId);
+  return [...new Set(ids)].sort();
 }
 
 function applyChange<Type extends RecordType>(
@@ -74,13 +79,13 @@ export async function findRecordView<Type extends RecordType>(
   return base ? buildRecordView<Type>(base, changes, user) : null;
 }
 
-export async function listRecordViews<Type extends RecordType>(
-  sql: Sql,
+/** Builds the views of `confirmed`, then of the other records that waiting processes create. */
+function buildRecordViews<Type extends RecordType>(
+  confirmed: Records[Type][],
+  changes: UnsentChange[],
   user: User,
   type: Type,
-): Promise<RecordView<Records[Type]>[]> {
-  const changes = await listUnsentChanges(sql);
-  const confirmed = await listRecords(sql, type);
+): RecordView<Records[Type]>[] {
   const created = buildCreatedRecords(changes.filter(isWaiting), type).filter(
     (record) => !confirmed.some(({ id }) => id === record.id),
   );
@@ -88,4 +93,46 @@ export async function listRecordViews<Type extends RecordType>(
   return [...confirmed, ...created].map((base) =>
     buildRecordView<Type>(base, changesByRecordId.get(base.id) ?? NO_CHANGES, user),
   );
+}
+
+export async function listRecordViews<Type extends RecordType>(
+  sql: Sql,
+  user: User,
+  type: Type,
+): Promise<RecordView<Records[Type]>[]> {
+  return buildRecordViews(await listRecords(sql, type), await listUnsentChanges(sql), user, type);
+}
+
+/** Lists the stored records of `type` that have an unsent change, in order of id. */
+export async function listChangedRecords<Type extends RecordType>(
+  sql: Sql,
+  type: Type,
+): Promise<Records[Type][]> {
+  return findRecords(sql, type, listRecordIds(await listUnsentChanges(sql), type));
+}
+
+/** As `listRecordViews`, for only the records that have an unsent change. */
+export async function listChangedRecordViews<Type extends RecordType>(
+  sql: Sql,
+  user: User,
+  type: Type,
+): Promise<RecordView<Records[Type]>[]> {
+  return buildRecordViews(await listChangedRecords(sql, type), await listUnsentChanges(sql), user, type);
+}
+
+/** As `listRecordViews`, but reads a whole task only if an unsent change may alter its projection. */
+export async function listTaskProjectionViews(sql: Sql, user: User): Promise<RecordView<TaskProjection>[]> {
+  const changes = await listUnsentChanges(sql);
+  const alteringChanges = changes.filter((change) => !findDefinition(change)?.keepsProjection);
+  const alteredTasks = await findRecords(sql, 'task', listRecordIds(alteringChanges, 'task'));
+  const alteredTasksById = new Map(alteredTasks.map((task) => [task.id, task]));
+  const changesByRecordId = groupByRecordId(changes);
+
+  return (await listTaskProjections(sql)).map((record) => {
+    const unsentChanges = changesByRecordId.get(record.id) ?? NO_CHANGES;
+    const alteredTask = alteredTasksById.get(record.id);
+    return alteredTask
+      ? buildRecordView<'task'>(alteredTask, unsentChanges, user)
+      : { record, unsentChanges, blockingChange: unsentChanges.find(isBlocking) };
+  });
 }

@@ -4,6 +4,7 @@ import type { LocalDatabase, Sql } from '@/database/LocalDatabase';
 /** Orders sends and stored reads, so that a stored record never returns to an older version. */
 export class SendGuard {
   private readonly sendMutex = new Mutex();
+  private readonly sequenceMutex = new Mutex();
   private readonly readMutex = new Mutex();
   private startedSendCount = 0;
 
@@ -17,6 +18,11 @@ export class SendGuard {
     });
   }
 
+  /** Runs consecutive sends. No read starts between two of them, because the second would discard it. */
+  runSendSequence(sendAll: () => Promise<void>): Promise<void> {
+    return this.sequenceMutex.runExclusive(sendAll);
+  }
+
   /** Fetches and stores, one read at a time. A response that overlapped a send is discarded and fetched again. */
   runRead<Data>(
     fetchData: () => Promise<Data>,
@@ -24,7 +30,7 @@ export class SendGuard {
   ): Promise<Data> {
     return this.readMutex.runExclusive(async () => {
       for (;;) {
-        while (this.sendMutex.isLocked()) await this.sendMutex.waitForUnlock();
+        while (this.isSending()) await this.waitForSends();
         const sendCountBeforeFetch = this.startedSendCount;
         const data = await fetchData();
         const isStored = await this.database.write('records', async (sql) => {
@@ -41,9 +47,18 @@ export class SendGuard {
   async runIncrementalSync(sync: () => Promise<void>): Promise<void> {
     let sendCountBeforeSync: number;
     do {
-      while (this.sendMutex.isLocked()) await this.sendMutex.waitForUnlock();
+      while (this.isSending()) await this.waitForSends();
       sendCountBeforeSync = this.startedSendCount;
       await sync();
     } while (this.startedSendCount !== sendCountBeforeSync);
+  }
+
+  private isSending(): boolean {
+    return this.sequenceMutex.isLocked() || this.sendMutex.isLocked();
+  }
+
+  private async waitForSends(): Promise<void> {
+    await this.sequenceMutex.waitForUnlock();
+    await this.sendMutex.waitForUnlock();
   }
 }

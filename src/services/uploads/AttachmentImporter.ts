@@ -121,6 +121,7 @@ export class AttachmentImporter {
     const { database, fileStorage, paths } = this.dependencies;
     return this.mutex.runExclusive(async () => {
       const fileNames = await fileStorage.listFileNames(paths.unsentDirectory);
+      if (fileNames.length === 0) return;
       const isUnsent = await database.read(buildUnsentIdPredicate);
       for (const fileName of fileNames)
         if (!isUnsent(fileName.replace(/\..*/, '')))

@@ -1,5 +1,6 @@
-import type { Task, TaskSummary } from '@/types/api';
+import type { TaskSummary } from '@/types/api';
 import type { UnsentChange } from '@/types/queue';
+import type { TaskProjection } from '@/types/records';
 import { getDateInZone, getDayOffset } from '@/utils/dates';
 import { isFinalTask } from '@/utils/taskDetail/taskAccess';
 import { isUnresolved } from '@/utils/tickets/ticketRules';
@@ -29,7 +30,7 @@ export function isOverdue(task: TaskSummary, now: string): boolean {
 }
 
 /** True while an unfinished task has an unresolved ticket. A summary from the server carries no tickets. */
-export function isEscalated(task: TaskSummary | Task): boolean {
+export function isEscalated(task: TaskSummary | TaskProjection): boolean {
   return !isFinalTask(task) && 'tickets' in task && task.tickets.some(isUnresolved);
 }
 

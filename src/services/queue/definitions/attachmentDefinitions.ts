@@ -14,6 +14,7 @@ function defineAttachmentProcess<Type extends AttachmentParent['type']>(
     prerequisiteKinds,
     staysPendingOffline: true,
     isAcceptedWhileBlocked: true,
+    keepsProjection: true,
     sendRequest: (client, { recordId, payload, header }) =>
       client.POST('/attachments', {
         params: { header },

@@ -9,6 +9,7 @@ import { addTaskNote } from './taskRecord';
 export const taskNote: ProcessDefinition<NoteInput, 'task', Note> = {
   recordType: 'task',
   payloadVersion: 1,
+  keepsProjection: true,
   sendRequest: (client, { recordId, payload, header }) =>
     client.POST('/notes', {
       params: { header },

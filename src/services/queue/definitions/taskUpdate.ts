@@ -10,6 +10,7 @@ export const taskUpdate: ProcessDefinition<FieldChanges, 'task', Task> = {
   payloadVersion: 1,
   // The base values of a later update are the values of the earlier one.
   prerequisiteKinds: ['task_update'],
+  keepsProjection: true,
   sendRequest: (client, { recordId, payload: { fields, baseFields }, header }) =>
     client.PATCH('/tasks/{id}', { params: { path: { id: recordId }, header }, body: { fields, baseFields } }),
   storeResponse: storeTask,

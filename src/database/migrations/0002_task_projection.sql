@@ -1,0 +1,2 @@
+ALTER TABLE `records` ADD `task_projection` text GENERATED ALWAYS AS (CASE type WHEN 'task' THEN json_remove(data, '$.assigneeName', '$.previousAssigneeIds', '$.orderNumber', '$.instructions', '$.templateId', '$.template', '$.fields', '$.assignedDeviceIds', '$.assignedDevices', '$.subscriberDevices', '$.swaps', '$.notes', '$.completionNoteId') END) VIRTUAL;--> statement-breakpoint
+CREATE INDEX `records_task_projection_index` ON `records` (`task_projection`) WHERE task_projection IS NOT NULL;
