@@ -45,15 +45,17 @@ async function sendFile(
 ): Promise<void> {
   const { fileKey, mime, sizeBytes } = download;
   const range = getRequestedRange(request, response, sizeBytes);
-  const stream = await fileStorage.openReadStream(fileKey, range);
+  // With an explicit end, the stream allocates only the bytes that it reads.
+  const { start, end } = range ?? { start: 0, end: sizeBytes - 1 };
+  const stream = await fileStorage.openReadStream(fileKey, { start, end });
 
   response.attachment(getDownloadName(download)).set({
     'Content-Type': mime,
-    'Content-Length': range ? range.end - range.start + 1 : sizeBytes,
+    'Content-Length': end - start + 1,
     'Content-Security-Policy': "default-src 'none'; sandbox",
     'Accept-Ranges': 'bytes',
   });
-  if (range) response.status(206).set('Content-Range', `bytes ${range.start}-${range.end}/${sizeBytes}`);
+  if (range) response.status(206).set('Content-Range', `bytes ${start}-${end}/${sizeBytes}`);
   await pipeline(stream, response).catch((error: NodeJS.ErrnoException) => {
     // A client that cancels its download is no server error.
     if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
