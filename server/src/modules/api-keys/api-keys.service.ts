@@ -1,5 +1,6 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.js';
+import { definePreparedQuery } from '../../database/prepared-query.js';
 import { apiKeys, tenants } from '../../database/schema/index.js';
 import { NotFoundError } from '../../http/problems.js';
 import { generateToken, hashToken } from '../accounts/credentials.js';
@@ -50,11 +51,16 @@ export async function revokeApiKey(database: Executor, tenantId: string, id: str
   return apiKey;
 }
 
-export async function findTenantByApiKey(database: Executor, key: string): Promise<TenantRow | undefined> {
-  const [row] = await database
+const prepareTenantQuery = definePreparedQuery((database) =>
+  database
     .select({ tenant: tenants })
     .from(apiKeys)
     .innerJoin(tenants, eq(tenants.id, apiKeys.tenantId))
-    .where(and(eq(apiKeys.keyHash, hashToken(key)), isNull(apiKeys.revokedAt)));
+    .where(and(eq(apiKeys.keyHash, sql.placeholder('keyHash')), isNull(apiKeys.revokedAt)))
+    .prepare('find_tenant_by_api_key'),
+);
+
+export async function findTenantByApiKey(database: Executor, key: string): Promise<TenantRow | undefined> {
+  const [row] = await prepareTenantQuery(database).execute({ keyHash: hashToken(key) });
   return row?.tenant;
 }

@@ -1,11 +1,11 @@
-import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.js';
 import { defineJsonQuery } from '../../database/json-queries.js';
 import { matchRecordKey } from '../../database/prepared-query.js';
-import { buildProjection, selectParent } from '../../database/projections.js';
-import { attachments, users } from '../../database/schema/index.js';
+import { attachments } from '../../database/schema/index.js';
 import { defineThreadQuery } from '../../database/thread-query.js';
 import { NotFoundError } from '../../http/problems.js';
+import { ATTACHMENT_PROJECTION } from './attachments.projections.js';
 import type { Attachment, AttachmentParent } from './attachments.schemas.js';
 
 export type AttachmentRow = typeof attachments.$inferSelect & Attachment;
@@ -18,15 +18,6 @@ export interface AttachmentKey {
 function matchKey({ tenantId, id }: AttachmentKey): SQL | undefined {
   return and(eq(attachments.tenantId, tenantId), eq(attachments.id, id));
 }
-
-const ATTACHMENT_PROJECTION = buildProjection({
-  ...getTableColumns(attachments),
-  parentType: sql<
-    Attachment['parentType']
-  >`case when ${attachments.taskId} is null then 'ticket' else 'task' end`,
-  parentId: sql<string>`coalesce(${attachments.taskId}, ${attachments.ticketId})`,
-  uploaderName: selectParent(users.name, users, attachments.uploaderId),
-});
 
 const queryAttachment = defineJsonQuery(
   'find_attachment',

@@ -1,17 +1,37 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { inArray, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.js';
 import { buildProjection, selectParent } from '../../database/projections.js';
 import { defineJsonQuery } from '../../database/json-queries.js';
 import { bindParameter, ROW_LIMIT, TENANT_ID } from '../../database/prepared-query.js';
-import { changes, subscribers, tasks, tickets, users } from '../../database/schema/index.js';
+import {
+  attachments,
+  changes,
+  subscribers,
+  tasks,
+  textMessages,
+  tickets,
+  users,
+} from '../../database/schema/index.js';
 import type { WriteScope } from '../../http/write-route.js';
+import { ATTACHMENT_PROJECTION } from '../attachments/attachments.projections.js';
 import { TASK_PROJECTION } from '../tasks/tasks.projections.js';
+import { TEXT_PROJECTION } from '../texts/texts.projections.js';
 import { TICKET_PROJECTION } from '../tickets/tickets.projections.js';
 
 type NewChange = Pick<
   typeof changes.$inferInsert,
   'tenantId' | 'type' | 'recordId' | 'taskId' | 'ticketId' | 'userId' | 'occurredAt'
 >;
+
+/** Selects `value` for a change of one of `types`, and null for any other. */
+function selectForTypes<Value>(types: NewChange['type'][], value: SQL<Value>): SQL<Value | null> {
+  return sql`case when ${inArray(changes.type, types).inlineParams()} then ${value} end`;
+}
+
+const TEXT_WITH_ACCOUNT_PROJECTION = buildProjection({
+  text: TEXT_PROJECTION,
+  accountNo: selectParent(subscribers.accountNo, subscribers, textMessages.subscriberId),
+});
 
 const CHANGE_PROJECTION = buildProjection({
   id: changes.id,
@@ -27,6 +47,14 @@ const CHANGE_PROJECTION = buildProjection({
   receivedAt: changes.receivedAt,
   task: selectParent(TASK_PROJECTION, tasks, changes.taskId),
   ticket: selectParent(TICKET_PROJECTION, tickets, changes.ticketId),
+  textWithAccount: selectForTypes(
+    ['text_created', 'text_status_changed'],
+    selectParent(TEXT_WITH_ACCOUNT_PROJECTION, textMessages, changes.recordId),
+  ),
+  attachment: selectForTypes(
+    ['attachment_uploaded'],
+    selectParent(ATTACHMENT_PROJECTION, attachments, changes.recordId),
+  ),
 });
 export type SequencedChange = typeof CHANGE_PROJECTION._.type;
 
@@ -89,16 +117,4 @@ export function listChanges(
   limit: number,
 ): Promise<SequencedChange[]> {
   return queryChanges(database, { tenantId, afterFeedIndex, limit });
-}
-
-export async function findAccountNo(
-  database: Executor,
-  tenantId: string,
-  subscriberId: string,
-): Promise<string | undefined> {
-  const [subscriber] = await database
-    .select({ accountNo: subscribers.accountNo })
-    .from(subscribers)
-    .where(and(eq(subscribers.tenantId, tenantId), eq(subscribers.id, subscriberId)));
-  return subscriber?.accountNo;
 }
