@@ -9,11 +9,6 @@ import { getTicketRow, openTicketsTab } from '../support/playwright/ticketSteps'
 
 const HALF_SCREEN_HEIGHT = SMALL_PHONE.viewport.height / 2;
 
-async function emulateLargeTextOnSmallPhone(page) {
-  await emulatePhone(page, SMALL_PHONE);
-  await emulateFontScale(page, 2);
-}
-
 async function openTicketList({ page, app, tenant, technician }) {
   const subscriberId = (await createSubscriber(tenant)).id;
   const ticket = await createTicket(technician, { subject: 'No light on the ONT', subscriberId });
@@ -23,12 +18,14 @@ async function openTicketList({ page, app, tenant, technician }) {
   await getTicketRow(page).waitFor();
 }
 
+test.beforeEach(({ page }) => emulatePhone(page, SMALL_PHONE));
+
 test("a task's main button scales to 200%", async ({ page, app, technician }) => {
   await createTask(technician);
   await app.signIn(technician);
   await openTask(page);
 
-  await emulateLargeTextOnSmallPhone(page);
+  await emulateFontScale(page, 2);
 
   const label = getButton(page, 'Complete').getByText('Complete');
   await expect(label).toHaveCSS('font-size', `${2 * TYPOGRAPHY.rowTitle.fontSize}px`);
@@ -49,7 +46,7 @@ test('a task with its tallest footer keeps half of the screen for content', asyn
   await completeWithNote(page, 'Kept their own router.');
   await getButton(page, 'Next task').waitFor();
 
-  await emulateLargeTextOnSmallPhone(page);
+  await emulateFontScale(page, 2);
 
   await expect
     .poll(async () => (await page.getByTestId('screen-content').boundingBox()).height)
@@ -59,7 +56,7 @@ test('a task with its tallest footer keeps half of the screen for content', asyn
 test('the ticket list keeps half of the screen for tickets', async ({ page, app, tenant, technician }) => {
   await openTicketList({ page, app, tenant, technician });
 
-  await emulateLargeTextOnSmallPhone(page);
+  await emulateFontScale(page, 2);
 
   await expect
     .poll(
@@ -75,7 +72,7 @@ test("a ticket's tabs fit one line", async ({ page, app, tenant, technician }) =
   const tabs = page.getByRole('radiogroup', { name: 'Ticket sections' }).getByRole('radio');
   await tabs.getByText('Notes 12').waitFor();
 
-  await emulateLargeTextOnSmallPhone(page);
+  await emulateFontScale(page, 2);
 
   await expect(tabs.last()).toBeInViewport({ ratio: 1 });
   expect((await tabs.last().boundingBox()).y).toBe((await tabs.first().boundingBox()).y);

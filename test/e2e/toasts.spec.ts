@@ -60,6 +60,7 @@ test('the last card of a tab scrolls clear of a toast', async ({ page, app, tech
   await createTask(technician);
   await app.signIn(technician);
   const row = page.getByRole('button').filter({ hasText: 'Dana Okafor' }).last();
+  await row.waitFor();
 
   await checkWithToast(page, async ({ y }) => {
     expect(await getBottomAtScrollEnd(row)).toBeLessThanOrEqual(y);

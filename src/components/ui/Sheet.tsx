@@ -14,6 +14,8 @@ import { SheetPanel } from './SheetPanel';
 import { Text } from './Text';
 
 const CONTENT_MARGIN = 18;
+/** A sheet's title is often a sentence, which at a larger scale would push the message out of view. */
+const MAX_TITLE_FONT_SCALE = 1.5;
 
 interface SheetProps {
   visible: boolean;
@@ -78,7 +80,7 @@ export function Sheet({
                 >
                   {!isLargeText && badge}
                   <View style={styles.heading}>
-                    <Text variant="title" role="heading">
+                    <Text variant="title" role="heading" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
                       {title}
                     </Text>
                     {message ? <Text color="textSecondary">{message}</Text> : null}

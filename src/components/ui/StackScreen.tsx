@@ -74,7 +74,7 @@ export function StackScreen({
                 variant="title"
                 role="heading"
                 numberOfLines={2}
-                maxFontSizeMultiplier={isTitleCompact ? MAX_FONT_SCALE : undefined}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
                 style={[isTitleCompact && styles.narrowTitle, isLargeText && styles.largeTextTitle]}
               >
                 {title}
