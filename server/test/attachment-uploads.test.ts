@@ -4,7 +4,7 @@ import { mkdir, rm, symlink } from 'node:fs/promises';
 import { request as createRequest } from 'node:http';
 import { dirname, join } from 'node:path';
 import { sql } from 'drizzle-orm';
-import { expect, it, onTestFinished, vi } from 'vitest';
+import { expect, it, onTestFinished } from 'vitest';
 import { createServerContext } from '../src/context.js';
 import { getAttachment } from '../src/modules/attachments/attachments.repository.js';
 import { startServer } from '../src/server.js';
@@ -13,6 +13,7 @@ import { createUser } from './support/factories.js';
 import { buildPdf } from './support/media-files.js';
 import { client, technician, tenant } from './support/technician.js';
 import { context, createClient, database, serverUrl } from './support/test-server.js';
+import { waitUntil } from './support/waiting.js';
 
 const SMALL_FILE = buildPdf();
 const LARGE_FILE = buildPdf(3_000_000);
@@ -36,18 +37,17 @@ async function endPatch(request, bytes) {
 }
 
 function waitForOffset(attachment, minOffset) {
-  return vi.waitFor(
-    async () => expect(await uploader.getOffset(attachment)).toBeGreaterThanOrEqual(minOffset),
-    30_000,
+  return waitUntil(async () =>
+    expect(await uploader.getOffset(attachment)).toBeGreaterThanOrEqual(minOffset),
   );
 }
 
 /** Sends the rest of `file` from the server's offset, as the app does. */
 async function resumeUpload(attachment, file) {
-  await vi.waitFor(async () => {
+  await waitUntil(async () => {
     const offset = await uploader.getOffset(attachment);
     await uploader.sendBytes(attachment, file.subarray(offset), offset).expect(204);
-  }, 30_000);
+  });
   await uploader.confirmUpload(attachment).expect(200);
 }
 
@@ -69,10 +69,7 @@ async function runExpiryJobs() {
   await database.execute(
     sql`select graphile_worker.reschedule_jobs(array(select id ${selection}), run_at => now())`,
   );
-  await vi.waitFor(
-    async () => expect((await database.execute(sql`select id ${selection}`)).rows).toEqual([]),
-    30_000,
-  );
+  await waitUntil(async () => expect((await database.execute(sql`select id ${selection}`)).rows).toEqual([]));
 }
 
 it('answers each chunk with the new offset', async () => {

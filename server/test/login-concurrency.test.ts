@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { expect, it, vi } from 'vitest';
+import { expect, it } from 'vitest';
 import { createUser, updateUser } from '../src/modules/users/users.service.js';
 import { createTenant } from './support/factories.js';
 import { hasBlockedQuery } from './support/locks.js';
 import { anonymousClient, createClient, database } from './support/test-server.js';
+import { waitUntil } from './support/waiting.js';
 
 const tenant = await createTenant();
 const password = 'correct horse';
@@ -20,15 +21,15 @@ const getLoginStatus = async (email) =>
 
 it('refuses a login whose password is reset before its session is stored', async () => {
   const { email } = await createPasswordUser();
-  let status;
+  let login, status;
 
   await database.transaction(async (transaction) => {
     await updateUser(transaction, tenant.id, email, { password: 'another password' });
-    getLoginStatus(email).then((value) => (status = value));
-    await vi.waitUntil(async () => status ?? (await hasBlockedQuery()), 10_000);
+    login = getLoginStatus(email).then((value) => (status = value));
+    await waitUntil(async () => expect(status ?? (await hasBlockedQuery())).toBeTruthy());
   });
 
-  expect(await vi.waitUntil(() => status, 10_000)).toBe(401);
+  expect(await login).toBe(401);
 });
 
 it("admits a login during a transaction that repeats the user's record", async () => {

@@ -3,7 +3,7 @@ import { createServer } from 'node:net';
 import { sql } from 'drizzle-orm';
 import { pino } from 'pino';
 import supertest from 'supertest';
-import { expect, it, onTestFinished, vi } from 'vitest';
+import { expect, it, onTestFinished } from 'vitest';
 import { createServerContext } from '../src/context.js';
 import { connectDatabase } from '../src/database/connection.js';
 import { migrateDatabase } from '../src/database/migrations.js';
@@ -14,6 +14,7 @@ import { readSettings } from '../src/settings.js';
 import { createTemporaryDatabase } from './support/databases.js';
 import { createTask, createTenant, createUser } from './support/factories.js';
 import { anonymousClient, context, createClient, database } from './support/test-server.js';
+import { waitUntil } from './support/waiting.js';
 
 const technician = await createUser(await createTenant());
 const { token } = await createClient(technician);
@@ -120,7 +121,7 @@ it('answers an open request before it shuts down', async () => {
     (_request, _response, next) => (releaseRequest = next),
   ]);
   const responsePromise = fetch(`http://127.0.0.1:${server.port}/ready`);
-  await vi.waitUntil(() => releaseRequest, 10_000);
+  await waitUntil(() => expect(releaseRequest).toBeDefined());
 
   const closePromise = server.close();
   releaseRequest();
@@ -134,7 +135,8 @@ it('logs the request id and the path, without the token or the query string', as
 
   const response = await supertest(app).get('/subscribers?q=Okafor').auth(token, { type: 'bearer' });
 
-  const line = await vi.waitUntil(() => lines[0]);
+  await waitUntil(() => expect(lines).not.toEqual([]));
+  const [line] = lines;
   expect(JSON.parse(line).req).toEqual({
     id: response.headers['x-request-id'],
     method: 'GET',

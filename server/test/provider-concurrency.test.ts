@@ -5,12 +5,13 @@ import { createTenant, createUser } from './support/factories.js';
 import { listTenantRows } from './support/imports.js';
 import { createProviderClient } from './support/provider-client.js';
 import { context, createClient, database } from './support/test-server.js';
+import { waitUntil } from './support/waiting.js';
 
 const enqueueSpy = vi.spyOn(context, 'enqueueProviderWrite');
 
 function waitForQueuedWrites(writeCount) {
   onTestFinished(() => enqueueSpy.mockClear());
-  return vi.waitUntil(() => enqueueSpy.mock.calls.length === writeCount, 10_000);
+  return waitUntil(() => expect(enqueueSpy).toHaveBeenCalledTimes(writeCount));
 }
 
 function runDuringImport(tenant, run) {

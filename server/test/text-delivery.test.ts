@@ -1,26 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
-import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { changes } from '../src/database/schema/index.js';
 import { failOverdueText, submitText } from '../src/modules/texts/text-delivery.service.js';
 import { findText } from '../src/modules/texts/texts.repository.js';
 import { createSubscriber, createTenant, createUser } from './support/factories.js';
 import { anonymousClient, context, createClient, database } from './support/test-server.js';
-import { buildText, insertText } from './support/texts.js';
+import { buildText, insertText, installGateway } from './support/texts.js';
+import { waitUntil } from './support/waiting.js';
 
 const REPORT_STATUS = { delivered: 1, undelivered: 2, buffered: 4, accepted: 8, rejected: 16 };
 const TWO_SEGMENT_BODY = 'a'.repeat(161);
 
 const tenant = await createTenant({ messagingEnabled: true, messagingSenderNumber: '+12025550100' });
 const technician = await createUser(tenant);
-
-/** Gives the server a gateway that answers with `outcome`, until the test ends. */
-function installGateway(outcome = 'accepted') {
-  const submitSms = vi.fn().mockResolvedValue({ outcome });
-  context.smsGateway = { submitSms };
-  onTestFinished(() => void (context.smsGateway = undefined));
-  return submitSms;
-}
 
 const runAttempt = (text, isLast = false) => submitText(text, context, { isLast });
 
@@ -49,7 +42,7 @@ describe('submission', () => {
     const path = `/subscribers/${(await createSubscriber(tenant)).id}/texts`;
     const [text, key] = [buildText(), randomUUID()];
     await client.post(path, text, key);
-    await vi.waitUntil(() => submitSms.mock.calls.length > 0, { timeout: 20_000 });
+    await waitUntil(() => expect(submitSms).toHaveBeenCalled());
 
     await client.post(path, text, key).expect(201);
     await runAttempt({ tenantId: tenant.id, id: text.id });

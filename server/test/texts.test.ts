@@ -4,7 +4,8 @@ import { expect, it } from 'vitest';
 import { listAccounts } from '../src/modules/subscribers/subscribers.repository.js';
 import { createSubscriber, createTenant, createUser } from './support/factories.js';
 import { createClient, database } from './support/test-server.js';
-import { buildText, insertText } from './support/texts.js';
+import { buildText, insertText, installGateway } from './support/texts.js';
+import { WAIT_TIMEOUT_MS } from './support/waiting.js';
 
 const tenant = await createTenant({ messagingEnabled: true });
 const technician = await createUser(tenant);
@@ -22,6 +23,8 @@ async function listJobRunTimes(text) {
 }
 
 it('queues a service text as typed, with its sender', async () => {
+  // With no gateway, the job could fail the text before the response reads it.
+  installGateway();
   const text = buildText({ body: `Zoë’s "ONT" 📡\n100% <b>; --` });
 
   const response = await postText(await createSubscriber(tenant), text);
@@ -38,7 +41,7 @@ it('fails a service text with that reason if the server has no gateway', async (
   await postText(subscriber);
 
   await expect
-    .poll(() => listTexts(subscriber), { timeout: 20_000 })
+    .poll(() => listTexts(subscriber), { timeout: WAIT_TIMEOUT_MS })
     .toMatchObject([{ status: 'failed', failureReason: 'gateway_not_configured' }]);
 });
 

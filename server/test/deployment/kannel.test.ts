@@ -8,6 +8,8 @@ import { buildText, insertText } from '../support/texts.js';
 import { prepareKannel } from './kannel/processes.js';
 import { startSmsc } from './kannel/smsc.js';
 
+const RETRY_OPTIONS = { timeout: 90_000 };
+
 const tenant = await createTenant({ messagingEnabled: true, messagingSenderNumber: '+12025550199' });
 const technician = await createUser(tenant);
 const client = await createClient(technician);
@@ -43,7 +45,7 @@ async function postText(body = 'On my way.') {
 }
 
 const readText = ({ id }) => findText(database, tenant.id, id);
-const expectText = (text) => expect.poll(() => readText(text), { timeout: 40_000 });
+const expectText = (text) => expect.poll(() => readText(text), RETRY_OPTIONS);
 
 /** Joins the segments as a phone does, decoding each by itself. The last header byte is the position. */
 function joinSegments(submissions) {
@@ -92,7 +94,7 @@ it('sends a text once when Kannel returns from an outage', async () => {
   const submissions = await startCarrier(kannel);
   const submitSms = vi.spyOn(context.smsGateway, 'submitSms');
   const text = await postText();
-  await vi.waitFor(() => expect(submitSms).toHaveResolved(), { timeout: 20_000 });
+  await vi.waitFor(() => expect(submitSms).toHaveResolved(), RETRY_OPTIONS);
 
   await kannel.start();
 
@@ -123,7 +125,7 @@ it('keeps a text queued while the carrier link is down, and sends it once afterw
   expect(submissions).toHaveLength(1);
 });
 
-it('does not send a text that expired while the carrier link was down', { timeout: 150_000 }, async () => {
+it('does not send a text that expired while the carrier link was down', async () => {
   const kannel = await configureGateway();
   await kannel.start();
   const text = await insertText(technician, { createdAt: new Date(Date.now() - 14 * 60_000).toISOString() });

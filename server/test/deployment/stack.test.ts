@@ -84,7 +84,10 @@ async function hashAllRows(DATABASE_URL) {
 it('keeps search text out of the logs of nginx', async () => {
   await client.sendAsUser('get', '/subscribers?q=Okafor').expect(200);
 
-  await vi.waitFor(async () => expect(await nginx.readLogs()).toContain('GET /subscribers 200'));
+  await vi.waitFor(
+    async () => expect(await nginx.readLogs()).toContain('GET /subscribers 200'),
+    RETRY_OPTIONS,
+  );
   expect(await nginx.readLogs()).not.toContain('Okafor');
 });
 

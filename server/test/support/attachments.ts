@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { expect, vi } from 'vitest';
+import { expect } from 'vitest';
 import { createTask } from './factories.js';
 import { anonymousClient } from './test-server.js';
+import { waitUntil } from './waiting.js';
 
 export const PHOTO = { kind: 'photo', mime: 'image/jpeg', fileName: 'a.jpg' };
 export const VIDEO = { kind: 'video', mime: 'video/mp4', fileName: 'a.mp4' };
@@ -55,10 +56,7 @@ export function createUploader({ technician, client }) {
     },
     downloadContent: ({ id }) => client.get(`/attachments/${id}/content`).responseType('blob'),
     waitForThumbnail: (attachment) =>
-      vi.waitFor(
-        async () => expect((await uploader.readAttachment(attachment)).hasThumbnail).toBe(true),
-        30_000,
-      ),
+      waitUntil(async () => expect((await uploader.readAttachment(attachment)).hasThumbnail).toBe(true)),
   };
   return uploader;
 }

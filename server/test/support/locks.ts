@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
-import { vi } from 'vitest';
+import { expect } from 'vitest';
 import { database } from './test-server.js';
+import { waitUntil } from './waiting.js';
 
 export async function hasBlockedQuery() {
   const { rowCount } = await database.execute(
@@ -10,5 +11,5 @@ export async function hasBlockedQuery() {
 }
 
 export async function waitForBlockedQuery() {
-  await vi.waitUntil(hasBlockedQuery, 30_000);
+  await waitUntil(async () => expect(await hasBlockedQuery()).toBe(true));
 }

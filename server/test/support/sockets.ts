@@ -1,10 +1,7 @@
 import { io } from 'socket.io-client';
-import { expect, onTestFinished, vi } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
 import { serverUrl } from './test-server.js';
-
-const WAIT_TIMEOUT_MS = 15_000;
-
-export const waitUntil = (assertion) => vi.waitFor(assertion, { timeout: WAIT_TIMEOUT_MS });
+import { waitUntil } from './waiting.js';
 
 /** Opens a socket that records its messages, and its other outcomes as `outcomes`. */
 export function openSocket(token, url = serverUrl) {

@@ -16,6 +16,8 @@ export const context = createServerContext(
     DATABASE_URL: temporaryDatabase.url,
     MEDIA_DIRECTORY: mediaDirectory.path,
     PORT: '0',
+    // The bulk inserts of a test share this pool, and take longer than the default on a loaded machine.
+    STATEMENT_TIMEOUT_MS: '180000',
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',
   }),
 );

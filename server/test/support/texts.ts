@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { onTestFinished, vi } from 'vitest';
 import { textMessages } from '../../src/database/schema/index.js';
 import { createSubscriber, insertRow } from './factories.js';
+import { context } from './test-server.js';
 
 export function buildText(values = {}) {
   return { id: randomUUID(), body: 'On my way.', channel: 'service', ...values };
@@ -18,4 +20,12 @@ export async function insertText(sender, values = {}) {
     createdAt: new Date().toISOString(),
     ...values,
   });
+}
+
+/** Gives the server a gateway that answers with `outcome`, until the test ends. */
+export function installGateway(outcome = 'accepted') {
+  const submitSms = vi.fn().mockResolvedValue({ outcome });
+  context.smsGateway = { submitSms };
+  onTestFinished(() => void (context.smsGateway = undefined));
+  return submitSms;
 }

@@ -20,6 +20,8 @@ afterEach(() => {
 
 export async function seedMockServer(): Promise<SeededServer> {
   const server = createMockApp({ timezone: TEST_TIME_ZONE }).listen(0, '127.0.0.1');
+  // After a blocked event loop, the timeout could close a connection that the next request has already reused.
+  server.keepAliveTimeout = 0;
   mockServers.push(server);
   await once(server, 'listening');
   const { port } = server.address() as AddressInfo;
