@@ -164,7 +164,7 @@ it.each([
 it('prints one line for a database that it cannot connect to', async () => {
   const databaseUrl = new URL('/demarc_does_not_exist', context.settings.DATABASE_URL).href;
 
-  const result = await runAdmin('list-tenants', { databaseUrl });
+  const result = await runAdmin('list-tenants', { variables: { DATABASE_URL: databaseUrl } });
 
   expect(result).toMatchObject({
     exitCode: 3,
@@ -176,7 +176,7 @@ it('says to migrate a database that has no schema', async () => {
   const emptyDatabase = await createTemporaryDatabase();
   onTestFinished(emptyDatabase.drop);
 
-  const result = await runAdmin('list-tenants', { databaseUrl: emptyDatabase.url });
+  const result = await runAdmin('list-tenants', { variables: { DATABASE_URL: emptyDatabase.url } });
 
   expect(result).toMatchObject({ exitCode: 3, stderr: expect.stringMatching(/^.*npm run migrate.*\n$/) });
 });

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
-import { tickets } from '../src/database/schema/index.js';
 import { LIMITS } from '../src/limits.js';
 import { buildAttachmentRequest, createUploader, DOCUMENT, PHOTO, VIDEO } from './support/attachments.js';
-import { createSubscriber, createTask, createUser, insertRow } from './support/factories.js';
+import { createTask, createUser } from './support/factories.js';
 import { client, technician, tenant } from './support/technician.js';
+import { createTicket } from './support/tickets.js';
 
 const SIZE_LIMITS = [
   { ...PHOTO, sizeBytes: LIMITS.photoBytes },
@@ -40,15 +40,7 @@ it("accepts an attachment on another user's completed task", async () => {
 });
 
 it("lists only a ticket's own attachments, oldest first", async () => {
-  const subscriber = await createSubscriber(tenant);
-  const ticket = await insertRow(tickets, {
-    tenantId: tenant.id,
-    subscriberId: subscriber.id,
-    subject: 'No light on the ONT',
-    priority: 'normal',
-    createdBy: technician.id,
-    createdAt: new Date().toISOString(),
-  });
+  const ticket = await createTicket(technician);
   const parent = { parentType: 'ticket', parentId: ticket.id };
   const first = await uploader.createAttachment(parent);
   await uploader.createAttachment();

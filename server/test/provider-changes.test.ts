@@ -100,7 +100,7 @@ it("reports a text with the subscriber's account number", async () => {
 });
 
 it('reports an attachment that the provider can download', async () => {
-  await createUploader({ tenant, technician, client }).uploadFile(buildPdf());
+  await createUploader({ technician, client }).uploadFile(buildPdf());
   const [{ attachment }] = (await readFeed()).items;
 
   const response = await provider.get(`/provider/attachments/${attachment.id}/content`).responseType('blob');

@@ -1,4 +1,3 @@
-import { execFile } from 'node:child_process';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { createRelyingParty } from '../src/integrations/oidc/relying-party.js';
@@ -6,26 +5,21 @@ import { decryptSecret, encryptSecret } from '../src/integrations/oidc/secret-en
 import { configureProvider, getProviderSummary } from '../src/modules/sso/sso-providers.service.js';
 import { findProvider } from '../src/modules/sso/sso.repository.js';
 import { providerInputSchema } from '../src/modules/sso/sso.schemas.js';
+import { runAdmin } from './support/admin-cli.js';
 import { createTenant } from './support/factories.js';
-import { context, database } from './support/test-server.js';
+import { database } from './support/test-server.js';
 
 const ENCRYPTION_KEY = randomBytes(32);
 const PROVIDER = { issuer: 'https://login.example.com', clientId: 'demarc', clientSecret: 'client secret' };
 
-function runAdmin(commandLine, encryptionKey = ENCRYPTION_KEY.toString('base64')) {
-  const env = {
-    ...process.env,
-    DATABASE_URL: context.settings.DATABASE_URL,
-    SSO_ENCRYPTION_KEY: encryptionKey,
-  };
-  return new Promise((resolve) => {
-    execFile(
-      'npm',
-      ['run', '--silent', 'admin', '--', ...commandLine.split(' ')],
-      { env },
-      (error, stdout, stderr) => resolve({ exitCode: error?.code ?? 0, stdout, stderr }),
-    ).stdin.end(`${PROVIDER.clientSecret}\n`);
-  });
+function runConfigureCommand({ id }, encryptionKey) {
+  return runAdmin(
+    `configure-sso --tenant ${id} --issuer ${PROVIDER.issuer} --client-id demarc --domains Fjord.example`,
+    {
+      input: `${PROVIDER.clientSecret}\n`,
+      variables: { SSO_ENCRYPTION_KEY: encryptionKey },
+    },
+  );
 }
 
 async function createConfiguredTenant() {
@@ -35,13 +29,10 @@ async function createConfiguredTenant() {
   return { id, domains };
 }
 
-const buildConfigureCommand = ({ id }) =>
-  `configure-sso --tenant ${id} --issuer ${PROVIDER.issuer} --client-id demarc --domains Fjord.example`;
-
 it('stores the client secret from standard input encrypted', async () => {
   const tenant = await createTenant();
 
-  await runAdmin(buildConfigureCommand(tenant));
+  await runConfigureCommand(tenant, ENCRYPTION_KEY.toString('base64'));
 
   const { encryptedClientSecret } = await findProvider(database, tenant.id);
   expect(Buffer.from(encryptedClientSecret, 'base64').includes(PROVIDER.clientSecret)).toBe(false);
@@ -49,7 +40,7 @@ it('stores the client secret from standard input encrypted', async () => {
 });
 
 it('names the setting when the encryption key is invalid', async () => {
-  const result = await runAdmin(buildConfigureCommand(await createTenant()), 'c2hvcnQ=');
+  const result = await runConfigureCommand(await createTenant(), 'c2hvcnQ=');
 
   expect(result).toMatchObject({ exitCode: 1, stderr: expect.stringContaining('SSO_ENCRYPTION_KEY') });
 });

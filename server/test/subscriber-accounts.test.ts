@@ -1,5 +1,4 @@
 import { describe, expect, it } from 'vitest';
-import { tickets } from '../src/database/schema/index.js';
 import {
   createDevice,
   createOrder,
@@ -7,10 +6,10 @@ import {
   createTask,
   createTenant,
   createUser,
-  insertRow,
 } from './support/factories.js';
 import { createClient } from './support/test-server.js';
 import { insertText } from './support/texts.js';
+import { createTicket } from './support/tickets.js';
 
 const FINANCIAL_VALUES = { balanceCents: -1250, lastPaymentAt: '2026-12-14T15:00:00.000Z' };
 
@@ -19,16 +18,6 @@ async function createAccount({ role = 'technician', ...tenantValues } = {}) {
   const user = await createUser(tenant, { role });
   const subscriber = await createSubscriber(tenant, FINANCIAL_VALUES);
   return { tenant, user, subscriber, client: await createClient(user) };
-}
-
-function createTicket(user, subscriber, status) {
-  const values = {
-    subscriberId: subscriber.id,
-    subject: 'No light',
-    status,
-    createdAt: new Date().toISOString(),
-  };
-  return insertRow(tickets, { ...values, tenantId: user.tenantId, createdBy: user.id });
 }
 
 describe('GET /subscribers/{id}', () => {
@@ -52,7 +41,7 @@ describe('GET /subscribers/{id}', () => {
   it('lists open and pending tickets only', async () => {
     const { user, subscriber, client } = await createAccount();
     for (const status of ['open', 'pending', 'resolved', 'closed'])
-      await createTicket(user, subscriber, status);
+      await createTicket(user, { subscriberId: subscriber.id, status });
 
     const { body } = await client.get(`/subscribers/${subscriber.id}`);
 

@@ -36,7 +36,7 @@ export function listSubscriberOrders(scope: TenantScope, subscriberId: string): 
 
 export const orderRoutes: Route[] = [
   defineUserRoute('searchOrders', (scope, { query }) => {
-    const rows = rankOrders(orders.listRows(scope), query.q.trim()).slice(0, MAX_RESULT_COUNT);
+    const rows = rankOrders(orders.listRows(scope), query.q).slice(0, MAX_RESULT_COUNT);
     return { items: rows.map((row) => buildOrderSummary(scope, row)) };
   }),
   defineUserRoute('getOrder', (scope, { params }) => buildOrder(scope, orders.getRow(scope, params.id))),

@@ -2,6 +2,7 @@ import type { StoredAccount, Subscriber } from '@/types/subscribers';
 import { MAX_RESULT_COUNT } from '@/utils/subscribers/searchText';
 import { hasFinancialAccess } from '@/utils/subscribers/hasFinancialAccess';
 import { rankSubscribers } from '@/utils/subscribers/rankSubscribers';
+import { compareNewestFirst, isUnresolved } from '@/utils/tickets/ticketRules';
 import { defineUserRoute, type Route } from '../http/routes';
 import type { TenantScope, UserScope } from '../scopes';
 import { listDevicesBy } from './devices';
@@ -18,10 +19,8 @@ export function getAccount(scope: TenantScope, id: string): StoredAccount {
     orders: listSubscriberOrders(scope, id),
     openTickets: tickets
       .listRows(scope)
-      .filter(
-        ({ subscriberId, status }) => subscriberId === id && (status === 'open' || status === 'pending'),
-      )
-      .sort((left, right) => right.createdAt.localeCompare(left.createdAt)),
+      .filter((ticket) => ticket.subscriberId === id && isUnresolved(ticket))
+      .sort(compareNewestFirst),
     texts: listRecentTexts(scope, id),
   };
 }
@@ -32,7 +31,7 @@ function getSubscriber(scope: UserScope, id: string): Subscriber {
 
 export const subscriberRoutes: Route[] = [
   defineUserRoute('searchSubscribers', (scope, { query }) => ({
-    items: rankSubscribers(subscribers.listRows(scope), query.q.trim()).slice(0, MAX_RESULT_COUNT),
+    items: rankSubscribers(subscribers.listRows(scope), query.q).slice(0, MAX_RESULT_COUNT),
   })),
   defineUserRoute('getSubscriber', (scope, { params }) => getSubscriber(scope, params.id)),
 ];

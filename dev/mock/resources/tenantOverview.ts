@@ -9,12 +9,13 @@ export const tenantRoutes: Route[] = [
       throw new ProblemError(403, 'forbidden', `The user has role "${scope.user.role}"; expected "admin".`);
     }
     const { limits, ...settings } = scope.tenant;
-    const groupRows = groups.listRows(scope).sort((first, second) => first.name.localeCompare(second.name));
+    const groupRows = [...groups.listRows(scope)].sort((first, second) =>
+      first.name.localeCompare(second.name),
+    );
     return {
       settings: { ...settings, singleSignOnEnabled: false },
       groups: groupRows.map((group) => group.name),
-      users: users
-        .listRows(scope)
+      users: [...users.listRows(scope)]
         .sort((first, second) => first.email.localeCompare(second.email))
         .map(({ tenantId, groupIds, ...user }) => ({
           ...user,

@@ -10,5 +10,5 @@ export function createRandomGenerator(seed) {
     Array.from({ length: minLength + getInteger(maxLength - minLength + 1) }, () =>
       pickItem([...alphabet]),
     ).join('');
-  return { getInteger, pickItem, buildString };
+  return { pickItem, buildString };
 }

@@ -26,7 +26,7 @@ export async function buildRelease(outputDirectory) {
 export async function startInstance(releaseDirectory, settings) {
   const variables = { NODE_ENV: 'production', LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent', ...settings };
   await runShellScript('node dist/migrate.js', { cwd: releaseDirectory, variables });
-  const child = spawn(process.execPath, ['dist/main.js'], {
+  const child = spawn(process.execPath, ['--max-old-space-size=1024', 'dist/main.js'], {
     cwd: releaseDirectory,
     env: variables,
     stdio: 'inherit',
