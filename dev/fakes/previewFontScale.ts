@@ -4,6 +4,10 @@ import { FONT_SCALE_EVENT } from './previewControls';
 interface ReactFiber {
   memoizedProps: TextProps | null;
   return: ReactFiber | null;
+  child: ReactFiber | null;
+  sibling: ReactFiber | null;
+  /** A host fiber's element, or the root's container. */
+  stateNode: { current?: ReactFiber } | null;
 }
 
 /** The elements that react-native-web renders for `Text` and `TextInput`. */
@@ -11,12 +15,31 @@ const TEXT_SELECTOR = '[dir="auto"], [dir="auto"] span';
 const SHRINK_FACTOR = 0.95;
 const MIN_SHRUNK_SCALE = 0.5;
 
-/** react-native-web drops the scaling props, so they are read from React's tree. */
-function findTextProp<Name extends keyof TextProps>(element: Element, name: Name): TextProps[Name] {
-  const fiberEntry = Object.entries(element).find(([key]) => key.startsWith('__reactFiber$'));
-  let fiber: ReactFiber | null = fiberEntry?.[1] ?? null;
-  while (fiber && fiber.memoizedProps?.[name] === undefined) fiber = fiber.return;
-  return fiber?.memoizedProps?.[name];
+/**
+ * Maps each element to its scaling props, which react-native-web drops. They are read from the root down,
+ * because an element's own fiber can be the one of the previous render.
+ */
+function collectScalingProps(text: Element): Map<unknown, TextProps> {
+  const propsByElement = new Map<unknown, TextProps>();
+  function visitFibers(firstFiber: ReactFiber | null, inheritedProps: TextProps): void {
+    for (let fiber = firstFiber; fiber; fiber = fiber.sibling) {
+      const props = {
+        maxFontSizeMultiplier:
+          fiber.memoizedProps?.maxFontSizeMultiplier ?? inheritedProps.maxFontSizeMultiplier,
+        adjustsFontSizeToFit:
+          fiber.memoizedProps?.adjustsFontSizeToFit ?? inheritedProps.adjustsFontSizeToFit,
+      };
+      propsByElement.set(fiber.stateNode, props);
+      visitFibers(fiber.child, props);
+    }
+  }
+
+  let root: ReactFiber | undefined = Object.entries(text).find(([key]) =>
+    key.startsWith('__reactFiber$'),
+  )?.[1];
+  while (root?.return) root = root.return;
+  visitFibers(root?.stateNode?.current ?? null, {});
+  return propsByElement;
 }
 
 /** An animation overrides the element's styles without changing them, and can be cancelled. */
@@ -38,11 +61,12 @@ function scaleAllText(fontScale: number): Animation[] {
     const { fontSize, lineHeight } = getComputedStyle(element);
     return { element, style: { fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) } };
   });
+  const propsByElement = texts[0] && collectScalingProps(texts[0].element);
   return texts.flatMap(({ element, style }) => {
-    let scale = Math.min(fontScale, findTextProp(element, 'maxFontSizeMultiplier') ?? fontScale);
+    const { maxFontSizeMultiplier, adjustsFontSizeToFit } = propsByElement?.get(element) ?? {};
+    let scale = Math.min(fontScale, maxFontSizeMultiplier ?? fontScale);
     const animations = [scaleText(element, style, scale)];
-    const shrinksToFit = findTextProp(element, 'adjustsFontSizeToFit');
-    while (shrinksToFit && isTextOverflowing(element) && scale > MIN_SHRUNK_SCALE) {
+    while (adjustsFontSizeToFit && isTextOverflowing(element) && scale > MIN_SHRUNK_SCALE) {
       scale *= SHRINK_FACTOR;
       animations.push(scaleText(element, style, scale));
     }
