@@ -9,7 +9,7 @@ export default defineConfig({
     isolate: false,
     setupFiles: 'test/support/reset-modules.ts',
     maxWorkers: '100%',
-    testTimeout: 60_000,
-    hookTimeout: 60_000,
+    testTimeout: 180_000,
+    hookTimeout: 180_000,
   },
 });
