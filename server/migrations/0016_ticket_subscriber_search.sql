@@ -5,9 +5,11 @@ ALTER TABLE "tickets" ADD COLUMN "subscriber_search_text" text DEFAULT '' NOT NU
 
 CREATE FUNCTION copy_search_text_to_ticket() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  -- The lock waits for propagate_search_text_to_tickets(). Only a later statement sees what that transaction committed.
+  -- The foreign key would take this lock later. Waiting for it while holding the next lock could deadlock.
   PERFORM FROM subscribers WHERE tenant_id = NEW.tenant_id AND id = NEW.subscriber_id FOR KEY SHARE;
   IF FOUND THEN
+    -- The lock waits for propagate_search_text_to_tickets().
+    PERFORM pg_advisory_xact_lock_shared(hashtext('demarc.ticket_search'), hashtext(NEW.tenant_id::text));
     SELECT search_text INTO NEW.subscriber_search_text FROM subscribers
     WHERE tenant_id = NEW.tenant_id AND id = NEW.subscriber_id;
   END IF;
@@ -19,11 +21,11 @@ FOR EACH ROW EXECUTE FUNCTION copy_search_text_to_ticket();--> statement-breakpo
 CREATE FUNCTION propagate_search_text_to_tickets() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   -- The lock waits for each open transaction that has copied the old search_text to a ticket.
-  PERFORM FROM subscribers WHERE tenant_id = NEW.tenant_id AND id = NEW.id FOR UPDATE;
+  PERFORM pg_advisory_xact_lock(hashtext('demarc.ticket_search'), hashtext(NEW.tenant_id::text));
   UPDATE tickets SET subscriber_search_text = NEW.search_text WHERE tenant_id = NEW.tenant_id AND subscriber_id = NEW.id;
   RETURN NULL;
 END $$;--> statement-breakpoint
--- Deferred, because its lock blocks every write that refers to the subscriber, and an import is a long transaction.
+-- Deferred, because its lock blocks the tenant's new tickets, and an import is a long transaction.
 CREATE CONSTRAINT TRIGGER subscribers_search_text_on_update AFTER UPDATE ON subscribers DEFERRABLE INITIALLY DEFERRED
 FOR EACH ROW WHEN (NEW.search_text <> OLD.search_text) EXECUTE FUNCTION propagate_search_text_to_tickets();--> statement-breakpoint
 

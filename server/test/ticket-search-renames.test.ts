@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { eq, sql } from 'drizzle-orm';
 import { beforeEach, expect, it } from 'vitest';
 import { subscribers, tickets } from '../src/database/schema/index.js';
-import { createSubscriber } from './support/factories.js';
+import { createOrder, createSubscriber } from './support/factories.js';
 import { waitForBlockedQuery } from './support/locks.js';
 import { client, technician, tenant } from './support/technician.js';
 import { database } from './support/test-server.js';
@@ -84,4 +84,14 @@ it('finds a ticket whose transaction was open during a rename', async () => {
   await rename;
 
   expect(await countMatches(newName)).toBe(1);
+});
+
+it("accepts the subscriber's other records during the commit of a rename", async () => {
+  const order = await database.transaction(async (transaction) => {
+    await renameSubscriber(transaction);
+    await transaction.execute(sql`set constraints all immediate`);
+    return createOrder(subscriber);
+  });
+
+  expect(order.subscriberId).toBe(subscriber.id);
 });

@@ -41,6 +41,11 @@ describe('GET /tickets', () => {
     ["matches part of a subscriber's name", { q: 'marc' }, ['No light', 'Bury the drop']],
     ['ignores accents and punctuation', { q: 'búry, the' }, ['Bury the drop']],
     ['matches an account number', { q: 'ac-100233' }, ['No light', 'Bury the drop']],
+    [
+      'matches a phone number with a typographic dash',
+      { q: '#202 555–0143', status: 'closed' },
+      ['Red LIGHT'],
+    ],
     ['treats a wildcard as text', { q: '%' }, ['5% loss']],
     ['combines a search with a status', { q: 'light', status: 'open' }, ['No light', 'Bury the drop']],
     [

@@ -1,7 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.js';
 import { escapeLikePattern } from '../../database/like-patterns.js';
-import { parseNumberQuery } from './number-query.js';
+import { foldSearchText, parseNumberQuery } from '../../database/search-text.js';
 import type { SubscriberSummary } from './subscribers.schemas.js';
 
 // A common name matches too many subscribers to rank. The search collects candidates from its sources in
@@ -62,8 +62,7 @@ export async function buildSubscriberSearchStatement(
   tenantId: string,
   query: string,
 ): Promise<SQL> {
-  const { rows } = await database.execute<{ text: string }>(sql`select fold_search_text(${query}) as text`);
-  const terms = splitTerms(rows[0]?.text ?? '');
+  const terms = splitTerms(await foldSearchText(database, query));
   const isAccountNo = sql`lower(account_no) = lower(${query})`;
   const phrase = terms.join(' ');
   const matchesWordStarts = matchPatterns(terms.map(buildWordStartPattern));

@@ -1,7 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.js';
 import { escapeLikePattern } from '../../database/like-patterns.js';
-import { parseNumberQuery } from '../subscribers/number-query.js';
+import { foldSearchText, parseNumberQuery } from '../../database/search-text.js';
 import { listTicketsByIds } from './tickets.repository.js';
 import type { Ticket } from './tickets.schemas.js';
 
@@ -32,7 +32,7 @@ function matchAnyTerm(terms: string[], matchTerm: (term: string) => SQL): SQL {
 }
 
 function matchTicketText(term: string): SQL {
-  const pattern = sql`fold_search_text(${`%${escapeLikePattern(term)}%`})`;
+  const pattern = `%${escapeLikePattern(term)}%`;
   return sql`search_text like ${pattern} or subscriber_search_text like ${pattern}`;
 }
 
@@ -43,7 +43,7 @@ function selectRecentMatches(source: SQL, terms: string[]): SQL {
       select tenant_id, created_at, id, indexed_search_text ${source} ${NEWEST_FIRST} limit ${SCAN_SIZE}
     ) as recent
     where coalesce(
-      ${matchAnyTerm(terms, (term) => sql`strpos(indexed_search_text, fold_search_text(${term})) > 0`)},
+      ${matchAnyTerm(terms, (term) => sql`strpos(indexed_search_text, ${term}) > 0`)},
       (select ${matchAnyTerm(terms, matchTicketText)} from tickets where tenant_id = recent.tenant_id and id = recent.id)
     )`;
 }
@@ -69,8 +69,9 @@ async function listMatchingIds(
   const source = buildSource(tenantId, search);
   if (!text) return listPageIds(database, sql`select id ${source}`, limit);
 
+  const foldedText = await foldSearchText(database, text);
   // A subscriber's phone number is stored without spaces, and a subject may hold one with them.
-  const terms = [...new Set([text, parseNumberQuery(text) ?? text])];
+  const terms = [...new Set([foldedText, parseNumberQuery(foldedText) ?? foldedText])];
   const recentIds = await listPageIds(database, selectRecentMatches(source, terms), limit);
   return recentIds.length === limit
     ? recentIds
