@@ -19,6 +19,8 @@ type FormatName = keyof typeof FORMAT_OPTIONS;
 
 /** A date nearer to today than this is named by its weekday. */
 const DAYS_PER_WEEK = 7;
+/** Every UTC offset is a multiple of this, so a date never changes within a quarter of an hour. */
+const QUARTER_HOUR_MS = 15 * 60_000;
 
 /** Hermes takes milliseconds to construct each `Intl.DateTimeFormat`. */
 const formatters = new Map<string, Intl.DateTimeFormat>();
@@ -31,9 +33,18 @@ function formatInstant(instant: string, timeZone: string, formatName: FormatName
   return formatter.format(new Date(instant));
 }
 
+/** A list asks for the date of every task, and `Intl` is slow. */
+const datesByQuarterHour = new Map<string, string>();
+
 export function getDateInZone(instant: string, timeZone: string): string {
-  const [month, day, year] = formatInstant(instant, timeZone, 'numericDate').split('/');
-  return `${year}-${month}-${day}`;
+  const key = `${Math.floor(Date.parse(instant) / QUARTER_HOUR_MS)} ${timeZone}`;
+  let date = datesByQuarterHour.get(key);
+  if (date === undefined) {
+    const [month, day, year] = formatInstant(instant, timeZone, 'numericDate').split('/');
+    date = `${year}-${month}-${day}`;
+    datesByQuarterHour.set(key, date);
+  }
+  return date;
 }
 
 export function addDaysToDate(date: string, dayCount: number): string {

@@ -28,6 +28,14 @@ describe('getDateInZone', () => {
     expect(getDateInZone(instant, CHICAGO)).toBe(expectedDate);
   });
 
+  it('changes the date at midnight in a zone with an offset of 45 minutes', () => {
+    const dates = ['2027-01-11T18:14:59.999Z', '2027-01-11T18:15:00.000Z'].map((instant) =>
+      getDateInZone(instant, 'Asia/Kathmandu'),
+    );
+
+    expect(dates).toEqual(['2027-01-11', '2027-01-12']);
+  });
+
   it('returns the next date in a zone that is ahead of UTC', () => {
     expect(getDateInZone('2026-12-31T11:00:00Z', 'Pacific/Auckland')).toBe('2027-01-01');
   });
