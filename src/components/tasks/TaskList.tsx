@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { startTransition, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -12,6 +12,8 @@ import { TaskRow } from './TaskRow';
 
 /** By default FlashList scrolls to follow a visible row, which moves when its status changes. */
 const FIXED_SCROLL_OFFSET = { disabled: true };
+/** FlashList's default on a phone. */
+const DRAW_DISTANCE = 250;
 
 interface TaskListProps {
   items: TaskListItem[];
@@ -35,6 +37,8 @@ export function TaskList({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const paddingBottom = useTabBarClearance();
+  // The rows below the screen mount at low priority, once the visible ones show.
+  const [drawDistance, setDrawDistance] = useState(0);
 
   function renderItem({ item }: { item: TaskListItem }): ReactElement {
     return (
@@ -59,6 +63,8 @@ export function TaskList({
       renderItem={renderItem}
       keyExtractor={(item) => (item.type === 'header' ? item.status : item.record.id)}
       getItemType={(item) => item.type}
+      drawDistance={drawDistance}
+      onLoad={() => startTransition(() => setDrawDistance(DRAW_DISTANCE))}
       maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
       // The header opens a sheet with a text field, whose touches bubble through this list.
       keyboardShouldPersistTaps="handled"
