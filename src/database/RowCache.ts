@@ -10,6 +10,8 @@ import type { Records, RecordType, TaskProjection } from '@/types/records';
 export class RowCache {
   /** In sequence. Undefined until they are read. A change replaces the array. */
   unsentChanges: UnsentChange[] | undefined;
+  /** The highest that any process has had. Undefined until it is read. */
+  lastSequenceNumber: number | undefined;
   /** Every stored task, by id. Undefined until they are read. */
   taskProjections: Map<string, TaskProjection> | undefined;
   /** The types of which `getRecords` holds every stored record. */

@@ -1,9 +1,13 @@
-import { eq } from 'drizzle-orm';
+import { eq, getTableName, sql as sqlTemplate } from 'drizzle-orm';
 import type { UnsentChange } from '@/types/queue';
 import type { Sql } from './LocalDatabase';
 import { queuedProcesses, unconfirmedChanges } from './schema';
 
-type ProcessRow = typeof queuedProcesses.$inferInsert;
+type ProcessRow = typeof queuedProcesses.$inferSelect;
+type NewProcessRow = Omit<
+  ProcessRow,
+  'sequenceNumber' | 'attempts' | 'inconclusiveCount' | 'lastError' | 'errorClass'
+>;
 
 function sortBySequence(changes: UnsentChange[]): UnsentChange[] {
   return changes.sort((left, right) => left.sequenceNumber - right.sequenceNumber);
@@ -11,10 +15,6 @@ function sortBySequence(changes: UnsentChange[]): UnsentChange[] {
 
 function markUnconfirmed(row: typeof unconfirmedChanges.$inferSelect): UnsentChange {
   return { ...row, state: 'unconfirmed' };
-}
-
-function cacheChanges({ cache }: Sql, changes: UnsentChange[]): void {
-  cache.unsentChanges &&= sortBySequence([...cache.unsentChanges, ...changes]);
 }
 
 /** Lists the queued processes and the unconfirmed changes together, in sequence. */
@@ -26,8 +26,37 @@ export async function listUnsentChanges(sql: Sql): Promise<UnsentChange[]> {
   return sql.cache.unsentChanges;
 }
 
-export async function insertProcess(sql: Sql, process: ProcessRow): Promise<void> {
-  cacheChanges(sql, await sql.insert(queuedProcesses).values(process).returning());
+/** Returns the number that AUTOINCREMENT would assign. Reading it back from each insert would delay a tap. */
+async function allocateSequenceNumber(sql: Sql): Promise<number> {
+  if (sql.cache.lastSequenceNumber === undefined) {
+    const [row] = await sql.values<[number]>(
+      sqlTemplate`SELECT seq FROM sqlite_sequence WHERE name = ${getTableName(queuedProcesses)}`,
+    );
+    sql.cache.lastSequenceNumber = row?.[0] ?? 0;
+  }
+  sql.cache.lastSequenceNumber += 1;
+  return sql.cache.lastSequenceNumber;
+}
+
+/** Inserts `change` into the table that its state belongs to. */
+async function insertChange(sql: Sql, change: UnsentChange): Promise<void> {
+  const { state, ...values } = change;
+  if (state === 'unconfirmed') await sql.insert(unconfirmedChanges).values(values);
+  else await sql.insert(queuedProcesses).values({ ...values, state });
+  // As SQLite would return it: a copy, without undefined properties.
+  const storedChange: UnsentChange = JSON.parse(JSON.stringify(change));
+  sql.cache.unsentChanges &&= sortBySequence([...sql.cache.unsentChanges, storedChange]);
+}
+
+export async function insertProcess(sql: Sql, process: NewProcessRow): Promise<void> {
+  await insertChange(sql, {
+    ...process,
+    sequenceNumber: await allocateSequenceNumber(sql),
+    attempts: 0,
+    inconclusiveCount: 0,
+    lastError: null,
+    errorClass: null,
+  });
 }
 
 export async function updateProcessState(
@@ -50,10 +79,8 @@ export async function deleteUnsentChange(sql: Sql, sequenceNumber: number): Prom
   sql.cache.unsentChanges = changes.filter((change) => change !== storedChange);
 }
 
-/** Stores `change` under its sequence number, in the table that its state belongs to. */
-export async function saveUnsentChange(sql: Sql, { state, ...change }: UnsentChange): Promise<void> {
+/** Replaces the change that has the same sequence number. */
+export async function saveUnsentChange(sql: Sql, change: UnsentChange): Promise<void> {
   await deleteUnsentChange(sql, change.sequenceNumber);
-  if (state !== 'unconfirmed') return insertProcess(sql, { ...change, state });
-  const rows = await sql.insert(unconfirmedChanges).values(change).returning();
-  cacheChanges(sql, rows.map(markUnconfirmed));
+  await insertChange(sql, change);
 }

@@ -1,6 +1,6 @@
 import { insertAttachments, listUploads, updateUpload } from '@/database/attachmentQueries';
 import { LocalDatabase } from '@/database/LocalDatabase';
-import { insertProcess, listUnsentChanges } from '@/database/queueQueries';
+import { deleteUnsentChange, insertProcess, listUnsentChanges } from '@/database/queueQueries';
 import { findRecord, listRecords, replaceRecords, saveRecords } from '@/database/recordQueries';
 import { openNodeSqliteConnection } from '../fakes/openNodeSqliteConnection';
 
@@ -64,6 +64,25 @@ it('drops the changes of a transaction that rolls back', async () => {
   await expect(write).rejects.toThrow('The disk is full.');
   expect(await listTasks()).toEqual([TASK]);
   expect(await database.read(listUnsentChanges)).toEqual([]);
+});
+
+it('caches a process as SQLite returns it', async () => {
+  await database.write('records', (sql) => insertProcess(sql, { ...PROCESS, payload: { note: undefined } }));
+  const cachedChanges = await database.read(listUnsentChanges);
+
+  database = await LocalDatabase.open(connection);
+
+  expect(await database.read(listUnsentChanges)).toStrictEqual(cachedChanges);
+});
+
+it('does not reuse the sequence number of a deleted process after a restart', async () => {
+  await database.write('records', (sql) => insertProcess(sql, PROCESS));
+  await database.write('records', (sql) => deleteUnsentChange(sql, 1));
+  database = await LocalDatabase.open(connection);
+
+  await database.write('records', (sql) => insertProcess(sql, PROCESS));
+
+  expect(await database.read(listUnsentChanges)).toMatchObject([{ sequenceNumber: 2 }]);
 });
 
 it('lists an added record in order of id', async () => {
