@@ -6,7 +6,7 @@ import { ProblemError } from '../../http/problems.js';
 import type { ByteRange, FileStorage } from './file-storage.js';
 
 const DIRECTORY_MODE = 0o750;
-const READ_BLOCK_BYTES = 256 * 1024;
+const READ_BLOCK_BYTES = 512 * 1024;
 
 function rethrowWriteError(error: NodeJS.ErrnoException): never {
   if (error.code !== 'ENOSPC' && error.code !== 'EDQUOT') throw error;
