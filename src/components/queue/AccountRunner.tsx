@@ -1,10 +1,7 @@
-import NetInfo from '@react-native-community/netinfo';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { subscribeToNetworkChanges } from '@/hooks/networkState';
 import { useAccount } from '@/hooks/useAccount';
-
-// The default reachability check calls a third party. `ConnectionMonitor` checks the API instead.
-NetInfo.configure({ reachabilityShouldRun: () => false });
 
 /** Sends and syncs for as long as it is mounted, following the app's state and the network. */
 export function AccountRunner(): null {
@@ -16,7 +13,7 @@ export function AccountRunner(): null {
       if (appState === 'active') account.handleForeground();
       else account.handleBackground();
     });
-    const unsubscribeFromNetwork = NetInfo.addEventListener(() => account.handleNetworkChange());
+    const unsubscribeFromNetwork = subscribeToNetworkChanges(() => account.handleNetworkChange());
 
     return () => {
       appStateSubscription.remove();

@@ -1,7 +1,7 @@
-import { useNetInfo } from '@react-native-community/netinfo';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
+import { useHasNoNetwork } from '@/hooks/networkState';
 import { useServices } from '@/hooks/useServices';
 import { hasProblemCode, isUnreachableError } from '@/services/api/errors';
 import {
@@ -54,7 +54,7 @@ function classifySignOnError(error: unknown): SignInFailure {
 export function useSignInForm(initialEmail = '', onSignedIn?: () => void): SignInForm {
   const services = useServices();
   const { sessionManager } = services;
-  const hasNoNetwork = useNetInfo().isConnected === false;
+  const hasNoNetwork = useHasNoNetwork();
   const [lastAttempt, setLastAttempt] = useState<{ failure: SignInFailure; hadNoNetwork: boolean }>();
   const [isSigningOn, setIsSigningOn] = useState(false);
   const { control, setFocus, handleSubmit, formState, clearErrors, getValues, trigger } =
