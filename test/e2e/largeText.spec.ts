@@ -18,7 +18,11 @@ async function openTicketList({ page, app, tenant, technician }) {
   await getTicketRow(page).waitFor();
 }
 
-test.beforeEach(({ page }) => emulatePhone(page, SMALL_PHONE));
+test.beforeEach(async ({ page, app }) => {
+  // `open` emulates the large phone, so it comes first.
+  await app.open();
+  await emulatePhone(page, SMALL_PHONE);
+});
 
 test("a task's main button scales to 200%", async ({ page, app, technician }) => {
   await createTask(technician);
@@ -75,5 +79,7 @@ test("a ticket's tabs fit one line", async ({ page, app, tenant, technician }) =
   await emulateFontScale(page, 2);
 
   await expect(tabs.last()).toBeInViewport({ ratio: 1 });
-  expect((await tabs.last().boundingBox()).y).toBe((await tabs.first().boundingBox()).y);
+  await expect
+    .poll(async () => (await tabs.last().boundingBox()).y - (await tabs.first().boundingBox()).y)
+    .toBe(0);
 });

@@ -32,7 +32,11 @@ function getBottomAtScrollEnd(locator) {
   }, MAX_SCROLL_DISTANCE);
 }
 
-test.beforeEach(({ page }) => emulatePhone(page, SMALL_PHONE));
+test.beforeEach(async ({ page, app }) => {
+  // `open` emulates the large phone, so it comes first.
+  await app.open();
+  await emulatePhone(page, SMALL_PHONE);
+});
 
 test('a toast stands above a tall footer', async ({ page, app, technician }) => {
   await createTask(technician);
