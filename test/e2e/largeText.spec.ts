@@ -57,6 +57,17 @@ test('a task with its tallest footer keeps half of the screen for content', asyn
     .toBeGreaterThanOrEqual(HALF_SCREEN_HEIGHT);
 });
 
+test('Complete scrolls to the error of the first missing field', async ({ page, app, technician }) => {
+  await createTask(technician, { type: 'install' });
+  await app.signIn(technician);
+  await openTask(page);
+  await emulateFontScale(page, 2);
+
+  await getButton(page, 'Complete').click();
+
+  await expect(page.getByText('Fill this in to complete the task.').first()).toBeInViewport({ ratio: 1 });
+});
+
 test('the ticket list keeps half of the screen for tickets', async ({ page, app, tenant, technician }) => {
   await openTicketList({ page, app, tenant, technician });
 

@@ -6,7 +6,7 @@ export type RegisterField = (name: string) => RefCallback<View>;
 
 interface FieldScroller {
   scrollViewRef: RefObject<KeyboardAwareScrollViewRef | null>;
-  /** For the scroll view's only child, against which the fields are measured. */
+  /** For the scroll view's child that holds the fields. At large text, the screen's title precedes it. */
   contentRef: RefObject<View | null>;
   registerField: RegisterField;
   scrollToField(name: string): void;
@@ -22,10 +22,13 @@ export function useScrollToField(): FieldScroller {
     contentRef,
     registerField: (name) => (view) => void fieldViews.current.set(name, view),
     scrollToField(name) {
-      if (!contentRef.current) return;
-      fieldViews.current
-        .get(name)
-        ?.measureLayout(contentRef.current, (_x, y) => scrollViewRef.current?.scrollTo({ y }));
+      const content = contentRef.current;
+      const field = fieldViews.current.get(name);
+      content?.measure((_contentX, contentY) =>
+        field?.measureLayout(content, (_fieldX, fieldY) =>
+          scrollViewRef.current?.scrollTo({ y: contentY + fieldY }),
+        ),
+      );
     },
   };
 }
