@@ -57,6 +57,19 @@ test('a task with its tallest footer keeps half of the screen for content', asyn
     .toBeGreaterThanOrEqual(HALF_SCREEN_HEIGHT);
 });
 
+test('Add note keeps its label on a line of its own', async ({ page, app, technician }) => {
+  await createTask(technician);
+  await app.signIn(technician);
+  await openTask(page);
+  await completeWithNote(page, 'Kept their own router.');
+  await getButton(page, 'Back to tasks').waitFor();
+
+  await emulateFontScale(page, 2);
+
+  const label = getButton(page, 'Add note').getByText('Add note');
+  await expect(label).toHaveCSS('font-size', `${2 * TYPOGRAPHY.rowTitle.fontSize}px`);
+});
+
 test('Complete scrolls to the error of the first missing field', async ({ page, app, technician }) => {
   await createTask(technician, { type: 'install' });
   await app.signIn(technician);

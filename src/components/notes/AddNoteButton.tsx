@@ -4,14 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 
-export function AddNoteButton({ onPress }: { onPress: () => void }): ReactElement {
+interface AddNoteButtonProps {
+  /** At large text, shows the label instead of the icon. For a button that may have a line to itself. */
+  keepsLabel?: boolean;
+  onPress: () => void;
+}
+
+export function AddNoteButton({ keepsLabel = false, onPress }: AddNoteButtonProps): ReactElement {
   const { t } = useTranslation();
   const isNarrowScreen = useIsNarrowScreen();
   return (
     <Button
       variant="secondary"
       icon={isNarrowScreen ? undefined : NotebookPen}
-      largeTextIcon={NotebookPen}
+      largeTextIcon={keepsLabel ? undefined : NotebookPen}
       label={t('taskDetail.notes.add')}
       onPress={onPress}
     />

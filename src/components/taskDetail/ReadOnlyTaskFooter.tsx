@@ -45,7 +45,7 @@ export function ReadOnlyTaskFooter({
         })
       }
     >
-      <AddNoteButton onPress={onAddNote} />
+      <AddNoteButton keepsLabel={!nextTask} onPress={onAddNote} />
       {isFinal && !ownTasks.isPending && (
         <Button
           icon={nextTask && ArrowRight}
