@@ -6,7 +6,8 @@ import { ProblemError } from '../../http/problems.js';
 import type { ByteRange, FileStorage } from './file-storage.js';
 
 const DIRECTORY_MODE = 0o750;
-const READ_BLOCK_BYTES = 512 * 1024;
+/** Most photos fit one block. A slow download holds two blocks in memory. */
+const READ_BLOCK_BYTES = 1024 * 1024;
 
 function rethrowWriteError(error: NodeJS.ErrnoException): never {
   if (error.code !== 'ENOSPC' && error.code !== 'EDQUOT') throw error;
