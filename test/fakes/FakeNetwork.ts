@@ -1,3 +1,4 @@
+import { rejectOnAbort } from '@/utils/rejectOnAbort';
 import { emitNetworkChange } from './fakeNetInfo';
 
 /** Replaces `fetch` for the requests to `apiUrl`, so that a test can cut the phone's connection. */
@@ -15,7 +16,10 @@ export class FakeNetwork {
 
       this.requests.push(`${options.method} ${String(url).slice(apiUrl.length)}`);
       const signal = AbortSignal.any([this.connection.signal, options.signal].filter(Boolean));
-      return this.nodeFetch(url, { ...options, signal });
+      const response = await this.nodeFetch(url, { ...options, signal });
+      // Node's `fetch` may never settle the read of a gzipped body that is aborted.
+      const body = await rejectOnAbort(response.arrayBuffer(), signal);
+      return new Response(body.byteLength > 0 ? body : null, response);
     };
   }
 

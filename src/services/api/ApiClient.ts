@@ -1,6 +1,7 @@
 import createClient, { type Client } from 'openapi-fetch';
 import type { Problem } from '@/types/api';
 import type { paths } from '@/types/api.generated';
+import { rejectOnAbort } from '@/utils/rejectOnAbort';
 import { ApiError, ConnectivityError, UnexpectedResponseError } from './errors';
 
 const DEFAULT_TIMEOUT_MS = 30_000;
@@ -47,12 +48,13 @@ function isProblem(body: unknown): body is Problem {
 /** Fetches the whole response, so that `signal` also covers a body that stalls. */
 async function fetchCompleteResponse<Body>(
   url: string,
-  options: RequestInit,
+  options: RequestInit & { signal: AbortSignal },
   readBody: (response: Response) => Promise<Body>,
 ): Promise<{ response: Response; body: Body }> {
   try {
     const response = await fetch(url, options);
-    return { response, body: await readBody(response) };
+    // On Android, expo/fetch never settles the read of a body that fails or is aborted.
+    return { response, body: await rejectOnAbort(readBody(response), options.signal) };
   } catch (cause) {
     throw new ConnectivityError(`${options.method} request got no complete response.`, { cause });
   }
